@@ -1,0 +1,37 @@
+/** Every call of the HTTP API, under `/api`. A platform has a method of the same name for each. */
+export const CALLS = {
+  signIn: { method: 'POST', path: '/session' },
+  signOut: { method: 'DELETE', path: '/session' },
+  changePassword: { method: 'POST', path: '/session/password' },
+  family: { method: 'GET', path: '/family' },
+  plans: { method: 'GET', path: '/plans' },
+  submitChanges: { method: 'POST', path: '/changes' },
+  lookUpChanges: { method: 'GET', path: '/changes' },
+  previewChanges: { method: 'POST', path: '/changes/preview' },
+  summary: { method: 'GET', path: '/summary' },
+  requests: { method: 'GET', path: '/requests' },
+  removeRequest: { method: 'DELETE', path: '/requests/:id' },
+  routines: { method: 'GET', path: '/routines' },
+  saveRoutines: { method: 'PUT', path: '/routines' },
+  confirmRoutines: { method: 'POST', path: '/routines/confirm' },
+  screenings: { method: 'GET', path: '/health-screening' },
+  submitScreening: { method: 'POST', path: '/health-screening' },
+  preferences: { method: 'GET', path: '/preferences' },
+  savePreferences: { method: 'PUT', path: '/preferences' },
+};
+
+export const LIMITS = {
+  itemsPerCall: 500,
+  bodyBytes: 2 * 1024 * 1024,
+  daysPerRange: 400,
+  keyLength: 100,
+  // Keys travel in the address, which servers cap at 8 to 16 KB.
+  keysPerLookUp: 100,
+};
+
+/** The axios request for one call. */
+export function requestFor(name, input) {
+  const { method, path } = CALLS[name];
+  if (path.endsWith(':id')) return { method, url: path.replace(':id', () => encodeURIComponent(input.id)) };
+  return { method, url: path, [method === 'GET' ? 'params' : 'data']: input };
+}

@@ -1,0 +1,29 @@
+// Dates are `YYYY-MM-DD` strings. UTC is only a ruler here, so the device's zone cannot leak in.
+const DAY_MS = 86_400_000;
+
+const fromMillis = (millis) => new Date(millis).toISOString().slice(0, 10);
+
+export function isDate(value) {
+  if (typeof value !== 'string' || !/^2\d{3}-\d\d-\d\d$/.test(value)) return false;
+  const millis = Date.parse(value);
+  return !Number.isNaN(millis) && fromMillis(millis) === value;
+}
+
+export const utcDate = fromMillis;
+
+export const addDays = (date, days) => fromMillis(Date.parse(date) + days * DAY_MS);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const datesFrom = (first, count) => Array.from({ length: count }, (_, index) => addDays(first, index));
+
+/** Monday is 1 and Sunday is 7. */
+export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
+
+export const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];
+
+export const mondayOf = (date) => addDays(date, 1 - weekdayOf(date));
+
+/** The first day of the month that lies `offset` months from this date's. */
+export const monthStart = (date, offset = 0) =>
+  fromMillis(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + offset, 1));

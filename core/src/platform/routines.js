@@ -1,0 +1,76 @@
+import { Refusal } from '../api/Refusal.js';
+import { schoolClock } from '../calendar/clock.js';
+import { SCHOOL_WEEKDAYS, addDays } from '../calendar/dates.js';
+import { schoolDay, schoolToday } from '../calendar/schoolDays.js';
+import { checkDeadline } from '../rules/deadline.js';
+import { checkRoutine } from '../rules/routine.js';
+import { checkItemCount } from './changes.js';
+import { offeredOption, pupilsOf, requirePupil } from './family.js';
+import { planValues, routineOn } from './plans.js';
+
+const newest = (rows, school, weekday) => routineOn(rows, school, weekday, '9999-12-31');
+
+export function routines(context) {
+  return {
+    routines: pupilsOf(context).flatMap(({ child, school }) => {
+      const rows = context.store.routines(child.id);
+      return SCHOOL_WEEKDAYS.map((weekday) => newest(rows, school, weekday))
+        .filter(Boolean)
+        .map((row) => ({
+          childId: child.id,
+          weekday: row.weekday,
+          ...planValues(row),
+          confirmed: row.confirmed,
+        }));
+    }),
+  };
+}
+
+/** A new routine starts today only if it could still be sent as a change for today. */
+export function routineStart(school, routine, now) {
+  const today = schoolToday(school, now);
+  const clock = schoolClock(school, now);
+  const closed = checkDeadline(schoolDay(school, today), clock, offeredOption(school, routine.optionId));
+  return closed || routine.earlyTime <= clock.time ? addDays(today, 1) : today;
+}
+
+function validRoutine(school, routine) {
+  if (!SCHOOL_WEEKDAYS.includes(routine.weekday)) throw new Refusal(400, 'item_invalid', { name: 'weekday' });
+  const { values, problems } = checkRoutine(routine, school, offeredOption(school, routine.optionId));
+  if (problems.length)
+    throw Refusal.of(422, { ...problems[0], childId: routine.childId, weekday: routine.weekday });
+  return planValues(values);
+}
+
+/** Saves the weekdays that are sent, all or nothing, and leaves the others alone. */
+export function saveRoutines(context, input) {
+  checkItemCount(input.routines);
+  const checked = input.routines.map((routine) => {
+    const { child, school } = requirePupil(context, routine?.childId);
+    return { child, school, weekday: routine.weekday, values: validRoutine(school, routine) };
+  });
+  for (const { child, school, weekday, values } of checked) {
+    const rows = context.store.routines(child.id);
+    if (JSON.stringify(planValues(newest(rows, school, weekday))) === JSON.stringify(values)) continue;
+    const start = routineStart(school, values, context.now);
+    const laterStarts = rows.filter((row) => row.weekday === weekday && row.fromDate > start);
+    for (const fromDate of [start, ...laterStarts.map((row) => row.fromDate)]) {
+      const about = { childId: child.id, schoolId: school.id, weekday, fromDate };
+      context.store.putRoutine({ ...about, ...values, confirmed: false, byParent: true });
+    }
+  }
+  return routines(context);
+}
+
+export function confirmRoutines(context, { childId, weekdays = SCHOOL_WEEKDAYS }) {
+  const { school } = requirePupil(context, childId);
+  if (!Array.isArray(weekdays)) throw new Refusal(400, 'request_invalid');
+  const rows = context.store.routines(childId);
+  const chosen = SCHOOL_WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
+    .map((weekday) => newest(rows, school, weekday))
+    .filter(Boolean);
+  // The school may have dropped an option since it was saved.
+  for (const row of chosen) validRoutine(school, row);
+  for (const row of chosen) context.store.putRoutine({ ...row, confirmed: true });
+  return routines(context);
+}

@@ -1,0 +1,41 @@
+import { fingerprint } from '../fingerprint.js';
+import { checkDeadline } from './deadline.js';
+
+export const OPTION_KINDS = ['bus', 'car', 'walk', 'other', 'absent'];
+
+/** What an option does with each field: 'required', 'optional', or null when it does not take it. */
+export function optionFields(option) {
+  const need = (supports, requires) => (requires ? 'required' : supports ? 'optional' : null);
+  return {
+    earlyTime: need(option.supportsEarlyTime, option.requiresEarlyTime),
+    carNumber: need(option.supportsCarNumber, option.requiresCarNumber),
+    note: need(true, option.requiresNote),
+  };
+}
+
+/** Changes whenever the school alters what a parent saw when choosing this option. */
+export const optionVersion = (option) =>
+  fingerprint([
+    option.label,
+    option.kind,
+    option.hint,
+    optionFields(option),
+    option.weekdays,
+    option.cutoffTime,
+  ]);
+
+/** Why an option cannot be had on an otherwise open day. A weekday routine passes no `clock`. */
+export function checkOptionOffered(option, day, clock) {
+  if (option.weekdays && !option.weekdays.includes(day.weekday)) {
+    return { code: 'option_not_offered', weekdays: option.weekdays };
+  }
+  const closed = clock && checkDeadline(day, clock, option);
+  return closed?.code === 'option_deadline_passed' ? closed : null;
+}
+
+export function checkOption(option, { optionId, optionVersion: seen }, day, clock) {
+  if (!optionId) return { code: 'option_required' };
+  if (!option) return { code: 'option_unknown' };
+  if (seen && seen !== optionVersion(option)) return { code: 'option_changed' };
+  return checkOptionOffered(option, day, clock);
+}

@@ -1,0 +1,81 @@
+import { CALLS } from '../api/calls.js';
+import { Refusal } from '../api/Refusal.js';
+import { createPlatform } from '../platform/index.js';
+import { createMemoryStore } from '../platform/memoryStore.js';
+import { checkNewPassword, normalEmail } from '../rules/password.js';
+
+const SESSION_MS = 365 * 86_400_000;
+
+function createSessions(file, newId, now) {
+  const accounts = new Map(file.accounts.map((account) => [account.email, { ...account }]));
+  const emailsByToken = new Map();
+  return {
+    accountOf(token) {
+      if (!emailsByToken.has(token)) throw new Refusal(401, 'session_expired');
+      return emailsByToken.get(token);
+    },
+    signIn({ email = '', password }) {
+      const account = accounts.get(normalEmail(email));
+      if (!account || account.password !== password) throw new Refusal(401, 'wrong_credentials');
+      if (account.role !== 'parent') throw new Refusal(403, 'no_parent_account');
+      const token = newId();
+      emailsByToken.set(token, account.email);
+      return { accountId: account.email, token, expiresAt: new Date(now() + SESSION_MS).toISOString() };
+    },
+    signOut(_accountId, _input, token) {
+      emailsByToken.delete(token);
+      return {};
+    },
+    changePassword(accountId, { currentPassword, newPassword = '' }, token) {
+      const account = accounts.get(accountId);
+      if (account.password !== currentPassword) throw new Refusal(403, 'wrong_password');
+      const problem = checkNewPassword(newPassword);
+      if (problem) throw Refusal.of(422, problem);
+      account.password = newPassword;
+      for (const [other, email] of emailsByToken) {
+        if (email === accountId && other !== token) emailsByToken.delete(other);
+      }
+      return {};
+    },
+  };
+}
+
+function route({ method, url, params, data }) {
+  for (const [name, call] of Object.entries(CALLS)) {
+    const match = new RegExp(`^${call.path.replace(':id', '([^/]+)')}$`).exec(url);
+    if (match && call.method === method.toUpperCase()) {
+      return {
+        name,
+        input: match[1] ? { id: decodeURIComponent(match[1]) } : (params ?? JSON.parse(data ?? '{}')),
+      };
+    }
+  }
+  throw new Refusal(404, 'not_found');
+}
+
+/**
+ * An axios adapter that answers the whole API from memory. It resolves for every status, so the
+ * axios instance must set `validateStatus: null`.
+ */
+export function createSampleAdapter(file, { newId, now = Date.now, emailAvailable = true }) {
+  const sessions = createSessions(file, newId, now);
+  const platform = createPlatform({ store: createMemoryStore(file), newId, now, emailAvailable });
+
+  function answer(config) {
+    const { name, input } = route(config);
+    if (name === 'signIn') return sessions.signIn(input);
+    const token = config.headers.Authorization?.replace('Bearer ', '');
+    return (sessions[name] ?? platform[name])(sessions.accountOf(token), input, token);
+  }
+
+  return async (config) => {
+    // Through JSON, as on the wire, so that callers never hold the store's own objects.
+    const reply = (status, body) => ({ status, data: JSON.stringify(body), headers: {}, config });
+    try {
+      return reply(200, answer(config));
+    } catch (error) {
+      if (error instanceof Refusal) return reply(error.status, error);
+      throw error;
+    }
+  };
+}
