@@ -8,6 +8,8 @@ import { checkItemCount } from './changes.js';
 import { offeredOption, pupilsOf, requirePupil } from './family.js';
 import { planValues, routineOn } from './plans.js';
 
+const ALWAYS = '0000-01-01';
+
 const newest = (rows, school, weekday) => routineOn(rows, school, weekday, '9999-12-31');
 
 export function routines(context) {
@@ -15,7 +17,7 @@ export function routines(context) {
     routines: pupilsOf(context).flatMap(({ child, school }) => {
       const rows = context.store.routines(child.id);
       return SCHOOL_WEEKDAYS.map((weekday) => newest(rows, school, weekday))
-        .filter(Boolean)
+        .filter((row) => row?.optionId)
         .map((row) => ({
           childId: child.id,
           weekday: row.weekday,
@@ -42,22 +44,42 @@ function validRoutine(school, routine) {
   return planValues(values);
 }
 
+/** Gives a weekday new `values` from their first possible date, unless it already has them. */
+function reviseRoutine({ store, now }, { child, school }, rows, { weekday, values, byParent }) {
+  const current = newest(rows, school, weekday);
+  if (JSON.stringify(planValues(current)) === JSON.stringify(values)) return;
+  const start = current || byParent ? routineStart(school, values, now) : ALWAYS;
+  const laterStarts = rows.filter((row) => row.weekday === weekday && row.fromDate > start);
+  for (const fromDate of [start, ...laterStarts.map((row) => row.fromDate)]) {
+    const about = { childId: child.id, schoolId: school.id, weekday, fromDate };
+    store.putRoutine({ ...about, ...values, confirmed: false, byParent });
+  }
+}
+
+/** Takes a child's week from a school file. A weekday that a parent has edited stays the parent's. */
+export function importRoutine(context, pupil, entries) {
+  const rows = context.store.routines(pupil.child.id);
+  for (const weekday of SCHOOL_WEEKDAYS) {
+    if (newest(rows, pupil.school, weekday)?.byParent) continue;
+    const entry = entries.find((candidate) => candidate.weekday === weekday);
+    const values = entry ? validRoutine(pupil.school, entry) : planValues(null);
+    reviseRoutine(context, pupil, rows, { weekday, values, byParent: false });
+  }
+}
+
 /** Saves the weekdays that are sent, all or nothing, and leaves the others alone. */
 export function saveRoutines(context, input) {
   checkItemCount(input.routines);
   const checked = input.routines.map((routine) => {
-    const { child, school } = requirePupil(context, routine?.childId);
-    return { child, school, weekday: routine.weekday, values: validRoutine(school, routine) };
+    const pupil = requirePupil(context, routine?.childId);
+    return { pupil, weekday: routine.weekday, values: validRoutine(pupil.school, routine) };
   });
-  for (const { child, school, weekday, values } of checked) {
-    const rows = context.store.routines(child.id);
-    if (JSON.stringify(planValues(newest(rows, school, weekday))) === JSON.stringify(values)) continue;
-    const start = routineStart(school, values, context.now);
-    const laterStarts = rows.filter((row) => row.weekday === weekday && row.fromDate > start);
-    for (const fromDate of [start, ...laterStarts.map((row) => row.fromDate)]) {
-      const about = { childId: child.id, schoolId: school.id, weekday, fromDate };
-      context.store.putRoutine({ ...about, ...values, confirmed: false, byParent: true });
-    }
+  for (const { pupil, weekday, values } of checked) {
+    reviseRoutine(context, pupil, context.store.routines(pupil.child.id), {
+      weekday,
+      values,
+      byParent: true,
+    });
   }
   return routines(context);
 }
@@ -68,7 +90,7 @@ export function confirmRoutines(context, { childId, weekdays = SCHOOL_WEEKDAYS }
   const rows = context.store.routines(childId);
   const chosen = SCHOOL_WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
     .map((weekday) => newest(rows, school, weekday))
-    .filter(Boolean);
+    .filter((row) => row?.optionId);
   // The school may have dropped an option since it was saved.
   for (const row of chosen) validRoutine(school, row);
   for (const row of chosen) context.store.putRoutine({ ...row, confirmed: true });

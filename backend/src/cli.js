@@ -1,0 +1,75 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { Command, Option } from 'commander';
+import dotenv from 'dotenv';
+import { readSettings } from './config/settings.js';
+import { OperatorError } from './utils/OperatorError.js';
+import { oneLine } from './utils/plainText.js';
+
+const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
+
+/** Loads a command only when it is run, so that `list` does not wait for Express. */
+const action =
+  (name) =>
+  async (...parameters) => {
+    dotenv.config({ quiet: true });
+    const settings = readSettings(process.env);
+    if (name === 'demo' || parameters.at(-1).opts().demo) settings.dataDir = join(settings.dataDir, 'demo');
+    const { run } = await import(`./commands/${name}.command.js`);
+    await run(settings, ...parameters);
+  };
+
+const demoOption = () => new Option('--demo', "use the demo's data");
+
+const program = new Command('school-pickup')
+  .description("The backend of School Pickup Planning, and the school office's commands.")
+  .version(version)
+  .addHelpText(
+    'after',
+    '\nSettings come from the environment or ./.env: PORT (3000), HOST (127.0.0.1), DATA_DIR (./data),\n' +
+      'PLATFORM_URL, SMTP_URL and those in docs/backend.md.',
+  );
+
+program.command('demo').description('serve fictional schools, dated around today').action(action('demo'));
+program.command('serve').description('serve real data, or relay to PLATFORM_URL').action(action('serve'));
+program
+  .command('import <file>')
+  .description('load or update schools, children and accounts, all or nothing')
+  .action(action('import'));
+program
+  .command('list <date>')
+  .description("print a day's dismissal list; the date is YYYY-MM-DD")
+  .addOption(new Option('--json', 'print JSON').conflicts('csv'))
+  .option('--csv', 'print CSV')
+  .option('--school <id>', 'only this school')
+  .addOption(demoOption())
+  .action(action('list'));
+program
+  .command('reset-password <email>')
+  .description('give an account a new random password and end its sessions')
+  .addOption(demoOption())
+  .action(action('resetPassword'));
+program
+  .command('backup <file>')
+  .description('copy the database to a new file; safe while the server runs')
+  .addOption(demoOption())
+  .action(action('backup'));
+
+function explain(error) {
+  if (error.code === 'EADDRINUSE') return `Port ${error.port} is already in use. Set PORT to another.`;
+  if (error.name === 'SqliteError') return `The database could not be used: ${error.message}.`;
+  return error instanceof OperatorError || error.syscall ? error.message : error.stack;
+}
+
+// A reader that leaves, as in `list | head`, is no error, and must not stop a server.
+process.stdout.on('error', (error) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(explain(error).split('\n').map(oneLine).join('\n'));
+  process.exitCode = 1;
+}

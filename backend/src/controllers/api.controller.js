@@ -1,0 +1,13 @@
+import { LANGUAGES } from '@school-pickup/core/wording/index';
+
+export const health = (_request, response) => response.json({ status: 'ok' });
+
+/** Hands one call to the platform, built in or remote, and sends its reply. */
+export const answerCall = (platform, name) => async (request, response) => {
+  const caller = {
+    session: request.session,
+    address: request.ip,
+    language: request.acceptsLanguages(LANGUAGES) || LANGUAGES[0],
+  };
+  response.json(await platform.call(name, request.input, caller));
+};

@@ -1,0 +1,35 @@
+import { CALLS } from '@school-pickup/core/api/calls';
+import compression from 'compression';
+import cors from 'cors';
+import { Router } from 'express';
+import { answerCall, health } from '../controllers/api.controller.js';
+import { authenticate } from '../middleware/authenticate.js';
+import { notFound } from '../middleware/errors.js';
+import { createGuessLimits } from '../middleware/guessLimits.js';
+import { readInput } from '../middleware/readInput.js';
+import { requestLog } from '../middleware/requestLog.js';
+
+function neverCached(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+export function apiRoutes({ platform, corsOrigins, log }) {
+  const router = Router();
+  const guessLimits = createGuessLimits();
+
+  router.use(requestLog(log), neverCached, compression());
+  if (corsOrigins.length) router.use(cors({ origin: corsOrigins }));
+
+  router.get('/health', health);
+  for (const [name, { method, path }] of Object.entries(CALLS)) {
+    router[method.toLowerCase()](
+      path,
+      name === 'signIn' ? [] : authenticate(platform),
+      readInput(name),
+      guessLimits[name] ?? [],
+      answerCall(platform, name),
+    );
+  }
+  return router.use(notFound);
+}

@@ -1,0 +1,136 @@
+import { z } from 'zod';
+import {
+  Child,
+  Item,
+  Option,
+  Plan,
+  Preferences,
+  Result,
+  Routine,
+  SavedRequest,
+  School,
+  Screening,
+} from './records.schema.js';
+import { DateText, Weekday } from './values.schema.js';
+
+const Nothing = z.object({});
+const listOf = (name, schema) => z.looseObject({ [name]: z.array(schema) });
+const text = z.string().nullish();
+const RoutineEntry = z.object({
+  childId: z.string(),
+  weekday: z.number(),
+  optionId: text,
+  earlyTime: text,
+  carNumber: text,
+  note: text,
+});
+
+/**
+ * For each call in core's table: its `input`, its `reply` and the `refusals` of its own. Where `accepts`
+ * is given, requests are held only to that, and core's rules judge the rest with a more exact answer.
+ */
+export const CALL_SCHEMAS = {
+  signIn: {
+    summary: 'Sign in',
+    input: z.object({ email: z.string().max(1000), password: z.string().max(1000) }),
+    reply: z.looseObject({
+      accountId: z.string().min(1),
+      token: z.string().min(1),
+      expiresAt: z.iso.datetime({ offset: true }),
+    }),
+    refusals: { 401: 'wrong_credentials', 403: 'no_parent_account', 429: 'too_many_attempts' },
+  },
+  signOut: { summary: 'End this session', input: Nothing, reply: Nothing },
+  changePassword: {
+    summary: "Change the password, and end the account's other sessions",
+    input: z.object({ currentPassword: z.string().max(1000), newPassword: z.string() }),
+    reply: Nothing,
+    refusals: {
+      403: 'wrong_password',
+      422: 'password_too_short, password_too_long',
+      429: 'too_many_attempts',
+    },
+  },
+  family: {
+    summary: "The account's children, their schools and the schools' options",
+    input: Nothing,
+    reply: z.looseObject({
+      children: z.array(Child),
+      schools: z.array(School),
+      options: z.array(Option),
+      serverTime: z.iso.datetime({ offset: true }),
+    }),
+  },
+  plans: {
+    summary: 'A plan for each child and school day in a range',
+    input: z.object({ from: DateText, to: DateText }),
+    accepts: z.object({ from: text, to: text }),
+    reply: listOf('plans', Plan),
+    refusals: { 400: 'request_invalid, range_invalid, range_too_long' },
+  },
+  submitChanges: {
+    summary: 'Save changes. Each item is confirmed or fails alone',
+    input: z.object({ items: z.array(Item) }),
+    accepts: z.object({ items: z.array(z.unknown()) }),
+    reply: listOf('results', Result),
+    refusals: { 413: 'too_many_items, body_too_large' },
+  },
+  lookUpChanges: {
+    summary: 'The outcomes of keys that this account has sent',
+    input: z.object({ keys: z.string().describe('Separated by commas.') }),
+    reply: listOf('results', Result),
+    refusals: { 413: 'too_many_items' },
+  },
+  previewChanges: { summary: "A change's review", input: z.looseObject({}), reply: z.looseObject({}) },
+  summary: { summary: "Today's plans", input: z.looseObject({}), reply: z.looseObject({}) },
+  requests: {
+    summary: 'Saved late arrivals and leave-and-returns',
+    input: Nothing,
+    reply: listOf('requests', SavedRequest),
+  },
+  removeRequest: {
+    summary: 'Remove a saved request',
+    input: z.object({ id: z.string() }),
+    reply: z.looseObject({ id: z.string(), status: z.literal('removed') }),
+    refusals: { 404: 'request_unknown', 409: 'deadline_passed, day_past' },
+  },
+  routines: {
+    summary: 'The usual plan of each child and weekday',
+    input: Nothing,
+    reply: listOf('routines', Routine),
+  },
+  saveRoutines: {
+    summary: 'Save the weekdays that are sent, all or nothing',
+    input: z.object({ routines: z.array(RoutineEntry) }),
+    reply: listOf('routines', Routine),
+    refusals: { 404: 'child_unknown', 413: 'too_many_items, body_too_large', 422: "a dismissal rule's code" },
+  },
+  confirmRoutines: {
+    summary: "Confirm a child's routine: the given weekdays, or all",
+    input: z.object({ childId: z.string(), weekdays: z.array(Weekday).optional() }),
+    reply: listOf('routines', Routine),
+    refusals: { 404: 'child_unknown', 422: "a dismissal rule's code" },
+  },
+  screenings: {
+    summary: 'Questions and results for each child whose school asks for them',
+    input: Nothing,
+    reply: listOf('screenings', Screening),
+  },
+  submitScreening: {
+    summary: "Answer a child's health questions",
+    input: z.object({
+      childId: z.string(),
+      date: DateText.nullish(),
+      answers: z.record(z.string(), z.boolean().nullable()),
+    }),
+    reply: Screening,
+    refusals: { 404: 'child_unknown', 409: 'screening_disabled, screening_outdated', 422: 'answers_missing' },
+  },
+  preferences: { summary: 'Whether email confirmations are on', input: Nothing, reply: Preferences },
+  savePreferences: {
+    summary: 'Turn email confirmations on or off',
+    input: z.object({ emailConfirmations: z.boolean() }),
+    reply: Preferences,
+    refusals: { 409: 'email_unavailable' },
+  },
+};

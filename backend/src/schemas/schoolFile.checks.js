@@ -1,0 +1,124 @@
+// What a schema cannot see in a school file: repeats, references and hours that contradict each other.
+import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
+import { schoolDay, weekdayHours } from '@school-pickup/core/calendar/schoolDays';
+import { offeredOption } from '@school-pickup/core/platform/family';
+import { checkRoutine } from '@school-pickup/core/rules/routine';
+import { wordingFor } from '@school-pickup/core/wording/index';
+import { Account, Child, School } from './schoolFile.schema.js';
+
+const fault = (path, message) => ({ path, message });
+
+function* repeats(values, path, field) {
+  const firstPlaces = new Map();
+  for (const [index, value] of values.entries()) {
+    if (value === undefined) continue;
+    if (!firstPlaces.has(value)) firstPlaces.set(value, index);
+    else {
+      const place = field ? [...path, index, field] : [...path, index];
+      yield fault(
+        place,
+        `duplicate ${field ?? 'id'} "${value}", first used by ${path.at(-1)}[${firstPlaces.get(value)}]`,
+      );
+    }
+  }
+}
+
+const repeatedField = (records, path, field) =>
+  repeats(
+    (records ?? []).map((record) => record?.[field]),
+    path,
+    field,
+  );
+
+function hoursProblem({ startTime, dismissalTime, latestEarlyTime }) {
+  if (!startTime) return null;
+  if (dismissalTime && dismissalTime <= startTime)
+    return `dismissal at ${dismissalTime} is not after the start at ${startTime}`;
+  if (latestEarlyTime && latestEarlyTime < startTime)
+    return `the latest early time, ${latestEarlyTime}, is before the start at ${startTime}`;
+  return null;
+}
+
+function* schoolFaults(school, path) {
+  yield* repeatedField(school.options, [...path, 'options'], 'id');
+  yield* repeatedField(school.specialDays, [...path, 'specialDays'], 'date');
+  yield* repeatedField(school.healthQuestions, [...path, 'healthQuestions'], 'id');
+  if (school.lastDay < school.firstDay) yield fault([...path, 'lastDay'], 'is before firstDay');
+  if (school.healthScreeningEnabled && !school.healthQuestions?.length) {
+    yield fault([...path, 'healthQuestions'], 'health screening is enabled, but there are no questions');
+  }
+  const hours = [
+    [path, school],
+    ...SCHOOL_WEEKDAYS.filter((day) => school.weekdayHours?.[day]).map((day) => [
+      [...path, 'weekdayHours', String(day)],
+      weekdayHours(school, day),
+    ]),
+    ...(school.specialDays ?? []).map(({ date }, index) => [
+      [...path, 'specialDays', index],
+      schoolDay(school, date),
+    ]),
+  ];
+  for (const [place, day] of hours) if (hoursProblem(day)) yield fault(place, hoursProblem(day));
+}
+
+function* routineFaults(routine, school, path) {
+  yield* repeatedField(routine, path, 'weekday');
+  for (const [index, entry] of routine.entries()) {
+    const option = offeredOption(school, entry.optionId);
+    if (!option) {
+      yield fault(
+        [...path, index, 'optionId'],
+        `unknown option "${entry.optionId}" at school "${school.id}"`,
+      );
+      continue;
+    }
+    for (const problem of checkRoutine(entry, school, option).problems) {
+      yield fault([...path, index, problem.field], wordingFor('en', false).problem(problem));
+    }
+  }
+}
+
+/**
+ * Faults as `{path, message}`. When the file as a whole was not `parsed`, each record that is sound by
+ * itself is still checked, so that one run names as many faults as it can.
+ */
+export function* crossCheck(file, { parsed }) {
+  const listOf = (name) => (Array.isArray(file?.[name]) ? file[name] : []);
+  const sound = (name, schema) =>
+    parsed ? file[name] : listOf(name).map((record) => schema.safeParse(record).data);
+  const [schools, children, accounts] = [
+    sound('schools', School),
+    sound('children', Child),
+    sound('accounts', Account),
+  ];
+  const idsOf = (name, records) =>
+    listOf(name).map(
+      (record, index) => records[index]?.id ?? (typeof record?.id === 'string' ? record.id : undefined),
+    );
+  const [schoolIds, childIds] = [idsOf('schools', schools), idsOf('children', children)];
+
+  yield* repeats(schoolIds, ['schools'], 'id');
+  for (const [index, school] of schools.entries())
+    if (school) yield* schoolFaults(school, ['schools', index]);
+
+  yield* repeats(childIds, ['children'], 'id');
+  const schoolsById = new Map(schoolIds.map((id, index) => [id, schools[index]]));
+  for (const [index, child] of children.entries()) {
+    if (!child) continue;
+    const school = schoolsById.get(child.schoolId);
+    if (school) yield* routineFaults(child.routine ?? [], school, ['children', index, 'routine']);
+    else if (!schoolsById.has(child.schoolId)) {
+      yield fault(['children', index, 'schoolId'], `unknown school "${child.schoolId}"`);
+    }
+  }
+
+  yield* repeatedField(accounts, ['accounts'], 'email');
+  const knownChildren = new Set(childIds);
+  for (const [index, account] of accounts.entries()) {
+    const path = ['accounts', index, 'childIds'];
+    yield* repeats(account?.childIds ?? [], path);
+    for (const [position, id] of (account?.childIds ?? []).entries()) {
+      if (!knownChildren.has(id)) yield fault([...path, position], `unknown child "${id}"`);
+    }
+  }
+}

@@ -1,0 +1,119 @@
+import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
+import { OPTION_KINDS } from '@school-pickup/core/rules/option';
+import { checkNewPassword, normalEmail } from '@school-pickup/core/rules/password';
+import { wordingFor } from '@school-pickup/core/wording/index';
+import { z } from 'zod';
+import { canonicalZone } from '../utils/zones.js';
+import { DateText, HOURS, TimeText, Weekday } from './values.schema.js';
+
+// Objects are strict: a misspelt "cutofTime" must not pass as a day with no cutoff of its own.
+const Text = z.string().trim().min(1, 'is empty');
+const Id = Text.max(100).refine(
+  (id) => id.isWellFormed() && !/\p{Cc}/u.test(id),
+  'has an unprintable character',
+);
+const Flag = z.boolean().default(false);
+const blankAsAbsent = (schema) =>
+  z.preprocess((value) => (value === '' || value === null ? undefined : value), schema.optional());
+
+const Zone = Text.refine(canonicalZone, {
+  error: ({ input }) => `"${input}" is not a time zone; use a name like America/New_York`,
+})
+  // "EST" and the like are accepted by Intl but ignore summer time, which would move every cutoff by an hour.
+  .refine((name) => name.includes('/') || name === 'UTC' || !canonicalZone(name), {
+    error: ({ input }) => `"${input}" is an abbreviation; use a name like America/New_York`,
+  })
+  .transform(canonicalZone);
+
+const Option = z.strictObject({
+  id: Id,
+  label: Text,
+  kind: z.enum(OPTION_KINDS),
+  hint: blankAsAbsent(Text),
+  supportsEarlyTime: Flag,
+  supportsCarNumber: Flag,
+  requiresEarlyTime: z.boolean().optional(),
+  requiresCarNumber: z.boolean().optional(),
+  requiresNote: z.boolean().optional(),
+  weekdays: blankAsAbsent(z.array(Weekday).min(1, 'is empty; leave it out for every day')),
+  cutoffTime: blankAsAbsent(TimeText),
+});
+
+export const School = z.strictObject({
+  id: Id,
+  name: Text,
+  phone: blankAsAbsent(Text),
+  address: blankAsAbsent(Text),
+  busRouteUrl: blankAsAbsent(z.url({ protocol: /^https?$/, error: 'must be an http or https address' })),
+  timezone: Zone,
+  ...HOURS,
+  cutoffTime: TimeText,
+  firstDay: blankAsAbsent(DateText),
+  lastDay: blankAsAbsent(DateText),
+  allowsRestoreUsual: Flag,
+  healthScreeningEnabled: Flag,
+  healthQuestions: blankAsAbsent(z.array(z.strictObject({ id: Id, text: Text, clearedAnswer: z.boolean() }))),
+  weekdayHours: blankAsAbsent(
+    z.strictObject(Object.fromEntries(SCHOOL_WEEKDAYS.map((day) => [day, z.strictObject(HOURS).optional()]))),
+  ),
+  specialDays: blankAsAbsent(
+    z.array(
+      z.strictObject({
+        date: DateText,
+        label: blankAsAbsent(Text),
+        closed: z.boolean().optional(),
+        ...HOURS,
+      }),
+    ),
+  ),
+  options: z.array(Option),
+});
+
+export const Child = z.strictObject({
+  id: Id,
+  schoolId: Id,
+  firstName: Text,
+  lastName: blankAsAbsent(Text),
+  routine: z
+    .array(
+      z.strictObject({
+        weekday: Weekday,
+        optionId: Id,
+        earlyTime: z.string().nullish(),
+        carNumber: z.string().nullish(),
+        note: z.string().nullish(),
+      }),
+    )
+    .nullish(),
+});
+
+const Password = z.string().refine((password) => !checkNewPassword(password), {
+  error: ({ input }) => wordingFor('en').problem(checkNewPassword(input)),
+});
+
+export const Account = z
+  .strictObject({
+    email: z
+      .string()
+      .overwrite(normalEmail)
+      .max(254)
+      .regex(/^[^\s\p{C}@,;<>"]+@[^\s\p{C}@,;<>"]+$/u, 'must be one email address'),
+    password: blankAsAbsent(Password),
+    passwordHash: blankAsAbsent(
+      z
+        .string()
+        .regex(/^\$2[aby]\$(0[4-9]|1[0-5])\$[./A-Za-z0-9]{53}$/, 'must be a bcrypt hash of cost 4 to 15'),
+    ),
+    role: z.enum(['parent', 'staff']),
+    childIds: z.array(Id),
+  })
+  .refine(
+    ({ password, passwordHash }) => !(password && passwordHash),
+    'has both a password and a passwordHash',
+  );
+
+export const SchoolFile = z.strictObject({
+  schools: z.array(School).min(1, 'is empty'),
+  children: z.array(Child),
+  accounts: z.array(Account),
+});

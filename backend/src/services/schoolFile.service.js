@@ -1,0 +1,38 @@
+import { readFileSync } from 'node:fs';
+import { z } from 'zod';
+import { crossCheck } from '../schemas/schoolFile.checks.js';
+import { SchoolFile } from '../schemas/schoolFile.schema.js';
+import { OperatorError } from '../utils/OperatorError.js';
+import { counted, oneLine } from '../utils/plainText.js';
+
+/** "children[3].routine[0].optionId (c4)": the path, and the id that is easier to search for. */
+function placeOf(file, path) {
+  const record = path.length > 1 ? file[path[0]][path[1]] : null;
+  const name = record?.id ?? record?.email;
+  return (z.core.toDotPath(path) || 'the file') + (typeof name === 'string' ? ` (${name})` : '');
+}
+
+export class SchoolFileError extends OperatorError {
+  constructor(file, faults) {
+    const lines = faults.map(({ path, message }) => oneLine(`  ${placeOf(file, path)}: ${message}`));
+    super([`Nothing was imported. The file has ${counted(faults.length, 'fault')}:`, ...lines].join('\n'));
+  }
+}
+
+function plainMessage(issue) {
+  if (issue.code === 'unrecognized_keys')
+    return `unknown field ${issue.keys.map((key) => `"${key}"`).join(', ')}`;
+  return issue.input === undefined ? 'is missing' : undefined;
+}
+
+/** The file with its values tidied, or a SchoolFileError that names every fault. */
+export function checkSchoolFile(content) {
+  const { data, error } = SchoolFile.safeParse(content, { error: plainMessage });
+  const faults = [...(error?.issues ?? []), ...crossCheck(data ?? content, { parsed: Boolean(data) })];
+  if (faults.length) throw new SchoolFileError(content, faults);
+  return data;
+}
+
+export function readSchoolFile(path) {
+  return checkSchoolFile(JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path))));
+}

@@ -1,0 +1,76 @@
+import { createHash, createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import { Refusal } from '@school-pickup/core/api/Refusal';
+import { checkNewPassword, normalEmail } from '@school-pickup/core/rules/password';
+import jwt from 'jsonwebtoken';
+import { createAccountTable } from '../db/accounts.js';
+import { keepMeta } from '../db/database.js';
+import { decoyHash, hashPassword, passwordMatches } from './password.service.js';
+
+const SESSION_SECONDS = 90 * 86_400;
+
+// Only this digest is stored, so a copy of the database is not enough to make a token.
+const digest = (sessionId) => createHash('sha256').update(sessionId).digest('base64url');
+
+/** Sign-in for the built-in platform. A token is a signed JWT that names a row in `sessions`. */
+export function createSessions({ db, write, now, bcryptCost }) {
+  const accounts = createAccountTable(db);
+  const secret = createSecretKey(keepMeta(db, 'signingSecret', randomBytes(32).toString('hex')), 'hex');
+  const seconds = () => Math.floor(now() / 1000);
+
+  function liveSession(idHash) {
+    const session = accounts.session(idHash);
+    if (!session) throw new Refusal(401, 'session_expired');
+    return session;
+  }
+
+  function claimsOf(token) {
+    try {
+      return jwt.verify(token, secret, { algorithms: ['HS256'], clockTimestamp: seconds() });
+    } catch {
+      throw new Refusal(401, 'session_expired');
+    }
+  }
+
+  function open({ id: accountId }) {
+    const claims = { jti: randomUUID(), iat: seconds(), exp: seconds() + SESSION_SECONDS };
+    const expiresAt = claims.exp * 1000;
+    accounts.addSession({ idHash: digest(claims.jti), accountId, expiresAt }, now());
+    return { accountId, token: jwt.sign(claims, secret), expiresAt: new Date(expiresAt).toISOString() };
+  }
+
+  async function signIn({ email, password }) {
+    const checkedHash = accounts.byEmail(normalEmail(email))?.passwordHash ?? decoyHash(bcryptCost);
+    if (!(await passwordMatches(password, checkedHash))) throw new Refusal(401, 'wrong_credentials');
+    return write(() => {
+      // A reset or an import may have landed while the password was being checked.
+      const account = accounts.byEmail(normalEmail(email));
+      if (account.passwordHash !== checkedHash) throw new Refusal(401, 'wrong_credentials');
+      if (account.role !== 'parent') throw new Refusal(403, 'no_parent_account');
+      return open(account);
+    });
+  }
+
+  async function signOut(_input, { idHash }) {
+    await write(() => accounts.endSession(idHash));
+    return {};
+  }
+
+  async function changePassword({ currentPassword, newPassword }, { accountId, idHash }) {
+    const known = await passwordMatches(currentPassword, accounts.byId(accountId).passwordHash);
+    if (!known) throw new Refusal(403, 'wrong_password');
+    const problem = checkNewPassword(newPassword);
+    if (problem) throw Refusal.of(422, problem);
+    const passwordHash = await hashPassword(newPassword, bcryptCost);
+    await write(() => {
+      liveSession(idHash);
+      accounts.setPassword(accountId, passwordHash, { changed: true, keptSession: idHash });
+    });
+    return {};
+  }
+
+  return {
+    authenticate: (token) => liveSession(digest(claimsOf(token).jti)),
+    liveSession,
+    calls: { signIn, signOut, changePassword },
+  };
+}
