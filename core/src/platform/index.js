@@ -3,10 +3,22 @@ import { family } from './family.js';
 import { screenings, submitScreening } from './health.js';
 import { plans } from './plans.js';
 import { preferences, savePreferences } from './preferences.js';
+import { previewChanges } from './preview.js';
 import { removeRequest, requests } from './requests.js';
 import { confirmRoutines, routines, saveRoutines } from './routines.js';
+import { summary } from './summary.js';
 
-const READS = { family, plans, lookUpChanges, requests, routines, screenings, preferences };
+const READS = {
+  family,
+  plans,
+  lookUpChanges,
+  requests,
+  routines,
+  screenings,
+  preferences,
+  summary,
+  previewChanges,
+};
 const WRITES = {
   submitChanges,
   removeRequest,

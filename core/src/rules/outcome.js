@@ -1,7 +1,7 @@
 import { groupBy } from '../lists.js';
 import { TEXT_READERS, TIME_CHECKS, isRequestKind } from './item.js';
 
-const COMPARED_FIELDS = ['optionId', ...Object.keys(TIME_CHECKS), ...Object.keys(TEXT_READERS)];
+export const COMPARED_FIELDS = ['optionId', ...Object.keys(TIME_CHECKS), ...Object.keys(TEXT_READERS)];
 
 function sentValue(item, field) {
   const raw = item[field] || null;

@@ -1,4 +1,7 @@
+import summary from './summary.en.js';
+
 export default {
+  summary,
   am: 'AM',
   pm: 'PM',
   list: '{{first}} and {{last}}',

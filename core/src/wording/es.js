@@ -1,4 +1,7 @@
+import summary from './summary.es.js';
+
 export default {
+  summary,
   am: 'a. m.',
   pm: 'p. m.',
   list: '{{first}} y {{last}}',

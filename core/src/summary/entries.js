@@ -1,0 +1,92 @@
+// A widget cannot work anything out, so it gets an entry for each moment at which its text changes.
+import { instantAt } from '../calendar/clock.js';
+import { datesFrom } from '../calendar/dates.js';
+import { rolloverAt, schoolDay, schoolToday, shownDate } from '../calendar/schoolDays.js';
+import { slotFor } from '../editor/slots.js';
+import { STALE_AFTER_MS } from '../family.js';
+import { unique } from '../lists.js';
+import { TODAY_PATH, appLink, changePath, dayPath } from '../links.js';
+import { capitalised } from '../wording/index.js';
+import { closingText, describeDay, fetchMoment } from './days.js';
+import { deadlineSentences, withFullStop } from './sentences.js';
+
+const DAYS_TRUSTED = 7;
+const TIME_FIELDS = ['earlyTime', 'dismissalTime'];
+
+/** An entry that shows no plan, only what to do. */
+export const messageEntry = (from, message) => ({
+  from,
+  date: '',
+  dateText: '',
+  stale: false,
+  status: '',
+  spokenStatus: '',
+  message,
+  link: appLink(TODAY_PATH),
+  children: [],
+  sentences: [],
+});
+
+function childRow(source, slot) {
+  const { wording } = source;
+  const { child, date, blocked } = slot;
+  const { plan, requests, warning } = describeDay(source, slot);
+  const time = plan.details.find(({ field }) => TIME_FIELDS.includes(field));
+  const closed = slot.day.open ? wording.t('summary.closed') : '';
+  return {
+    id: child.id,
+    name: child.firstName,
+    title: plan.title,
+    time: time?.text ?? '',
+    details: plan.details.filter((detail) => detail !== time).map(({ text }) => text),
+    requests: requests.map(({ title }) => title),
+    warning,
+    deadline: blocked ? closed : closingText(source, slot),
+    link: appLink(dayPath(date, child.id)),
+    changeLink: blocked ? '' : appLink(changePath({ childIds: [child.id], dates: [date] })),
+  };
+}
+
+function planEntry(source, from, moment) {
+  const { wording, family, fetchedAt, rolloverTime } = source;
+  const date = shownDate(family.schools, from, rolloverTime);
+  const slots = family.children.map((child) => slotFor(family, child, date, from));
+  const stale = from - fetchedAt > STALE_AFTER_MS;
+  const freshness = stale ? 'stale' : 'updated';
+  return {
+    ...messageEntry(from, ''),
+    date,
+    dateText: capitalised(wording.date(date, 'short')),
+    stale,
+    status: wording.t(`summary.${freshness}`, { moment }),
+    spokenStatus: withFullStop(wording.t(`summary.spoken.${freshness}`, { moment })),
+    children: slots.map((slot) => childRow(source, slot)),
+    sentences: deadlineSentences(source, slots),
+  };
+}
+
+function turningPoints({ family, now, rolloverTime }) {
+  return family.schools.flatMap((school) =>
+    datesFrom(schoolToday(school, now), DAYS_TRUSTED + 1).flatMap((date) => {
+      const day = schoolDay(school, date);
+      const times = ['00:00', day.cutoffTime, rolloverAt(day, rolloverTime)].filter(Boolean);
+      return times.map((time) => instantAt(school, date, time));
+    }),
+  );
+}
+
+const textOf = (entry) => JSON.stringify({ ...entry, from: 0 });
+
+/** Entries in order, each true from its `from` until the next. The last says to open the app. */
+export function timeline(source) {
+  const { wording, family, fetchedAt, now } = source;
+  if (!family.children.length) return [messageEntry(now, wording.t('summary.noChildren'))];
+  const end = Math.max(now, fetchedAt + DAYS_TRUSTED * 86_400_000);
+  const moment = fetchMoment(source);
+  const entries = unique([now, fetchedAt + STALE_AFTER_MS + 1000, ...turningPoints(source)])
+    .filter((from) => from >= now && from < end)
+    .sort((a, b) => a - b)
+    .map((from) => planEntry(source, from, moment))
+    .filter((entry, index, all) => index === 0 || textOf(entry) !== textOf(all[index - 1]));
+  return [...entries, messageEntry(end, wording.t('summary.expired'))];
+}
