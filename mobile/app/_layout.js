@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { Provider, useSelector } from 'react-redux';
+import { PlainStack } from '@/components/PlainStack';
+import { TextProvider } from '@/components/TextProvider';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import { createAppStore, runStore } from '@/store';
+
+function Screens() {
+  const fontsReady = useAppFonts();
+  const started = useSelector((state) => state.session.status !== 'starting');
+  return fontsReady && started ? <PlainStack /> : null;
+}
+
+export default function App() {
+  const [store] = useState(createAppStore);
+  useEffect(() => runStore(store), [store]);
+  return (
+    <Provider store={store}>
+      <TextProvider>
+        <StatusBar style="dark" />
+        <Screens />
+      </TextProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,50 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { SignInForm } from '@/components/auth/SignInForm';
+import { Banner, Button, Screen, Text } from '@/components/ui';
+import { useText } from '@/hooks/useText';
+import { switchAccount } from '@/store/actions/session';
+import { savedPlansViewed } from '@/store/slices/sessionSlice';
+import { goBack } from '@/utils/navigation';
+
+export default function SignIn() {
+  const { t, explain } = useText();
+  const dispatch = useDispatch();
+  const expired = useSelector((state) => state.session.status === 'expired');
+  const hasPlans = useSelector((state) => Boolean(state.plans.family));
+  const unconfirmed = useSelector((state) => state.drafts.length);
+  return (
+    <Screen
+      title={t('auth.signIn')}
+      subtitle={t('auth.signInSubtitle')}
+      onBack={expired ? null : () => goBack('/auth/welcome')}
+    >
+      {expired && (
+        <Banner
+          alert
+          tone="warning"
+          title={explain({ code: 'session_expired' })}
+          message={unconfirmed > 0 && t('auth.unconfirmed', { count: unconfirmed })}
+        >
+          {hasPlans && (
+            <Button
+              small
+              variant="outline"
+              title={t('auth.viewSaved')}
+              onPress={() => dispatch(savedPlansViewed(true))}
+            />
+          )}
+          <Button
+            small
+            variant="outline"
+            title={t('auth.forget')}
+            onPress={() => dispatch(switchAccount())}
+          />
+        </Banner>
+      )}
+      <SignInForm />
+      <Text variant="secondary" className="text-center">
+        {t('auth.independent')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { wordingFor } from '@school-pickup/core/wording/index';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useSelector } from 'react-redux';
+import { TextContext } from '@/hooks/useText';
+import { deviceUses12Hours } from '@/services/locale.service';
+import { selectLanguage } from '@/store/selectors';
+import { i18n } from '@/texts';
+
+/** One subscription to i18next for the whole app; components read it through useText. */
+export function TextProvider({ children }) {
+  const language = useSelector(selectLanguage);
+  const { t: translate } = useTranslation(undefined, { i18n, lng: language });
+
+  const text = useMemo(() => {
+    const wording = wordingFor(language, deviceUses12Hours());
+    const t = (key, values) => translate(key, { lng: language, count: values?.count, replace: values });
+    const explain = ({ code = 'unexpected', details, reason }) => {
+      if (i18n.exists(`error.${code}`)) return t(`error.${code}`);
+      // A platform's own code comes with its own words.
+      return !wording.knows(code) && typeof reason === 'string'
+        ? reason
+        : wording.problem({ ...details, code });
+    };
+    return { t, wording, explain };
+  }, [language, translate]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  return <TextContext.Provider value={text}>{children}</TextContext.Provider>;
+}

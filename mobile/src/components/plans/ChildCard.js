@@ -1,0 +1,94 @@
+import { describeRequest } from '@school-pickup/core/wording/describe';
+import { useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { Badge, Box, Button, Card, Icon, Row, Text, Touchable, Wrap } from '@/components/ui';
+import { usePlans } from '@/hooks/usePlans';
+import { useText } from '@/hooks/useText';
+import { selectReadOnly, selectRequestsAt } from '@/store/selectors';
+import { openEditor } from '@/utils/navigation';
+import { Avatar } from './Avatar';
+import { Description } from './Description';
+import { DraftNotice } from './DraftNotice';
+
+const DRAFTS_SHOWN_AT_FIRST = 2;
+
+/** The card's own date comes first, then the others in order. */
+function Drafts({ childId, date }) {
+  const { t } = useText();
+  const [showAll, setShowAll] = useState(false);
+  const drafts = useSelector(
+    (state) => state.drafts.filter(({ item }) => item.childId === childId),
+    shallowEqual,
+  );
+  const rank = ({ item }) => (item.date === date ? '' : item.date);
+  const sorted = [...drafts].sort((a, b) => rank(a).localeCompare(rank(b)));
+  const shown = showAll ? sorted : sorted.slice(0, DRAFTS_SHOWN_AT_FIRST);
+  const hidden = sorted.length - shown.length;
+  return (
+    <>
+      {shown.map((draft) => (
+        <DraftNotice key={draft.item.key} draft={draft} />
+      ))}
+      {hidden > 0 && (
+        <Button
+          small
+          variant="ghost"
+          title={t('draft.more', { count: hidden })}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+    </>
+  );
+}
+
+/** One child's plan for one date. `onOpen` makes the plan tappable; children are further buttons. */
+export function ChildCard({ child, date, onOpen, children }) {
+  const { t, wording } = useText();
+  const { school, day, plan, option, description } = usePlans().standing(child, date);
+  const requests = useSelector(selectRequestsAt)({ childId: child.id, date });
+  const readOnly = useSelector(selectReadOnly);
+  const Body = onOpen ? Touchable : Box;
+
+  return (
+    <Card>
+      <Body className="gap-3" onPress={onOpen}>
+        <Row>
+          <Avatar childId={child.id} />
+          <Box className="flex-1">
+            <Wrap className="gap-y-0">
+              <Text variant="section" className="max-w-full" heading={onOpen ? undefined : 2}>
+                {child.firstName}
+              </Text>
+              {day.open && plan?.isUsual === false && (
+                <Badge icon="create-outline" title={t('plan.changed')} />
+              )}
+            </Wrap>
+            <Text variant="secondary">
+              {day.open && day.label ? `${school.name} · ${day.label}` : school.name}
+            </Text>
+          </Box>
+          {onOpen && <Icon name="chevron-forward" size={18} ink="gray-500" />}
+        </Row>
+        <Description description={description} kind={option?.kind} />
+        {requests.map((request) => (
+          <Description key={request.id} description={describeRequest(wording, request)} kind={request.kind} />
+        ))}
+      </Body>
+      <Drafts childId={child.id} date={date} />
+      <Wrap>
+        {!readOnly && day.open && (
+          <Button
+            small
+            variant="tinted"
+            icon="create-outline"
+            className="grow"
+            title={t('plan.change')}
+            aria-label={t('plan.changeFor', { name: child.firstName })}
+            onPress={() => openEditor({ child: child.id, date })}
+          />
+        )}
+        {children}
+      </Wrap>
+    </Card>
+  );
+}

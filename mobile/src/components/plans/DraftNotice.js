@@ -1,0 +1,82 @@
+import { findChild, findOption } from '@school-pickup/core/family';
+import { describeItem, inOneLine } from '@school-pickup/core/wording/describe';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner, Button } from '@/components/ui';
+import { usePlans } from '@/hooks/usePlans';
+import { useText } from '@/hooks/useText';
+import { refresh } from '@/store/actions/refresh';
+import { selectReadOnly } from '@/store/selectors';
+import { draftsDiscarded } from '@/store/slices/draftsSlice';
+import { openEditor } from '@/utils/navigation';
+import { CallButton } from './CallButton';
+
+/** A change that is not confirmed, with the plan that stands and what the parent can do about it. */
+export function DraftNotice({
+  draft,
+  onEdit = () => openEditor({ draft: draft.item.key }),
+  discardable = true,
+}) {
+  const { t, wording, explain } = useText();
+  const dispatch = useDispatch();
+  const { family, standing } = usePlans();
+  const readOnly = useSelector(selectReadOnly);
+  const checking = useSelector((state) => state.sync.refreshing);
+  const { item, status, missing } = draft;
+  const child = findChild(family, item.childId);
+  if (!child) return null;
+
+  const { school, day, description } = standing(child, item.date);
+  const option = findOption(family, school.id, item.optionId);
+  const asked = t('draft.asked', {
+    date: wording.date(item.date, 'short'),
+    change: inOneLine(describeItem(wording, { item, option, day })),
+  });
+  if (status === 'submitting')
+    return <Banner tone="neutral" icon="time-outline" title={t('draft.sending')} message={asked} />;
+
+  const about = `${child.firstName}, ${wording.date(item.date)}`;
+  const button = (name, onPress, props) => (
+    <Button
+      small
+      variant="outline"
+      title={t(name)}
+      aria-label={`${t(name)}: ${about}`}
+      onPress={onPress}
+      {...props}
+    />
+  );
+  const undecided = status === 'unknown' && !missing;
+  const stands = inOneLine({
+    ...description,
+    details: description.details.filter(({ field }) => field !== 'dismissalTime'),
+  });
+  const lines = undecided
+    ? [t('draft.mayBeSaved'), t('draft.lastKnown', { plan: stands })]
+    : [status === 'failed' ? explain(draft) : t('draft.missing')];
+
+  return (
+    <Banner
+      tone={status === 'failed' ? 'danger' : 'warning'}
+      title={
+        status === 'failed'
+          ? t('draft.failed', { plan: stands })
+          : undecided
+            ? t('draft.unknown')
+            : t('draft.notFound', { plan: stands })
+      }
+      lines={[...lines, asked]}
+    >
+      {!readOnly &&
+        status === 'unknown' &&
+        button('draft.check', () => dispatch(refresh()), { busy: checking })}
+      {!readOnly && !undecided && button('draft.edit', onEdit)}
+      {!readOnly &&
+        !undecided &&
+        discardable &&
+        button('draft.discard', () => dispatch(draftsDiscarded([item.key])))}
+      {(status === 'unknown' || /deadline|day_past|not_saved/.test(draft.code)) && (
+        <CallButton school={school} />
+      )}
+    </Banner>
+  );
+}

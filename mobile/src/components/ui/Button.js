@@ -1,0 +1,58 @@
+import { ActivityIndicator } from 'react-native';
+import { color } from '@/utils/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { frame: 'bg-indigo-600', ink: 'white' },
+  tinted: { frame: 'bg-indigo-50', ink: 'indigo-700' },
+  outline: { frame: 'border border-gray-300 bg-white', ink: 'gray-700' },
+  danger: { frame: 'bg-red-700', ink: 'white' },
+  ghost: { frame: '', ink: 'indigo-700' },
+  disabled: { frame: 'bg-gray-200', ink: 'gray-600' },
+};
+
+export function Button({ title, icon, variant = 'primary', small, busy, disabled, className, ...props }) {
+  const { frame, ink } = VARIANTS[disabled ? 'disabled' : variant];
+  return (
+    <Touchable
+      disabled={disabled || busy}
+      aria-busy={busy}
+      className={[
+        'max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2',
+        small ? 'px-3' : 'min-h-[52px] px-4',
+        frame,
+        className,
+      ]}
+      {...props}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color(ink)} />
+      ) : (
+        icon && <Icon name={icon} size={18} ink={ink} />
+      )}
+      <Text variant={small ? 'label' : 'button'} className={`shrink text-center text-${ink}`}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A square tile with an icon; `label` is its spoken name. */
+export function IconButton({ icon, label, primary, busy, className, ...props }) {
+  const ink = primary ? 'white' : props.disabled ? 'gray-400' : 'gray-900';
+  return (
+    <Touchable
+      aria-label={label}
+      className={[
+        'items-center justify-center rounded-xl',
+        primary ? 'bg-indigo-600' : 'bg-gray-100',
+        className,
+      ]}
+      {...props}
+    >
+      {busy ? <ActivityIndicator aria-hidden color={color(ink)} /> : <Icon name={icon} size={22} ink={ink} />}
+    </Touchable>
+  );
+}

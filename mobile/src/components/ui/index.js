@@ -1,0 +1,17 @@
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Box, Card, Row, Wrap } from './Box';
+export { Button, IconButton } from './Button';
+export { Chip, ChipGroup } from './Chip';
+export { Columns } from './Columns';
+export { Dialog, LeaveDialog } from './Dialog';
+export { EmptyState, Loading } from './EmptyState';
+export { Field, FieldLine } from './Field';
+export { Icon } from './Icon';
+export { IconTile } from './IconTile';
+export { ListRow, SwitchRow } from './ListRow';
+export { Pager } from './Pager';
+export { Screen } from './Screen';
+export { Section } from './Section';
+export { Text } from './Text';
+export { Touchable } from './Touchable';

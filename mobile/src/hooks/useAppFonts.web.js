@@ -1,0 +1,2 @@
+// The page itself loads the fonts, beside the script.
+export const useAppFonts = () => true;

@@ -1,0 +1,81 @@
+import { requestFor } from '@school-pickup/core/api/calls';
+import axios from 'axios';
+import { apiAddress } from './apiAddress.service';
+
+const TIMEOUT_MS = 15_000;
+
+/**
+ * A call that gave no answer to use. Besides the backend's codes there are 'offline' (no reply),
+ * 'unreadable', 'insecure_backend' and 'signed_out' (the reply is for an account that has left).
+ * It holds nothing of the request, so it is safe to report.
+ */
+export class ApiError extends Error {
+  constructor(code, { status, details } = {}) {
+    super(code);
+    this.code = code;
+    this.status = status;
+    this.details = details;
+  }
+
+  /** The backend itself turned the call down, so nothing was saved. */
+  get refused() {
+    return (
+      this.code === 'insecure_backend' ||
+      (this.status >= 400 && this.status < 500 && this.code !== 'unreadable')
+    );
+  }
+}
+
+const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null });
+
+// A new object for each session, so that a late reply can tell that its session is gone.
+let connection = {};
+
+/** `adapter` is the sample family's; `onExpired` hears of a 401. With no argument, disconnects. */
+export function connect({ token, adapter, onExpired } = {}) {
+  connection = { token, adapter, onExpired };
+}
+
+http.interceptors.request.use(
+  (request) => {
+    const { token, adapter } = request.connection;
+    if (token) request.headers.Authorization = `Bearer ${token}`;
+    return adapter ? { ...request, adapter } : request;
+  },
+  null,
+  { synchronous: true },
+);
+
+function errorFor({ status, data }, hadToken) {
+  if (status === 401) return new ApiError(hadToken ? 'session_expired' : 'wrong_credentials', { status });
+  if (typeof data?.code === 'string') return new ApiError(data.code, { status, details: data.details });
+  return new ApiError(status >= 500 ? 'platform_unavailable' : 'unreadable', { status });
+}
+
+/** Makes one of the calls in core's table, and gives the reply's body or throws an ApiError. */
+export async function call(name, input) {
+  const used = connection;
+  const baseURL = apiAddress();
+  if (!baseURL && !used.adapter) throw new ApiError('insecure_backend');
+
+  const response = await http
+    .request({ ...requestFor(name, input), baseURL, connection: used })
+    .catch((error) => {
+      if (!axios.isAxiosError(error)) throw error;
+    });
+  if (used !== connection) throw new ApiError('signed_out');
+  if (!response) throw new ApiError('offline');
+  if (response.status === 204) return {};
+  if (response.status < 300 && response.data && typeof response.data === 'object') return response.data;
+
+  const error = errorFor(response, Boolean(used.token));
+  if (error.code === 'session_expired') used.onExpired?.();
+  throw error;
+}
+
+/** `call`, for a reply that must hold the named lists. */
+export async function callForLists(name, lists, input) {
+  const reply = await call(name, input);
+  if (!lists.every((list) => Array.isArray(reply[list]))) throw new ApiError('unreadable');
+  return reply;
+}

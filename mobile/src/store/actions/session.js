@@ -1,0 +1,93 @@
+import { SAMPLE_SIGN_IN } from '@school-pickup/core/sample/schoolFile';
+import { normalEmail } from '@school-pickup/core/rules/password';
+import { ApiError, call, connect } from '@/services/api.service';
+import { newSampleAdapter } from '@/services/sample.service';
+import { readRecord, removeRecords } from '@/services/storage.service';
+import { readToken, removeToken, saveToken } from '@/services/token.service';
+import { selectLanguage } from '../selectors';
+import { accountClosed, accountOpened, sessionExpired } from '../slices/sessionSlice';
+import { settingsLoaded } from '../slices/settingsSlice';
+import { recordStored } from '../slices/syncSlice';
+import { readAccountRecords, storeRecord } from './records';
+import { refresh } from './refresh';
+
+const reportingFailure = (name, work) => (dispatch) =>
+  work.then(
+    () => dispatch(recordStored({ name, saved: true })),
+    () => dispatch(recordStored({ name, saved: false })),
+  );
+
+const expire = () => (dispatch) => {
+  connect();
+  dispatch(sessionExpired());
+  dispatch(reportingFailure('token', removeToken()));
+};
+
+const open = (session, token) => (dispatch) => {
+  connect({ token, onExpired: () => dispatch(expire()) });
+  dispatch(accountOpened({ ...session, status: token ? 'active' : 'expired' }));
+  dispatch(refresh());
+};
+
+/** Opens what the device has saved. Nothing here waits for the network. */
+export const start = () => async (dispatch) => {
+  const [settings, session, token] = await Promise.all([
+    readRecord('settings'),
+    readRecord('session'),
+    readToken().catch(() => null),
+  ]);
+  dispatch(settingsLoaded(settings));
+  if (session?.accountId) {
+    dispatch(open({ ...session, saved: await readAccountRecords(session.accountId) }, token));
+    return;
+  }
+  connect();
+  // The keychain outlives the app, so a token with no session beside it is from an earlier install.
+  if (token) dispatch(reportingFailure('token', removeToken()));
+  dispatch(accountClosed());
+};
+
+/** Takes the account off the device, offline too. Only its presets stay, for when it returns. */
+export const signOut = (next) => async (dispatch, getState) => {
+  const { accountId, isSample, status } = getState().session;
+  // The device is cleared whether or not the backend hears of it.
+  if (status === 'active') call('signOut').catch(() => {});
+  connect();
+  if (isSample) dispatch(settingsLoaded(await readRecord('settings')));
+  dispatch(accountClosed(next));
+  if (isSample || !accountId) return;
+  const removals = [
+    removeToken(),
+    removeRecords(['drafts', 'profile', 'plans'], accountId),
+    removeRecords(['session']),
+  ];
+  await dispatch(reportingFailure('session', Promise.all(removals)));
+};
+
+export const switchAccount = () => signOut({ entrance: '/auth/sign-in' });
+
+/** Throws an ApiError when the backend says no. */
+export const signIn = (typedEmail, password) => async (dispatch, getState) => {
+  const email = normalEmail(typedEmail);
+  const { accountId, token, expiresAt } = await call('signIn', { email, password });
+  if (!accountId || typeof token !== 'string') throw new ApiError('unreadable');
+
+  const returning = getState().session.accountId === accountId;
+  if (!returning && getState().session.accountId) await dispatch(switchAccount());
+  const session = { accountId, email, expiresAt };
+  const saved = returning ? undefined : await readAccountRecords(accountId);
+  await dispatch(storeRecord('session', session));
+  await dispatch(reportingFailure('token', saveToken(token)));
+  dispatch(open({ ...session, saved }, token));
+};
+
+export const startSample = () => async (dispatch, getState) => {
+  const adapter = newSampleAdapter(selectLanguage(getState()));
+  connect({ adapter });
+  const { accountId, token } = await call('signIn', SAMPLE_SIGN_IN);
+  connect({ adapter, token });
+  dispatch(
+    accountOpened({ accountId, email: SAMPLE_SIGN_IN.email, status: 'active', isSample: true, saved: {} }),
+  );
+  await dispatch(refresh());
+};

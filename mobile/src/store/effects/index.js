@@ -1,0 +1,6 @@
+import { clock } from './clock';
+import { connection } from './connection';
+import { persist } from './persist';
+
+/** Each effect takes the store, follows it or the device, and returns the function that stops it. */
+export const EFFECTS = [clock, persist, connection];

@@ -1,0 +1,44 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const initialState = {
+  /** 'starting', 'signedOut', 'active' or 'expired'. The token stays in the API service. */
+  status: 'starting',
+  accountId: null,
+  email: null,
+  expiresAt: null,
+  isSample: false,
+  /** After expiry, the parent chose to look at the saved plans. */
+  viewingSaved: false,
+  /** Where to go after signing in, and the unsent form that an expiry interrupted. */
+  returnTo: null,
+  interruptedForm: null,
+  /** Where someone who is signed out starts. */
+  entrance: '/auth/welcome',
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    /** `saved` holds the account's stored records; each slice takes its own. */
+    accountOpened: (state, { payload: { saved: _saved, ...session } }) => ({
+      ...state,
+      viewingSaved: false,
+      ...session,
+    }),
+    accountClosed: (_state, { payload }) => ({ ...initialState, status: 'signedOut', ...payload }),
+    sessionExpired: (state) => ({ ...state, status: 'expired' }),
+    savedPlansViewed: (state, { payload }) => ({ ...state, viewingSaved: payload }),
+    returnPlanned: (state, { payload }) => ({ ...state, returnTo: payload }),
+    editInterrupted: (state, { payload }) => ({ ...state, interruptedForm: payload }),
+  },
+});
+
+export const {
+  accountOpened,
+  accountClosed,
+  sessionExpired,
+  savedPlansViewed,
+  returnPlanned,
+  editInterrupted,
+} = sessionSlice.actions;

@@ -1,0 +1,88 @@
+export default {
+  en: {
+    auth: {
+      tagline: "Your children's dismissal plans",
+      signIn: 'Sign in',
+      signInSubtitle: "With your school's parent account",
+      trySample: 'Try sample family',
+      independent: "Independent of your school's dismissal platform, and not endorsed by it.",
+      email: 'Email',
+      emailHint: 'The address that your school has for you.',
+      emailNeeded: 'Enter your whole email address.',
+      password: 'Password',
+      passwordNeeded: 'Enter your password.',
+      forgotten: 'Forgotten it? The school office can reset it.',
+      showTyping: 'Show what I type',
+      hideTyping: 'Hide what I type',
+      viewSaved: 'View saved plans',
+      unconfirmed_one: '1 change is not confirmed. It is kept as a draft.',
+      unconfirmed_other: '{{count}} changes are not confirmed. They are kept as drafts.',
+      forget: 'Remove this account',
+      otherLanguage: 'Español',
+    },
+    tutorial: {
+      previous: 'Previous tip',
+      next: 'Next tip',
+      position: 'Tip {{step}} of {{total}}',
+      see: {
+        title: 'See how everyone gets home',
+        text: "Today shows each child's bus, car or walk at a glance.",
+      },
+      change: {
+        title: 'A new plan in four taps',
+        text: "Pick one of your school's options, for one child or all of them, on one day or many.",
+      },
+      confirmed: {
+        title: 'Know what the school has',
+        text: 'A change counts only once the school has saved it. The app always tells you.',
+      },
+      deadline: {
+        title: 'Mind the deadline',
+        text: 'Your school sets when changes close. For anything urgent, contact the school.',
+      },
+    },
+  },
+  es: {
+    auth: {
+      tagline: 'Los planes de salida de tus hijos',
+      signIn: 'Iniciar sesión',
+      signInSubtitle: 'Con tu cuenta de la escuela',
+      trySample: 'Probar con una familia de ejemplo',
+      independent: 'App independiente de la plataforma de salidas de tu escuela y sin su respaldo.',
+      email: 'Correo electrónico',
+      emailHint: 'El que tiene registrado tu escuela.',
+      emailNeeded: 'Escribe tu correo completo.',
+      password: 'Contraseña',
+      passwordNeeded: 'Escribe tu contraseña.',
+      forgotten: '¿La olvidaste? La escuela puede restablecerla.',
+      showTyping: 'Mostrar lo que escribo',
+      hideTyping: 'Ocultar lo que escribo',
+      viewSaved: 'Ver los planes guardados',
+      unconfirmed_one: '1 cambio no está confirmado. Se conserva como borrador.',
+      unconfirmed_other: '{{count}} cambios no están confirmados. Se conservan como borradores.',
+      forget: 'Quitar esta cuenta',
+      otherLanguage: 'English',
+    },
+    tutorial: {
+      previous: 'Consejo anterior',
+      next: 'Consejo siguiente',
+      position: 'Consejo {{step}} de {{total}}',
+      see: {
+        title: 'Mira cómo vuelve cada uno a casa',
+        text: 'Hoy muestra de un vistazo quién va en autobús, en auto o a pie.',
+      },
+      change: {
+        title: 'Un plan nuevo en cuatro toques',
+        text: 'Elige una opción de tu escuela, para un hijo o para todos, en un día o en varios.',
+      },
+      confirmed: {
+        title: 'Sabrás qué tiene la escuela',
+        text: 'Un cambio solo cuenta cuando la escuela lo guarda. La app siempre te lo dice.',
+      },
+      deadline: {
+        title: 'Atención al plazo',
+        text: 'Tu escuela decide cuándo cierran los cambios. Si es urgente, comunícate con la escuela.',
+      },
+    },
+  },
+};

@@ -1,0 +1,22 @@
+import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { createInstance } from 'i18next';
+import auth from './auth';
+import common from './common';
+import editor from './editor';
+import plans from './plans';
+
+/** Each file holds `{en, es}` side by side, under top-level names of its own. */
+const AREAS = [auth, common, editor, plans];
+
+export const TEXTS = Object.fromEntries(
+  LANGUAGES.map((language) => [language, Object.assign({}, ...AREAS.map((area) => area[language]))]),
+);
+
+export const i18n = createInstance();
+i18n.init({
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: TEXTS[language] }])),
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
