@@ -1,10 +1,18 @@
-import { CALLS, LIMITS } from '@school-pickup/core/api/calls';
+import { LIMITS } from '@school-pickup/core/api/calls';
 import { Refusal } from '@school-pickup/core/api/Refusal';
 import express from 'express';
 import { z } from 'zod';
-import { CALL_SCHEMAS } from '../schemas/calls.schema.js';
+import { CALL_SCHEMAS, inputPlace } from '../schemas/calls.schema.js';
 
 const readJson = express.json({ limit: LIMITS.bodyBytes });
+
+// No call needs more, and a body nested thousands deep overflows the stack of whatever walks it.
+const DEEPEST_NESTING = 16;
+
+const nestsDeeperThan = (levels, value) =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some((part) => nestsDeeperThan(levels - 1, part)));
 
 function invalid([{ path, message }]) {
   const field = z.core.toDotPath(path).slice(0, 100) || 'body';
@@ -16,8 +24,10 @@ function invalid([{ path, message }]) {
 /** Sets `request.input` from the part of the request that the call's method uses. */
 export function readInput(name) {
   const { input, accepts = input } = CALL_SCHEMAS[name];
-  const source = { GET: 'query', DELETE: 'params' }[CALLS[name].method] ?? 'body';
+  const source = inputPlace(name);
   const check = (request, _response, next) => {
+    if (nestsDeeperThan(DEEPEST_NESTING, request[source]))
+      throw invalid([{ path: [], message: 'nested too deeply' }]);
     const { data, error } = accepts.safeParse(request[source]);
     if (error) throw invalid(error.issues);
     request.input = data;

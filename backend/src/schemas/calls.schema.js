@@ -1,3 +1,4 @@
+import { CALLS } from '@school-pickup/core/api/calls';
 import { z } from 'zod';
 import {
   Child,
@@ -11,6 +12,7 @@ import {
   School,
   Screening,
 } from './records.schema.js';
+import { Preview, PreviewBody, Summary, SummaryQuery } from './summary.schema.js';
 import { DateText, Weekday } from './values.schema.js';
 
 const Nothing = z.object({});
@@ -81,8 +83,14 @@ export const CALL_SCHEMAS = {
     reply: listOf('results', Result),
     refusals: { 413: 'too_many_items' },
   },
-  previewChanges: { summary: "A change's review", input: z.looseObject({}), reply: z.looseObject({}) },
-  summary: { summary: "Today's plans", input: z.looseObject({}), reply: z.looseObject({}) },
+  previewChanges: {
+    summary: "Changes as the editor's Review would show them. Nothing is saved",
+    input: PreviewBody,
+    accepts: PreviewBody.extend({ items: z.array(z.unknown()) }),
+    reply: listOf('previews', Preview),
+    refusals: { 413: 'too_many_items, body_too_large' },
+  },
+  summary: { summary: "The family's plans as finished text", input: SummaryQuery, reply: Summary },
   requests: {
     summary: 'Saved late arrivals and leave-and-returns',
     input: Nothing,
@@ -134,3 +142,12 @@ export const CALL_SCHEMAS = {
     refusals: { 409: 'email_unavailable' },
   },
 };
+
+/** The part of an Express request that holds a call's input. */
+export const inputPlace = (name) => ({ GET: 'query', DELETE: 'params' })[CALLS[name].method] ?? 'body';
+
+export const writesNothing = (name) => CALLS[name].method === 'GET' || name === 'previewChanges';
+
+/** The code for a platform's silence: a write may still have happened. */
+export const silenceCode = (name) =>
+  writesNothing(name) || name === 'signIn' ? 'platform_unavailable' : 'outcome_unknown';

@@ -9,7 +9,7 @@ import { DateText, HOURS, TimeText, Weekday } from './values.schema.js';
 const record = (id, shape, description) => z.looseObject(shape).meta({ id, description });
 const text = z.string().nullish();
 const flag = z.boolean().nullish();
-const slot = { childId: z.string(), date: DateText };
+const slot = { childId: z.string().max(200), date: DateText };
 const planValues = {
   optionId: z.string().nullable(),
   earlyTime: TimeText.nullish(),
@@ -71,8 +71,8 @@ export const Option = record(
 
 export const Plan = record(
   'DayPlan',
-  { ...slot, ...planValues, isUsual: z.boolean(), version: z.string() },
-  '`optionId` is null when no plan is on file. `version` is opaque, and differs whenever the plan does.',
+  { ...slot, ...planValues, isUsual: z.boolean(), version: text },
+  '`optionId` is null when no plan is on file. `version` is opaque, and differs whenever the plan does; without it, two parents can overwrite each other.',
 );
 
 export const SavedRequest = record('SavedRequest', {

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { CALLS } from '@school-pickup/core/api/calls';
 import { createPlatform } from '@school-pickup/core/platform/index';
 import { openDatabase } from '../db/database.js';
 import { createGroupCommit } from '../db/groupCommit.js';
 import { createSqliteStore } from '../db/store.js';
+import { writesNothing } from '../schemas/calls.schema.js';
 import { createMailer } from './mail.service.js';
 import { createSessions } from './session.service.js';
-
-const writesNothing = (name) => CALLS[name].method === 'GET' || name === 'previewChanges';
 
 /** Core's platform on the database in `dataDir`, with its own sign-in and email confirmations. */
 export function openBuiltInPlatform({ dataDir, bcryptCost, smtpUrl, mailFrom, now, log }) {

@@ -16,7 +16,7 @@ const LETTERS = {
   es: {
     subject: 'Cambio de plan escolar confirmado',
     opening: 'La escuela guardó lo siguiente.',
-    closing: 'Si no fue usted, comuníquese con la escuela y cambie su contraseña.',
+    closing: 'Si no fuiste tú, comunícate con la escuela y cambia tu contraseña.',
   },
 };
 

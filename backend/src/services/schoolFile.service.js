@@ -33,6 +33,27 @@ export function checkSchoolFile(content) {
   return data;
 }
 
-export function readSchoolFile(path) {
-  return checkSchoolFile(JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path))));
+function readText(path) {
+  const bytes = readFileSync(path);
+  try {
+    // Drops a byte-order mark, and refuses to guess at a name in another encoding.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new OperatorError(`Nothing was imported. ${path} is not UTF-8 text. Save it as UTF-8.`);
+  }
 }
+
+function parseJson(text, path) {
+  try {
+    return JSON.parse(text);
+  } catch ({ message }) {
+    const lineAt = (position) => text.slice(0, Number(position)).split('\n').length;
+    const cause = message.replace(
+      / in JSON at position (\d+).*/,
+      (_, position) => ` on line ${lineAt(position)}`,
+    );
+    throw new OperatorError(oneLine(`Nothing was imported. ${path} is not valid JSON: ${cause}`));
+  }
+}
+
+export const readSchoolFile = (path) => checkSchoolFile(parseJson(readText(path), path));

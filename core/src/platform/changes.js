@@ -11,9 +11,11 @@ import { planOn } from './plans.js';
 
 const isKey = (key) => typeof key === 'string' && /^[!-+--~]+$/.test(key) && key.length <= LIMITS.keyLength;
 
+export const keyProblem = (item) => (isKey(item?.key) ? null : { code: 'item_invalid', name: 'key' });
+
 const echo = (value) => (typeof value === 'string' && value.length <= 200 ? value : null);
 
-function failure(item, { code, ...details }, plan) {
+export function failure(item, { code, ...details }, plan) {
   const reason = wordingFor('en').problem({ ...details, code });
   const about = { key: echo(item?.key), childId: echo(item?.childId), date: echo(item?.date) };
   return { ...about, status: 'failed', code, reason, details, ...(plan && { plan }) };
@@ -64,7 +66,7 @@ const visible = (context, result) =>
 
 function submitItem(context, item) {
   const { store, account } = context;
-  if (!isKey(item?.key)) return failure(item, { code: 'item_invalid', name: 'key' });
+  if (keyProblem(item)) return failure(item, keyProblem(item));
   const earlier = store.outcome(account.id, item.key);
   if (earlier) return visible(context, earlier);
 

@@ -6,6 +6,10 @@ import { checkNewPassword, normalEmail } from '../rules/password.js';
 
 const SESSION_MS = 365 * 86_400_000;
 
+function requireText(...values) {
+  if (values.some((value) => typeof value !== 'string')) throw new Refusal(400, 'request_invalid');
+}
+
 function createSessions(file, newId, now) {
   const accounts = new Map(file.accounts.map((account) => [account.email, { ...account }]));
   const emailsByToken = new Map();
@@ -14,7 +18,8 @@ function createSessions(file, newId, now) {
       if (!emailsByToken.has(token)) throw new Refusal(401, 'session_expired');
       return emailsByToken.get(token);
     },
-    signIn({ email = '', password }) {
+    signIn({ email, password }) {
+      requireText(email, password);
       const account = accounts.get(normalEmail(email));
       if (!account || account.password !== password) throw new Refusal(401, 'wrong_credentials');
       if (account.role !== 'parent') throw new Refusal(403, 'no_parent_account');
@@ -26,7 +31,8 @@ function createSessions(file, newId, now) {
       emailsByToken.delete(token);
       return {};
     },
-    changePassword(accountId, { currentPassword, newPassword = '' }, token) {
+    changePassword(accountId, { currentPassword, newPassword }, token) {
+      requireText(currentPassword, newPassword);
       const account = accounts.get(accountId);
       if (account.password !== currentPassword) throw new Refusal(403, 'wrong_password');
       const problem = checkNewPassword(newPassword);

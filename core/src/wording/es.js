@@ -55,6 +55,11 @@ export default {
     options_none: 'Esta escuela no tiene opciones de salida. Comunícate con la escuela.',
     option_unknown: 'La escuela ya no ofrece esta opción. Elige de nuevo.',
     option_changed: 'La escuela cambió esta opción. Elige de nuevo.',
+    option_other_school: 'La opción es de otra escuela. Elige una de esta escuela.',
+    link_child: 'El enlace nombra a un estudiante que no está en esta cuenta.',
+    link_date: 'El enlace tiene una fecha que no se puede usar.',
+    link_kind: 'El enlace pide un tipo de cambio que no existe.',
+    link_preset: 'El enlace nombra una plantilla que no está en este dispositivo.',
     option_not_offered: 'Solo se ofrece: {{weekdays}}.',
     option_deadline_passed: 'El plazo de esta opción ({{limit}}) ya cerró. Comunícate con la escuela.',
 
@@ -103,6 +108,8 @@ export default {
     body_too_large: 'Una solicitud puede ocupar como máximo 2 MB.',
     not_found: 'No hay nada en esta dirección.',
     platform_unavailable: 'La plataforma de la escuela no responde. Inténtalo en un momento.',
+    outcome_unknown:
+      'La plataforma de la escuela no respondió. Puede que se haya guardado: actualiza y revisa.',
     server_error: 'Algo falló en el servidor. Inténtalo en un momento.',
     refused: 'La plataforma de la escuela lo rechazó. Comunícate con la escuela.',
   },
