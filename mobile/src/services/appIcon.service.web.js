@@ -1,0 +1,3 @@
+export const canChangeIcon = false;
+
+export async function setAppIcon() {}
