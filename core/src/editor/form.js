@@ -84,6 +84,17 @@ export function leaveOut(form, slots) {
   return withSelection({ ...form, leftOut }, form.childIds, dates);
 }
 
+/** Narrows the form to exactly these children's dates. */
+export function keepOnly(form, slots) {
+  const childIds = unique(slots.map(({ childId }) => childId));
+  const dates = unique(slots.map(({ date }) => date)).sort();
+  const wanted = new Set(slots.map(slotId));
+  const leftOut = childIds
+    .flatMap((childId) => dates.map((date) => ({ childId, date })))
+    .filter((slot) => !wanted.has(slotId(slot)));
+  return { ...form, childIds, dates, leftOut };
+}
+
 export const includeAll = (form) => ({ ...form, leftOut: [] });
 
 function copyScope(form, from, to) {

@@ -20,9 +20,14 @@ export function slotsOf(form, family, now) {
     .filter((slot) => !leftOut.has(slotId(slot)));
 }
 
+/** The slots that still take a change, of some `children` or of all. */
+export const openSlotsOf = (slots, children) =>
+  slots.filter(({ blocked, child }) => !blocked && (!children || children.includes(child)));
+
 /**
  * Runs `check` on each slot, and gives each distinct problem once as `{problem, slots, partial}`.
- * `partial` means that other slots are spared, so the message must name these and can offer to drop them.
+ * `partial` means that other slots are spared, so the message must name these. `droppable` means that
+ * some slot has no problem at all, so dropping these would leave something to send.
  */
 export function findProblems(slots, check) {
   const found = slots.map((slot) => ({ slot, problem: check(slot) })).filter(({ problem }) => problem);

@@ -3,6 +3,7 @@ import { Refusal } from '../api/Refusal.js';
 import { datesFrom, daysBetween, isDate } from '../calendar/dates.js';
 import { schoolDay } from '../calendar/schoolDays.js';
 import { fingerprint } from '../fingerprint.js';
+import { usualEarlyTime } from '../rules/routine.js';
 import { pupilsOf } from './family.js';
 
 /** The routine in force for a weekday on a date. What was saved at a former school never applies. */
@@ -29,8 +30,7 @@ export function resolvePlan({ child, school }, day, change, routineRows) {
     return { ...about, ...planValues(change), isUsual: false, version: change.version };
   }
   const usual = planValues(routineOn(routineRows, school, day.weekday, day.date));
-  // On a half day the routine's early time can fall after everyone has left.
-  if (usual.earlyTime >= day.dismissalTime) usual.earlyTime = null;
+  usual.earlyTime = usualEarlyTime(usual, day);
   return { ...about, ...usual, isUsual: true, version: `usual-${fingerprint([school.id, usual])}` };
 }
 

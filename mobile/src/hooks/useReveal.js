@@ -12,7 +12,7 @@ export function useReveal(ref, { focusRef = ref, focusRequest, typing }) {
     if (!focusRequest) return undefined;
     // A frame later, so that what was hidden has a place.
     const frame = requestAnimationFrame(() => {
-      moveFocus(focusRef.current);
+      moveFocus(focusRef?.current);
       scrollIntoView(scrollRef.current, ref.current);
     });
     return () => cancelAnimationFrame(frame);

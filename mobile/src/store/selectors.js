@@ -51,6 +51,15 @@ export const selectRequestsAt = createSelector(
   },
 );
 
+/** `routineAt({childId, day})`: the child's usual plan for that day's weekday. */
+export const selectRoutineAt = createSelector(
+  (state) => state.plans.routines,
+  (routines) => {
+    const byDay = new Map(routines.map((routine) => [`${routine.weekday}/${routine.childId}`, routine]));
+    return ({ childId, day }) => byDay.get(`${day.weekday}/${childId}`);
+  },
+);
+
 /** The dates on which any child has a changed plan or a request. */
 export const selectChangedDates = createSelector(
   (state) => state.plans.bySlot,

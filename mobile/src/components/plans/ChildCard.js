@@ -1,10 +1,13 @@
+import { signatureOf } from '@school-pickup/core/editor/fill';
+import { groupBy } from '@school-pickup/core/lists';
 import { describeRequest } from '@school-pickup/core/wording/describe';
 import { useState } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Badge, Box, Button, Card, Icon, Row, Text, Touchable, Wrap } from '@/components/ui';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
-import { selectReadOnly, selectRequestsAt } from '@/store/selectors';
+import { selectFamily, selectReadOnly, selectRequestsAt } from '@/store/selectors';
+import { isEditable } from '@/store/slices/draftsSlice';
 import { openEditor } from '@/utils/navigation';
 import { Avatar } from './Avatar';
 import { Description } from './Description';
@@ -16,10 +19,11 @@ const DRAFTS_SHOWN_AT_FIRST = 2;
 function Drafts({ childId, date }) {
   const { t } = useText();
   const [showAll, setShowAll] = useState(false);
-  const drafts = useSelector(
-    (state) => state.drafts.filter(({ item }) => item.childId === childId),
-    shallowEqual,
-  );
+  const family = useSelector(selectFamily);
+  const all = useSelector((state) => state.drafts);
+  const drafts = all.filter(({ item }) => item.childId === childId);
+  if (!drafts.length) return null;
+  const alike = groupBy(all.filter(isEditable), ({ item }) => signatureOf(family, item));
   const rank = ({ item }) => (item.date === date ? '' : item.date);
   const sorted = [...drafts].sort((a, b) => rank(a).localeCompare(rank(b)));
   const shown = showAll ? sorted : sorted.slice(0, DRAFTS_SHOWN_AT_FIRST);
@@ -27,7 +31,11 @@ function Drafts({ childId, date }) {
   return (
     <>
       {shown.map((draft) => (
-        <DraftNotice key={draft.item.key} draft={draft} />
+        <DraftNotice
+          key={draft.item.key}
+          draft={draft}
+          alike={alike.get(signatureOf(family, draft.item))?.length}
+        />
       ))}
       {hidden > 0 && (
         <Button

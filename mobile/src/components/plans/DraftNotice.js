@@ -6,7 +6,7 @@ import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
 import { refresh } from '@/store/actions/refresh';
 import { selectReadOnly } from '@/store/selectors';
-import { draftsDiscarded } from '@/store/slices/draftsSlice';
+import { draftsDiscarded, isEditable } from '@/store/slices/draftsSlice';
 import { openEditor } from '@/utils/navigation';
 import { CallButton } from './CallButton';
 
@@ -15,13 +15,14 @@ export function DraftNotice({
   draft,
   onEdit = () => openEditor({ draft: draft.item.key }),
   discardable = true,
+  alike = 1,
 }) {
   const { t, wording, explain } = useText();
   const dispatch = useDispatch();
   const { family, standing } = usePlans();
   const readOnly = useSelector(selectReadOnly);
   const checking = useSelector((state) => state.sync.refreshing);
-  const { item, status, missing } = draft;
+  const { item, status } = draft;
   const child = findChild(family, item.childId);
   if (!child) return null;
 
@@ -45,7 +46,7 @@ export function DraftNotice({
       {...props}
     />
   );
-  const undecided = status === 'unknown' && !missing;
+  const undecided = !isEditable(draft);
   const stands = inOneLine({
     ...description,
     details: description.details.filter(({ field }) => field !== 'dismissalTime'),
@@ -74,6 +75,14 @@ export function DraftNotice({
         !undecided &&
         discardable &&
         button('draft.discard', () => dispatch(draftsDiscarded([item.key])))}
+      {!readOnly && !undecided && alike > 1 && (
+        <Button
+          small
+          variant="outline"
+          title={t('draft.editAlike', { count: alike })}
+          onPress={() => openEditor({ draft: item.key, alike: 1 })}
+        />
+      )}
       {(status === 'unknown' || /deadline|day_past|not_saved/.test(draft.code)) && (
         <CallButton school={school} />
       )}

@@ -5,6 +5,9 @@ import { createAccountSlice } from './accountSlice';
 /** Two items in one lane are tries at the same thing: a day's plan, or its request of one kind. */
 export const laneOf = (item) => `${isRequestKind(item.kind) ? item.kind : 'plan'}/${slotId(item)}`;
 
+/** A draft can be edited or discarded once it is known not to be saved. */
+export const isEditable = ({ status, missing }) => status === 'failed' || Boolean(missing);
+
 /**
  * Changes that are not confirmed, as `{item, status}`. The status is 'submitting', 'failed' (with
  * `code` and `details`) or 'unknown' (with `missing` once a look-up has not found its key).

@@ -1,0 +1,45 @@
+import { LIMITS } from '../api/calls.js';
+import { isDate } from '../calendar/dates.js';
+import { findChild } from '../family.js';
+import { unique } from '../lists.js';
+import { CHANGE_KINDS, TEXT_READERS, TIME_CHECKS } from '../rules/item.js';
+import { fillForm } from './fill.js';
+import { chosenChildren, emptyForm } from './form.js';
+
+const TEXT_PARAMS = [...Object.keys(TIME_CHECKS), ...Object.keys(TEXT_READERS)];
+
+const allOf = (param) => unique([param ?? []].flat().filter(Boolean));
+const firstOf = (param) => allOf(param)[0];
+
+/**
+ * The form that a link's parameters ask for. `faults` are codes for what could not be used; unknown
+ * parameters are ignored. `context` is fillForm's, with the device's `presets`.
+ */
+export function formForLink(params, context) {
+  const { family, presets } = context;
+  const faults = [];
+  const usable = (values, isUsable, fault) => {
+    const good = values.filter(isUsable);
+    if (good.length < values.length) faults.push(fault);
+    return good;
+  };
+
+  const asked = allOf(params.child);
+  const onlyChild = !asked.length && family.children.length === 1 ? [family.children[0].id] : [];
+  const childIds = usable([...asked, ...onlyChild], (id) => findChild(family, id), 'link_child');
+  const isUsableDate = (date, index) => isDate(date) && index < LIMITS.daysPerRange;
+  const dates = usable(allOf(params.date), isUsableDate, 'link_date').sort();
+  const [kind = 'dismissal'] = usable(allOf(params.kind), (name) => CHANGE_KINDS.includes(name), 'link_kind');
+  const form = emptyForm({ childIds, dates });
+
+  const presetId = firstOf(params.preset);
+  const preset = presets.find(({ id }) => id === presetId);
+  if (preset) return { ...fillForm(form, preset, { ...context, onlyWhatFits: true }), faults };
+  if (presetId) faults.push('link_preset');
+
+  const schoolIds = unique(chosenChildren(form, family).map((child) => child.schoolId));
+  const schoolId = firstOf(params.school) ?? (schoolIds.length === 1 ? schoolIds[0] : null);
+  const fields = Object.fromEntries(TEXT_PARAMS.map((name) => [name, firstOf(params[name])]));
+  fields.optionId = firstOf(params.option);
+  return { ...fillForm(form, { kind, schoolId, fields }, { ...context, typed: true }), faults };
+}

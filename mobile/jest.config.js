@@ -1,0 +1,30 @@
+const path = require('node:path');
+
+const SHIPPED_AS_MODULES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  'uuid',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/support/device.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@school-pickup/core/(.*)$': '<rootDir>/../core/src/$1',
+    // Node's build of axios, so that the app talks real HTTP to a real backend.
+    '^axios$': path.join(path.dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

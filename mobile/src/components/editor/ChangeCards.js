@@ -1,0 +1,62 @@
+import { groupBy } from '@school-pickup/core/lists';
+import { capitalised } from '@school-pickup/core/wording/index';
+import { Avatar } from '@/components/plans/Avatar';
+import { Description } from '@/components/plans/Description';
+import { Box, Card, Row, Text, Wrap } from '@/components/ui';
+import { useText } from '@/hooks/useText';
+import { useZoneNote } from '@/hooks/useZoneNote';
+
+export function ChildHeading({ child, school, badge }) {
+  const zone = useZoneNote()(school);
+  return (
+    <Row>
+      <Avatar childId={child.id} size={40} />
+      <Box className="flex-1">
+        <Wrap className="gap-y-0">
+          <Text variant="section" heading={2} className="max-w-full">
+            {child.firstName}
+          </Text>
+          {badge}
+        </Wrap>
+        <Text variant="secondary">{zone ? `${school.name} · ${zone}` : school.name}</Text>
+      </Box>
+    </Row>
+  );
+}
+
+export function FullDates({ dates }) {
+  const { wording } = useText();
+  return (
+    <Text variant="strong">{dates.map((date) => capitalised(wording.date(date, 'full'))).join('\n')}</Text>
+  );
+}
+
+/**
+ * A card for each child of `rows`. `describe(row)` gives `{before, after, kind}`, with `before` as a line of
+ * text; a child's dates that read the same are listed together. `keyOf(row)` says which those are.
+ */
+export function ChangeCards({ rows, keyOf, describe, badge }) {
+  const { t } = useText();
+  return [...groupBy(rows, ({ childId }) => childId)].map(([childId, own]) => (
+    <Card key={childId}>
+      <ChildHeading child={own[0].child} school={own[0].school} badge={badge} />
+      {[...groupBy(own, keyOf).values()].map((same) => {
+        const { before, after, kind } = describe(same[0]);
+        return (
+          <Box key={same[0].date} className="gap-2 border-t border-gray-100 pt-3">
+            <FullDates dates={same.map(({ date }) => date)} />
+            {before ? (
+              <Text variant="secondary">
+                {t('review.before', { plan: before })}
+                <Text aria-hidden variant="secondary">
+                  {'  →'}
+                </Text>
+              </Text>
+            ) : null}
+            <Description large description={after} kind={kind} />
+          </Box>
+        );
+      })}
+    </Card>
+  ));
+}

@@ -1,0 +1,80 @@
+import { hasEdits, keepOnly } from '@school-pickup/core/editor/form';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Provider, useStore } from 'react-redux';
+import { LeaveDialog } from '@/components/ui';
+import { FormContext, createFormStore, useEdit, useFormSelector, useFormStore } from '@/hooks/useEditorForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { editInterrupted } from '@/store/slices/sessionSlice';
+import { EditStep } from './EditStep';
+import { CheckContext } from './FormField';
+import { ResultStep } from './ResultStep';
+import { ReviewStep } from './ReviewStep';
+
+/** Apart from the steps, so that the first keystroke, which makes the form unsent, redraws only this. */
+function Guard({ step, sendingRef, onEdit }) {
+  const store = useStore();
+  const formStore = useFormStore();
+  const edited = useFormSelector(hasEdits);
+  const reviewing = useFormSelector((form) => form.kind !== 'restore') && step === 'review';
+  const unsent = edited && step !== 'result';
+
+  // An expired session closes the editor without asking, so the form waits for the next sign-in.
+  useEffect(
+    () => () => {
+      const interrupted = unsent && !sendingRef.current && store.getState().session.status === 'expired';
+      if (interrupted) store.dispatch(editInterrupted(formStore.getState()));
+    },
+    [unsent, sendingRef, store, formStore],
+  );
+
+  const dialog = useLeaveGuard(unsent || reviewing, () => {
+    if (reviewing && !sendingRef.current) onEdit();
+    return reviewing;
+  });
+  return <LeaveDialog {...dialog} />;
+}
+
+function Steps({ start }) {
+  const edit = useEdit();
+  const [view, setView] = useState({ step: start.review ? 'review' : 'edit', checked: start.review });
+  const [filled, setFilled] = useState(start);
+  const sendingRef = useRef(false);
+  const check = useMemo(() => ({ checked: view.checked, jump: view.jump }), [view]);
+  const backToEdit = (fieldId) => setView({ step: 'edit', checked: true, jump: fieldId && { id: fieldId } });
+
+  return (
+    <CheckContext.Provider value={check}>
+      {view.step === 'edit' && (
+        <EditStep filled={filled} onFilled={setFilled} onReview={() => setView({ step: 'review' })} />
+      )}
+      {view.step === 'review' && (
+        <ReviewStep
+          onEdit={backToEdit}
+          onSending={(sending) => (sendingRef.current = sending)}
+          onSent={(rows) => setView({ step: 'result', rows })}
+        />
+      )}
+      {view.step === 'result' && (
+        <ResultStep
+          rows={view.rows}
+          onRetry={(rows) => {
+            edit(keepOnly, rows);
+            setFilled({});
+            backToEdit();
+          }}
+        />
+      )}
+      <Guard step={view.step} sendingRef={sendingRef} onEdit={backToEdit} />
+    </CheckContext.Provider>
+  );
+}
+
+/** Edit, Review and the result. `start` is the `form`, what could not be filled in, and whether to `review`. */
+export function ChangeEditor({ start }) {
+  const [formStore] = useState(() => createFormStore(start.form));
+  return (
+    <Provider context={FormContext} store={formStore}>
+      <Steps start={start} />
+    </Provider>
+  );
+}

@@ -1,0 +1,36 @@
+import { toggleChild } from '@school-pickup/core/editor/form';
+import { useRef } from 'react';
+import { Avatar } from '@/components/plans/Avatar';
+import { Box, Chip, FieldLine, Wrap } from '@/components/ui';
+import { useEdit } from '@/hooks/useEditorForm';
+import { useReveal } from '@/hooks/useReveal';
+import { useText } from '@/hooks/useText';
+import { useCheck } from './FormField';
+
+export function ChildChips({ family, childIds }) {
+  const { t, wording } = useText();
+  const edit = useEdit();
+  const ref = useRef(null);
+  const { checked, focusRequest } = useCheck('children');
+  useReveal(ref, { focusRequest });
+  const missing = !childIds.length && wording.problem({ code: 'children_required' });
+  return (
+    <Box ref={ref} className="gap-1">
+      <Wrap role="group" aria-label={t('editor.children')}>
+        {family.children.map(({ id, firstName }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            title={firstName}
+            aria-label={firstName}
+            checked={childIds.includes(id)}
+            onPress={() => edit(toggleChild, id)}
+          >
+            <Avatar childId={id} size={26} />
+          </Chip>
+        ))}
+      </Wrap>
+      <FieldLine error={checked && missing} hint={missing} />
+    </Box>
+  );
+}

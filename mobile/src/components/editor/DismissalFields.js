@@ -1,0 +1,36 @@
+import { choiceGroups, chosenChildren, toggleSplit } from '@school-pickup/core/editor/form';
+import { openSlotsOf } from '@school-pickup/core/editor/slots';
+import { SwitchRow } from '@/components/ui';
+import { useEdit } from '@/hooks/useEditorForm';
+import { useText } from '@/hooks/useText';
+import { ChoiceGroup } from './ChoiceGroup';
+
+export function DismissalFields({ form, family, slots }) {
+  const { t } = useText();
+  const edit = useEdit();
+  const groups = choiceGroups(form, family)
+    .map((group) => ({ ...group, slots: openSlotsOf(slots, group.children) }))
+    .filter((group) => group.slots.length > 0);
+
+  return groups.map(({ scope, school, slots: own }, index) => {
+    const firstAtSchool = groups.findIndex((group) => group.school === school) === index;
+    const siblings = chosenChildren(form, family).filter((child) => child.schoolId === school.id).length > 1;
+    return (
+      // A school's first group keeps its key when it is split, so that the switch keeps its focus.
+      <ChoiceGroup
+        key={firstAtSchool ? school.id : scope}
+        {...{ family, scope, school }}
+        slots={own}
+        choice={form.choices[scope]}
+      >
+        {firstAtSchool && siblings && (
+          <SwitchRow
+            title={t('editor.split')}
+            value={form.splitSchoolIds.includes(school.id)}
+            onChange={() => edit(toggleSplit, family, school.id)}
+          />
+        )}
+      </ChoiceGroup>
+    );
+  });
+}

@@ -1,0 +1,132 @@
+import { SHORT_LIST, optionSections, searchOptions } from '@school-pickup/core/editor/optionList';
+import { findProblems } from '@school-pickup/core/editor/slots';
+import { checkOptionOffered } from '@school-pickup/core/rules/option';
+import { describeIssue } from '@school-pickup/core/wording/issues';
+import { useCallback, useDeferredValue, useId, useRef, useState } from 'react';
+import { Box, Button, Field, FieldLine, Text } from '@/components/ui';
+import { useRecent } from '@/hooks/useRecent';
+import { useReveal } from '@/hooks/useReveal';
+import { useText } from '@/hooks/useText';
+import { DropButtons } from './DropButtons';
+import { OptionRow } from './OptionRow';
+
+function availability(wording, option, slots) {
+  if (!option.weekdays && !option.cutoffTime) return {};
+  const issues = findProblems(slots, ({ day, clock }) => checkOptionOffered(option, day, clock));
+  return {
+    reason: issues.map(({ problem }) => wording.problem(problem)).join(' '),
+    disabled: issues.length > 0 && !issues[0].droppable,
+  };
+}
+
+/**
+ * One school's `options` as a radio list that folds to the `chosen` one. `slots` are the days it must be
+ * offered on, `issues` the errors to show, and `marksOf(option)` whose usual or current plan it is.
+ * `onChoose` should keep its identity between draws.
+ */
+export function OptionPicker(props) {
+  const {
+    label,
+    schoolId,
+    options,
+    chosen,
+    slots,
+    issues = [],
+    marksOf,
+    onChoose,
+    onDrop,
+    focusRequest,
+  } = props;
+  const { t, wording } = useText();
+  const lineId = useId();
+  const frameRef = useRef(null);
+  const [unfoldedOn, setUnfoldedOn] = useState(null);
+  const [query, setQuery] = useState('');
+  const [foldedAt, setFoldedAt] = useState(null);
+  const search = useDeferredValue(query);
+  // The order is fixed on opening, so that a refresh never moves a row from under a finger.
+  const [recentIds] = useState(useRecent(schoolId).optionIds);
+  useReveal(frameRef, { focusRequest });
+  useReveal(frameRef, { focusRequest: foldedAt, focusRef: null });
+
+  const folded = Boolean(chosen) && unfoldedOn !== chosen.id;
+  const long = options.length > SHORT_LIST;
+  const choose = useCallback(
+    (option) => {
+      setUnfoldedOn(null);
+      setQuery('');
+      setFoldedAt({});
+      onChoose(option);
+    },
+    [onChoose],
+  );
+
+  const unfold = useCallback((option) => setUnfoldedOn(option.id), []);
+
+  const row = (option) => (
+    <OptionRow
+      key={`option/${option.id}`}
+      option={option}
+      checked={option.id === chosen?.id}
+      marks={marksOf?.(option)}
+      onChoose={folded ? unfold : choose}
+      {...availability(wording, option, slots)}
+      {...(folded && { reason: null, disabled: false })}
+    />
+  );
+  const heading = (name) => (
+    <Text key={name} variant="caption" className="pt-1">
+      {t(`option.section.${name}`)}
+    </Text>
+  );
+  const sections = folded ? [] : optionSections(searchOptions(options, search), recentIds);
+  // One flat list, so that the chosen row keeps its focus as the others fold away.
+  const rows = folded
+    ? [row(chosen)]
+    : sections.flatMap(({ name, options: members }) => [
+        ...(long ? [heading(name)] : []),
+        ...members.map(row),
+      ]);
+  const error = issues.map((issue) => describeIssue(wording, issue)).join('\n');
+
+  return (
+    <Box ref={frameRef} className="gap-2">
+      <FieldLine id={lineId} error={error} />
+      <DropButtons issues={issues} onDrop={onDrop} />
+      {long && !folded && (
+        <Field
+          label={t('option.search')}
+          icon="search-outline"
+          value={query}
+          onChangeText={setQuery}
+          hint={!rows.length && t('option.noMatch')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+          enterKeyHint="search"
+        />
+      )}
+      {rows.length > 0 && (
+        <Box
+          role="radiogroup"
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error ? lineId : undefined}
+          className="gap-2"
+        >
+          {rows}
+        </Box>
+      )}
+      {chosen && options.length > 1 && (
+        <Button
+          small
+          variant="ghost"
+          icon={folded ? 'chevron-down' : 'chevron-up'}
+          title={folded ? t('option.showAll', { count: options.length }) : t('option.keep')}
+          aria-expanded={!folded}
+          onPress={() => setUnfoldedOn(folded ? chosen.id : null)}
+        />
+      )}
+    </Box>
+  );
+}

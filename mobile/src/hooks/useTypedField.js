@@ -1,0 +1,38 @@
+import { readTypedField } from '@school-pickup/core/editor/fields';
+import { describeIssue } from '@school-pickup/core/wording/issues';
+import { useState } from 'react';
+import { useText } from './useText';
+
+/**
+ * Reads a field's text by core's rules, and decides when its error shows: at once if more typing
+ * could not mend it, and otherwise after leaving the field or once the form has been `checked`.
+ * `check(value)` may add a problem that depends on another field.
+ */
+export function useTypedField({ field, text, onChangeText, slots, need, checked, check, focusRequest }) {
+  const { t, wording } = useText();
+  // null until the parent first types or leaves; then whether they have left since typing.
+  const [left, setLeft] = useState(null);
+  const reading = readTypedField(field, text, slots, need);
+  const added = !reading.issues.length && check?.(reading.value);
+  const all = added ? [{ problem: added, slots }] : reading.issues;
+  const due = reading.settled || (left ?? (checked || text !== ''));
+  const issues = due ? all : [];
+
+  return {
+    value: all.length ? null : reading.value,
+    repair: reading.repair,
+    issues,
+    fieldProps: {
+      label: t(`field.${field}`),
+      aside: t(need === 'required' ? 'field.required' : 'field.optional'),
+      value: text,
+      error: issues.map((issue) => describeIssue(wording, issue)).join('\n'),
+      focusRequest,
+      onChangeText(next) {
+        setLeft(false);
+        onChangeText(next);
+      },
+      onBlur: () => setLeft(true),
+    },
+  };
+}

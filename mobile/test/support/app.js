@@ -1,0 +1,58 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+// EXPO_PUBLIC_API_URL is fixed when the code is compiled, and each test's backend has its own port.
+const mockBackend = { url: 'http://127.0.0.1:1' };
+jest.mock('@/services/apiAddress.service', () => ({ apiAddress: () => `${mockBackend.url}/api` }));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+let child;
+afterEach(() => {
+  if (child?.connected) child.disconnect();
+});
+
+/** The example school on a real backend, on Tuesday 9 March 2027 at 09:00 unless `options` say otherwise. */
+export async function startBackend(options = {}) {
+  child = fork(path.join(__dirname, 'backendProcess.mjs'), { execArgv: [] });
+  const ask =
+    (command) =>
+    async (...args) => {
+      child.send({ command, args });
+      return (await once(child, 'message'))[0].result;
+    };
+  mockBackend.url = await ask('start')(options);
+  return { call: ask('call'), setNow: ask('setNow'), importFile: ask('importFile'), cli: ask('cli') };
+}
+
+/** Starts the whole app at a link, as from cold. What an earlier launch stored is still there. */
+export function launch(initialUrl = '/') {
+  const app = renderRouter(path.join(__dirname, '../../app'), { initialUrl });
+  // renderRouter turns fake timers on, and real HTTP needs real ones.
+  jest.useRealTimers();
+  return app;
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const sees = async (text) => (await screen.findAllByText(text))[0];
+
+export async function launchSignedIn() {
+  const app = launch('/auth/sign-in');
+  await type('Email', 'parent@example.org');
+  await type('Password', 'example-parent-1');
+  await press('Sign in');
+  await sees(/^Last updated/);
+  return app;
+}
+
+export function setOnline(online) {
+  global.device.online = online;
+  act(() => global.device.networkListeners.forEach((listener) => listener({ isConnected: online })));
+}
