@@ -10,6 +10,8 @@ const HTTP_OPTIONS = {
   // Longer than a proxy keeps an idle connection, so that it never sends a change down one that is closing.
   keepAliveTimeout: 65_000,
   requestTimeout: 60_000,
+  // Room to look up a whole batch's keys in one address.
+  maxHeaderSize: 64 * 1024,
 };
 const SHUTDOWN_GRACE_MS = 15_000;
 

@@ -40,6 +40,12 @@ const table = ({ date, schools }) =>
     ])
     .join('\n\n')}\n`;
 
+// `escape_formulas` guards the start of a cell, but in many locales a spreadsheet also splits at semicolons.
+const csvText = (text) =>
+  oneLine(text)
+    .trim()
+    .replace(/;(?=[\s"]*[=+@-])/g, ";'");
+
 function csv({ date, schools }) {
   const rows = schools.flatMap(({ school, groups, lateArrivals, leaveAndReturns }) =>
     [
@@ -54,7 +60,7 @@ function csv({ date, schools }) {
     header: true,
     columns: CSV_COLUMNS,
     escape_formulas: true,
-    cast: { string: (text) => oneLine(text).trim(), boolean: (flag) => (flag ? 'yes' : 'no') },
+    cast: { string: csvText, boolean: (flag) => (flag ? 'yes' : 'no') },
   });
 }
 

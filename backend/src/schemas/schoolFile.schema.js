@@ -13,6 +13,7 @@ const Id = Text.max(100).refine(
   'has an unprintable character',
 );
 const Flag = z.boolean().default(false);
+const oneOf = (words) => Text.toLowerCase().pipe(z.enum(words));
 const blankAsAbsent = (schema) =>
   z.preprocess((value) => (value === '' || value === null ? undefined : value), schema.optional());
 
@@ -28,7 +29,7 @@ const Zone = Text.refine(canonicalZone, {
 const Option = z.strictObject({
   id: Id,
   label: Text,
-  kind: z.enum(OPTION_KINDS),
+  kind: oneOf(OPTION_KINDS),
   hint: blankAsAbsent(Text),
   supportsEarlyTime: Flag,
   supportsCarNumber: Flag,
@@ -104,7 +105,7 @@ export const Account = z
         .string()
         .regex(/^\$2[aby]\$(0[4-9]|1[0-5])\$[./A-Za-z0-9]{53}$/, 'must be a bcrypt hash of cost 4 to 15'),
     ),
-    role: z.enum(['parent', 'staff']),
+    role: oneOf(['parent', 'staff']),
     childIds: z.array(Id),
   })
   .refine(

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import jsonc from 'jsonc-parser';
 import { z } from 'zod';
 import { crossCheck } from '../schemas/schoolFile.checks.js';
 import { SchoolFile } from '../schemas/schoolFile.schema.js';
@@ -46,13 +47,17 @@ function readText(path) {
 function parseJson(text, path) {
   try {
     return JSON.parse(text);
-  } catch ({ message }) {
-    const lineAt = (position) => text.slice(0, Number(position)).split('\n').length;
-    const cause = message.replace(
-      / in JSON at position (\d+).*/,
-      (_, position) => ` on line ${lineAt(position)}`,
-    );
-    throw new OperatorError(oneLine(`Nothing was imported. ${path} is not valid JSON: ${cause}`));
+  } catch {
+    // JSON.parse often names no place, and quotes the text instead, which may be a password.
+    const errors = [];
+    jsonc.parse(text, errors, { disallowComments: true });
+    const [{ error, offset }] = errors;
+    const line = text.slice(0, offset).split('\n').length;
+    const cause = jsonc
+      .printParseErrorCode(error)
+      .replace(/\B[A-Z]/g, ' $&')
+      .toLowerCase();
+    throw new OperatorError(`Nothing was imported. ${path} is not valid JSON: ${cause} on line ${line}.`);
   }
 }
 

@@ -10,7 +10,12 @@ export function createMemoryStore(file) {
   const schools = byId(file.schools);
   const children = byId(file.children.map(({ id, schoolId, firstName }) => ({ id, schoolId, firstName })));
   const accounts = byId(
-    file.accounts.map(({ email, childIds }) => ({ id: email, email, childIds, emailConfirmations: false })),
+    file.accounts.map(({ email, id = email, childIds }) => ({
+      id,
+      email,
+      childIds,
+      emailConfirmations: false,
+    })),
   );
   const [routines, changes, requests, outcomes, screenings] = Array.from({ length: 5 }, () => new Map());
   const ofChild = (rows, childId) => [...rows.values()].filter((row) => row.childId === childId);

@@ -10,36 +10,35 @@ function requireText(...values) {
   if (values.some((value) => typeof value !== 'string')) throw new Refusal(400, 'request_invalid');
 }
 
-function createSessions(file, newId, now) {
-  const accounts = new Map(file.accounts.map((account) => [account.email, { ...account }]));
-  const emailsByToken = new Map();
+function createSessions(accounts, newId, now) {
+  const sessions = new Map();
   return {
     accountOf(token) {
-      if (!emailsByToken.has(token)) throw new Refusal(401, 'session_expired');
-      return emailsByToken.get(token);
+      if (!(now() < sessions.get(token)?.expiresAt)) throw new Refusal(401, 'session_expired');
+      return sessions.get(token).accountId;
     },
     signIn({ email, password }) {
       requireText(email, password);
-      const account = accounts.get(normalEmail(email));
+      const account = accounts.find((candidate) => candidate.email === normalEmail(email));
       if (!account || account.password !== password) throw new Refusal(401, 'wrong_credentials');
       if (account.role !== 'parent') throw new Refusal(403, 'no_parent_account');
-      const token = newId();
-      emailsByToken.set(token, account.email);
-      return { accountId: account.email, token, expiresAt: new Date(now() + SESSION_MS).toISOString() };
+      const [token, expiresAt] = [newId(), now() + SESSION_MS];
+      sessions.set(token, { accountId: account.id, expiresAt });
+      return { accountId: account.id, token, expiresAt: new Date(expiresAt).toISOString() };
     },
     signOut(_accountId, _input, token) {
-      emailsByToken.delete(token);
+      sessions.delete(token);
       return {};
     },
     changePassword(accountId, { currentPassword, newPassword }, token) {
       requireText(currentPassword, newPassword);
-      const account = accounts.get(accountId);
+      const account = accounts.find(({ id }) => id === accountId);
       if (account.password !== currentPassword) throw new Refusal(403, 'wrong_password');
       const problem = checkNewPassword(newPassword);
       if (problem) throw Refusal.of(422, problem);
       account.password = newPassword;
-      for (const [other, email] of emailsByToken) {
-        if (email === accountId && other !== token) emailsByToken.delete(other);
+      for (const [other, session] of sessions) {
+        if (session.accountId === accountId && other !== token) sessions.delete(other);
       }
       return {};
     },
@@ -64,8 +63,14 @@ function route({ method, url, params, data }) {
  * axios instance must set `validateStatus: null`.
  */
 export function createSampleAdapter(file, { newId, now = Date.now, emailAvailable = true }) {
-  const sessions = createSessions(file, newId, now);
-  const platform = createPlatform({ store: createMemoryStore(file), newId, now, emailAvailable });
+  const accounts = file.accounts.map((account, index) => ({ ...account, id: `sample-${index + 1}` }));
+  const sessions = createSessions(accounts, newId, now);
+  const platform = createPlatform({
+    store: createMemoryStore({ ...file, accounts }),
+    newId,
+    now,
+    emailAvailable,
+  });
 
   function answer(config) {
     const { name, input } = route(config);

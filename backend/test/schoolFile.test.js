@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { checkSchoolFile, readSchoolFile } from '../src/services/schoolFile.service.js';
+import { exampleSchool, tempDir } from './support/backend.js';
+
+const folder = tempDir();
+after(() => rmSync(folder, { recursive: true }));
+
+function read(content) {
+  writeFileSync(join(folder, 'school.json'), content);
+  return readSchoolFile(join(folder, 'school.json'));
+}
+
+function faultsAfter(spoil) {
+  const file = exampleSchool();
+  spoil(file);
+  try {
+    checkSchoolFile(file);
+    return [];
+  } catch (error) {
+    return error.message
+      .split('\n')
+      .slice(1)
+      .map((line) => line.trim());
+  }
+}
+
+const FAULTS = {
+  'children[1].routine[2].optionId (c2): unknown option "o9" at school "maple"': (file) =>
+    (file.children[1].routine[2].optionId = 'o9'),
+  'children[2].routine[0].optionId (c3): unknown option "o4" at school "lakeside"': (file) =>
+    (file.children[2].routine[0].optionId = 'o4'),
+  'children[0].routine[0].optionId (c1): Offered only on Tuesday.': (file) =>
+    Object.assign(file.children[0].routine[0], { optionId: 'o7', note: 'Dad' }),
+  "children[3].routine[0].carNumber (c4): A car number can't contain “!”.": (file) =>
+    (file.children[3].routine[0].carNumber = 'AB!12'),
+  'children[3].routine[0].carNumber (c4): Invalid input: expected string': (file) =>
+    (file.children[3].routine[0].carNumber = 7),
+  'children[0].routine[1].weekday (c1): duplicate weekday "1"': (file) =>
+    (file.children[0].routine[1].weekday = 1),
+  'children[4].id (c1): duplicate id "c1", first used by children[0]': (file) =>
+    file.children.push(file.children[0]),
+  'children[0].schoolId (c1): unknown school "oak"': (file) => (file.children[0].schoolId = 'oak'),
+  'children[0].firstName (c1): is missing': (file) => delete file.children[0].firstName,
+  'schools[0].timezone (maple): "Mars/Olympus" is not a time zone': (file) =>
+    (file.schools[0].timezone = 'Mars/Olympus'),
+  'schools[0].timezone (maple): "EST" is an abbreviation': (file) => (file.schools[0].timezone = 'EST'),
+  'schools[0].cutoffTime (maple): must be a 24-hour time': (file) => (file.schools[0].cutoffTime = '2:00'),
+  'schools[0].specialDays[0] (maple): unknown field "cutofTime"': (file) =>
+    (file.schools[0].specialDays[0].cutofTime = '09:00'),
+  'schools[0].specialDays[0] (maple): dismissal at 01:00 is not after': (file) =>
+    (file.schools[0].specialDays[0].dismissalTime = '01:00'),
+  'schools[0].options[2].id (maple): duplicate id "o1"': (file) => (file.schools[0].options[2].id = 'o1'),
+  'schools[0].busRouteUrl (maple): must be an http': (file) =>
+    (file.schools[0].busRouteUrl = 'javascript:alert(1)'),
+  'schools[0].lastDay (maple): is before firstDay': (file) => (file.schools[0].lastDay = '2026-06-17'),
+  'schools[1].healthQuestions (lakeside): health screening is enabled': (file) =>
+    delete file.schools[1].healthQuestions,
+  'accounts[1].email (PARENT@example.org): duplicate email': (file) =>
+    (file.accounts[1].email = 'PARENT@example.org'),
+  'accounts[0].childIds[3] (parent@example.org): unknown child "c9"': (file) =>
+    file.accounts[0].childIds.push('c9'),
+  'accounts[0].password (parent@example.org): Use at least 8': (file) =>
+    (file.accounts[0].password = 'short'),
+};
+
+for (const [fault, spoil] of Object.entries(FAULTS)) {
+  test(`names the fault ${fault}`, () => {
+    assert.deepEqual(
+      faultsAfter(spoil).map((line) => line.slice(0, fault.length)),
+      [fault],
+    );
+  });
+}
+
+test('faults of every kind are named in one run', () => {
+  const faults = faultsAfter((file) => {
+    file.schools[1].timezone = 'Chicago/America';
+    file.children[0].routine[0].optionId = 'o9';
+    file.children.push(file.children[1]);
+  });
+  assert.deepEqual(
+    faults.map((line) => line.split(' ')[0]),
+    ['schools[1].timezone', 'children[4].id', 'children[0].routine[0].optionId'],
+  );
+});
+
+test('a file as people save it loads like a clean one', () => {
+  const file = exampleSchool();
+  file.accounts[0].email = '  Parent@Example.ORG ';
+  file.schools[0].timezone = 'US/Eastern';
+  file.accounts[0].role = 'Parent ';
+  file.children[0].firstName = 'Ana ';
+  const saved = `\ufeff${JSON.stringify(file, null, '\t').replaceAll('\n', '\r\n')}\r\n`;
+  assert.deepEqual(read(saved), checkSchoolFile(exampleSchool()));
+});
+
+test('a file that is not UTF-8 JSON says why', () => {
+  assert.throws(() => read(Buffer.from(JSON.stringify(exampleSchool()), 'latin1')), /not UTF-8/);
+  assert.throws(() => read('{\n"schools": [],\n}'), /not valid JSON.*line 3/);
+  assert.throws(() => read(''), /not valid JSON/);
+  assert.throws(() => read('null'), /the file: .*expected object/);
+});
+
+test('broken JSON never puts a password on the screen', () => {
+  assert.throws(
+    () => read('{"password": hunter2x}'),
+    ({ message }) => /not valid JSON/.test(message) && !/hunter2/.test(message),
+  );
+});
