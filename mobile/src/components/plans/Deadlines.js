@@ -7,13 +7,14 @@ import { useText } from '@/hooks/useText';
 import { useZoneNote } from '@/hooks/useZoneNote';
 import { selectFamily, selectMinute } from '@/store/selectors';
 
-/** For each school that is open on `date`, when its changes close. */
-export function Deadlines({ date }) {
+/** For each school that is open on `date`, when its changes close. `schoolId` keeps to one school. */
+export function Deadlines({ date, schoolId }) {
   const { t, wording } = useText();
   const { schools } = useSelector(selectFamily);
   const now = useSelector(selectMinute);
   const zoneNote = useZoneNote();
   const open = schools
+    .filter(({ id }) => !schoolId || id === schoolId)
     .map((school) => ({ school, day: schoolDay(school, date) }))
     .filter(({ day }) => day.open);
   if (!open.length) return null;

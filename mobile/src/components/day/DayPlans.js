@@ -1,0 +1,46 @@
+import { checkSlot } from '@school-pickup/core/rules/item';
+import { useSelector } from 'react-redux';
+import { CallButton } from '@/components/plans/CallButton';
+import { ChildCard } from '@/components/plans/ChildCard';
+import { Deadlines } from '@/components/plans/Deadlines';
+import { Button } from '@/components/ui';
+import { usePlans } from '@/hooks/usePlans';
+import { useText } from '@/hooks/useText';
+import { selectFamily, selectReadOnly } from '@/store/selectors';
+import { openEditor } from '@/utils/navigation';
+
+function DayCard({ child, date }) {
+  const { t } = useText();
+  const readOnly = useSelector(selectReadOnly);
+  const slot = usePlans().standing(child, date);
+  const restorable = !readOnly && slot.plan?.isUsual === false && !checkSlot('restore', slot);
+  return (
+    <ChildCard child={child} date={date}>
+      {restorable && (
+        <Button
+          small
+          variant="outline"
+          icon="refresh-outline"
+          className="grow"
+          title={t('dayDetail.restore')}
+          aria-label={`${t('dayDetail.restore')}, ${child.firstName}`}
+          onPress={() => openEditor({ child: child.id, date, kind: 'restore', review: 1 })}
+        />
+      )}
+      <CallButton school={slot.school} className="grow" />
+    </ChildCard>
+  );
+}
+
+/** One date's deadlines and plans, for the whole family or `only` one child. */
+export function DayPlans({ date, only }) {
+  const { children } = useSelector(selectFamily);
+  return (
+    <>
+      <Deadlines date={date} schoolId={only?.schoolId} />
+      {(only ? [only] : children).map((child) => (
+        <DayCard key={child.id} child={child} date={date} />
+      ))}
+    </>
+  );
+}
