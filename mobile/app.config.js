@@ -1,11 +1,97 @@
+const { firebaseFiles, hasFirebase } = require('./plugins/firebase');
+
+const NAME = 'School Pickup';
+const SCHEME = 'schoolpickup';
+const INDIGO = '#4f46e5';
+const appId = process.env.APP_ID || 'org.schoolpickup.app';
+const appGroup = `group.${appId}`;
+
+const icon = (name) => `./assets/icons/${name}.png`;
+const adaptiveIcon = (name) => ({ foregroundImage: icon(`${name}-foreground`), backgroundColor: INDIGO });
+
+// `src/widgets` draws the widget of this name.
+const widget = { name: 'Plans', description: "Your children's dismissal plans" };
+const spanish = { widget_plans_description: 'Los planes de salida de tus hijos' };
+
+const iosWidget = {
+  ...widget,
+  displayName: NAME,
+  ios: {
+    supportedFamilies: [
+      'systemSmall',
+      'systemMedium',
+      'systemLarge',
+      'accessoryRectangular',
+      'accessoryInline',
+    ],
+  },
+};
+
+const androidWidget = {
+  ...widget,
+  label: NAME,
+  minWidth: '250dp',
+  minHeight: '110dp',
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  // The shortest period that Android allows.
+  updatePeriodMillis: 30 * 60_000,
+};
+
+const FIREBASE_PLUGINS = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  './plugins/withFirebaseFrameworks',
+];
+
 module.exports = {
-  name: 'School Pickup',
+  name: NAME,
   slug: 'school-pickup',
   version: require('./package.json').version,
-  scheme: 'schoolpickup',
+  scheme: SCHEME,
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: 'org.schoolpickup.app', supportsTablet: true },
-  android: { package: 'org.schoolpickup.app', allowBackup: false },
-  web: { output: 'single', bundler: 'metro' },
-  plugins: ['expo-router', 'expo-font', 'expo-secure-store', '@react-native-community/datetimepicker'],
+  icon: icon('original'),
+  extra: { appGroup },
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    googleServicesFile: firebaseFiles.ios,
+    infoPlist: { PickupAppGroup: appGroup, RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: adaptiveIcon('original'),
+    googleServicesFile: firebaseFiles.android,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
+    // The second icon's launcher entry copies these filters, and links would not reach it without.
+    intentFilters: [{ action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: [{ scheme: SCHEME }] }],
+  },
+  web: { output: 'single', bundler: 'metro', favicon: icon('favicon') },
+  // A plugin edits a file after the plugins listed below it, so ours come first.
+  plugins: [
+    './plugins/withPrivacy',
+    ['./plugins/withAndroidShortcuts', { spanish }],
+    './plugins/withVoice',
+    './plugins/withWatchSettings',
+    'expo-router',
+    'expo-font',
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-notifications', { icon: icon('notification'), color: INDIGO }],
+    ['expo-alternate-app-icons', [{ name: 'Bus', ios: icon('bus'), android: adaptiveIcon('bus') }]],
+    [
+      'expo-widgets',
+      { bundleIdentifier: `${appId}.widgets`, groupIdentifier: appGroup, widgets: [iosWidget] },
+    ],
+    ['react-native-android-widget', { widgets: [androidWidget] }],
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
+    '@bacons/apple-targets',
+  ],
 };

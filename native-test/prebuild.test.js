@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { after, test } from 'node:test';
+import { SCHEME } from '@school-pickup/core/links';
+import { API_URL, prebuild } from './support/prebuild.js';
+
+const APP_ID = 'org.schoolpickup.app';
+const GROUPS = 'com.apple.security.application-groups';
+const INTENTS = [
+  'GetChildPlan',
+  'GetFamilyPlans',
+  'GetDeadline',
+  'ReadRoutine',
+  'PrepareChange',
+  'ApplyPreset',
+  'CallSchool',
+];
+
+const [plain, withFirebase] = await Promise.all([
+  prebuild(),
+  prebuild({
+    'google-services.json': '{}',
+    'GoogleService-Info.plist': '<?xml version="1.0"?><plist version="1.0"><dict/></plist>',
+  }),
+]);
+after(() => [plain, withFirebase].forEach(({ folder }) => rmSync(folder, { recursive: true })));
+
+const named = (nodes = []) => nodes.map(({ $ }) => $['android:name']);
+const filesIn = (target, phase) =>
+  target.props.buildPhases
+    .filter(({ props }) => props.isa === phase)
+    .flatMap(({ props }) => props.files.map((file) => file.props.fileRef.props.path));
+
+for (const [variant, app] of Object.entries({ 'without Firebase': plain, 'with Firebase': withFirebase })) {
+  const { SchoolPickup: phone, PickupWatch: watch } = app.targets;
+
+  test(`${variant}: four Apple targets, each inside its own host`, () => {
+    const bundleId = (target) => target.getDefaultBuildSetting('PRODUCT_BUNDLE_IDENTIFIER');
+    assert.deepEqual(
+      Object.values(app.targets).map(bundleId).sort(),
+      ['', '.watch', '.watch.complications', '.widgets'].map((suffix) => APP_ID + suffix),
+    );
+    assert.deepEqual(filesIn(phone, 'PBXCopyFilesBuildPhase').sort(), [
+      'ExpoWidgetsTarget.appex',
+      'PickupWatch.app',
+    ]);
+    assert.deepEqual(filesIn(watch, 'PBXCopyFilesBuildPhase'), ['PickupComplications.appex']);
+    for (const target of [phone, watch, app.targets.PickupComplications]) {
+      assert.ok(target.props.fileSystemSynchronizedGroups.some(({ props }) => props.path === '_shared'));
+    }
+    assert.match(app.read('ios/ExpoWidgetsTarget/Plans.swift'), /\.systemMedium.*\.accessoryRectangular/);
+  });
+
+  test(`${variant}: every Apple target has the app group and no other entitlement`, () => {
+    for (const target of Object.values(app.targets)) {
+      const entitlements = app.plist(`ios/${target.getDefaultBuildSetting('CODE_SIGN_ENTITLEMENTS')}`);
+      assert.deepEqual({ ...entitlements }, { [GROUPS]: [`group.${APP_ID}`] });
+    }
+  });
+
+  test(`${variant}: the watch runs alone, with the backend's address`, () => {
+    const info = app.plist('targets/watch/Info.plist');
+    assert.deepEqual([info.WKRunsIndependentlyOfCompanionApp, info.PickupApiAddress], [true, API_URL]);
+  });
+
+  test(`${variant}: iOS has the scheme, Spanish and both icons, and asks for nothing`, () => {
+    const info = app.plist('ios/SchoolPickup/Info.plist');
+    assert.ok(info.CFBundleURLTypes.some(({ CFBundleURLSchemes }) => CFBundleURLSchemes.includes(SCHEME)));
+    assert.deepEqual(info.CFBundleLocalizations, ['en', 'es']);
+    assert.equal(info.RCTAsyncStorageExcludeFromBackup, true);
+    assert.deepEqual(
+      Object.keys(info).filter((key) => key.endsWith('UsageDescription')),
+      [],
+    );
+    assert.deepEqual(phone.getDefaultBuildSetting('ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES'), ['Bus']);
+    for (const icon of ['AppIcon', 'Bus']) {
+      assert.ok(existsSync(app.path(`ios/SchoolPickup/Images.xcassets/${icon}.appiconset/Contents.json`)));
+    }
+  });
+
+  test(`${variant}: the seven intents are compiled into the app, each with a shortcut`, () => {
+    const swift = filesIn(phone, 'PBXSourcesBuildPhase')
+      .map((file) => app.read(`ios/${file}`))
+      .join();
+    for (const intent of INTENTS) {
+      assert.match(swift, new RegExp(`struct ${intent}: AppIntent`));
+      assert.match(swift, new RegExp(`intent: ${intent}\\(\\)`));
+    }
+    assert.match(app.read('ios/SchoolPickup/AppDelegate.swift'), /Voice\.start\(\)/);
+    const tables = filesIn(phone, 'PBXResourcesBuildPhase').filter((file) => file.endsWith('.strings'));
+    assert.equal(tables.filter((file) => existsSync(app.path(`ios/${file}`))).length, 4);
+  });
+
+  test(`${variant}: both Android launcher entries have the scheme and the shortcuts`, async () => {
+    const [application] = (await app.xml('AndroidManifest.xml')).manifest.application;
+    const launchers = [...application.activity, ...application['activity-alias']];
+    assert.deepEqual(named(launchers), ['.MainActivity', '.MainActivityBus']);
+    for (const launcher of launchers) {
+      assert.deepEqual(named(launcher['meta-data']), ['android.app.shortcuts']);
+      assert.ok(launcher['intent-filter'].some(({ data }) => data?.[0].$['android:scheme'] === SCHEME));
+    }
+    assert.deepEqual(named(application.receiver), ['.widget.Plans']);
+    assert.ok(existsSync(app.path('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher_bus.xml')));
+
+    const { shortcut } = (await app.xml('res/xml/shortcuts.xml')).shortcuts;
+    assert.equal(shortcut.length, 6);
+    for (const folder of ['values', 'values-es']) {
+      const labels = (await app.xml(`res/${folder}/shortcuts.xml`)).resources.string.map(
+        ({ $ }) => `@string/${$.name}`,
+      );
+      for (const { $ } of shortcut) assert.ok(labels.includes($['android:shortcutShortLabel']));
+    }
+  });
+
+  test(`${variant}: Android asks for exact alarms and backs nothing up`, async () => {
+    const { manifest } = await app.xml('AndroidManifest.xml');
+    assert.deepEqual(
+      named(manifest['uses-permission'].filter(({ $ }) => !$['tools:node'])),
+      ['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'].map((name) => `android.permission.${name}`),
+    );
+    const { $ } = manifest.application[0];
+    assert.deepEqual(
+      [$['android:allowBackup'], $['android:dataExtractionRules']],
+      ['false', '@xml/no_backup'],
+    );
+    assert.match(
+      app.read('android/app/src/main/res/xml/no_backup.xml'),
+      /<device-transfer>\s*<exclude domain="root"/,
+    );
+  });
+
+  test(`${variant}: Crashlytics is built in only with its files`, async () => {
+    const linked = await Promise.all(['ios', 'android'].map(app.linked));
+    assert.ok(linked[1].includes('react-native-android-widget'));
+    const signs = [
+      ...linked.map((names) => names.includes('@react-native-firebase/crashlytics')),
+      app.read('ios/SchoolPickup/AppDelegate.swift').includes('FirebaseApp.configure()'),
+      app.read('ios/Podfile.properties.json').includes('"dynamic"'),
+      app.read('android/app/build.gradle').includes('com.google.firebase.crashlytics'),
+    ];
+    assert.deepEqual(
+      signs,
+      signs.map(() => app === withFirebase),
+    );
+  });
+}
+
+test("every one of Siri's phrases, titles and questions has its Spanish", () => {
+  const folder = 'ios/SchoolPickup/Voice';
+  const swift = readdirSync(plain.path(folder))
+    .filter((name) => name.endsWith('.swift'))
+    .map((name) => plain.read(`${folder}/${name}`).replace(/^\s*\/\/.*/gm, ''))
+    .join();
+  // What a person reads starts with a capital and goes on in words.
+  const texts = [...swift.matchAll(/"([A-Z][^"\n]*)"/g)]
+    .map(([, text]) => text.replace(/\\\((?:\\\.\$|\.)(\w+)\)/g, '$${$1}'))
+    .filter((text) => text !== 'Preferences');
+  assert.ok(texts.length > 60);
+  for (const text of texts) {
+    const table = text.includes('${applicationName}') ? 'AppShortcuts' : 'Localizable';
+    const line = plain
+      .read(`${folder}/es.lproj/${table}.strings`)
+      .split('\n')
+      .find((entry) => entry.startsWith(`"${text}" = `));
+    assert.ok(line, `No Spanish for "${text}"`);
+    const [english, spanish] = line.split(' = ').map((part) => part.match(/\$\{\w+\}/g));
+    assert.deepEqual(spanish, english);
+  }
+});
