@@ -13,7 +13,6 @@ export default {
   schoolTime: '{{time}} school time',
   change: 'Change',
   changeFor: "Change {{name}}'s plan",
-  more: '+{{count}} more',
   spoken: {
     plan: '{{name}}, {{date}}: {{plan}}',
     routine: "{{name}}'s usual plan on {{weekday}}: {{plan}}",

@@ -13,7 +13,6 @@ export default {
   schoolTime: '{{time}}, hora de la escuela',
   change: 'Cambiar',
   changeFor: 'Cambiar el plan de {{name}}',
-  more: '+{{count}} más',
   spoken: {
     plan: '{{name}}, {{date}}: {{plan}}',
     routine: 'Plan habitual de {{name}} los {{weekday}}: {{plan}}',

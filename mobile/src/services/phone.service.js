@@ -1,7 +1,4 @@
+import { callLink } from '@school-pickup/core/links';
 import { openURL } from 'expo-linking';
 
-/** Dials the number alone; an extension follows after a pause. */
-export function dial(phone) {
-  const [number, extension] = phone.split(/ext|x|#/i).map((part) => part.replace(/[^\d+]/g, ''));
-  return openURL(`tel:${number}${extension ? `,${extension}` : ''}`);
-}
+export const dial = (phone) => openURL(callLink(phone));

@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@school-pickup/core/wording/index';
 import { createInstance } from 'i18next';
+import answer from './answer';
 import auth from './auth';
 import common from './common';
 import days from './days';
@@ -8,7 +9,7 @@ import fields from './fields';
 import plans from './plans';
 
 /** Each file holds `{en, es}` side by side, under top-level names of its own. */
-const AREAS = [auth, common, days, editor, fields, plans];
+const AREAS = [answer, auth, common, days, editor, fields, plans];
 
 export const TEXTS = Object.fromEntries(
   LANGUAGES.map((language) => [language, Object.assign({}, ...AREAS.map((area) => area[language]))]),

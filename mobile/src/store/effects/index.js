@@ -1,6 +1,7 @@
 import { clock } from './clock';
 import { connection } from './connection';
 import { persist } from './persist';
+import { summary } from './summary';
 
 /** Each effect takes the store, follows it or the device, and returns the function that stops it. */
-export const EFFECTS = [clock, persist, connection];
+export const EFFECTS = [clock, persist, connection, summary];

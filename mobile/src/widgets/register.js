@@ -1,0 +1,2 @@
+// Only Android draws its widget with the app's own JavaScript; see `register.android.js`.
+export {};
