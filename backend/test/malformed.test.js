@@ -82,6 +82,8 @@ for (const [serverName, start] of Object.entries(SERVERS)) {
           assertRefused(await send(name, { body: valid, headers }));
         }
         assertRefused(await send(name, { body: `{"items":${'['.repeat(50_000)}${']'.repeat(50_000)}}` }));
+        const flood = JSON.stringify({ [Object.keys(validInputs()[name]).at(-1)]: Array(100_000).fill(0) });
+        assert.equal((await send(name, { body: flood })).code, 'too_many_items');
         assert.equal((await send(name, { body: valid.padEnd(LIMITS.bodyBytes + 1) })).code, 'body_too_large');
       });
 

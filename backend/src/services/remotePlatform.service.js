@@ -10,10 +10,7 @@ import { NoAnswer, createRemoteClient } from './remoteClient.service.js';
 
 const LIMIT_CHECKS = {
   plans: checkRange,
-  submitChanges: ({ items }) => checkItemCount(items),
-  previewChanges: ({ items }) => checkItemCount(items),
   lookUpChanges: ({ keys }) => checkItemCount(keys.split(',')),
-  saveRoutines: ({ routines }) => checkItemCount(routines),
 };
 
 const sameWeekday = (sent) => (row) => row.childId === sent.childId && row.weekday === sent.weekday;
