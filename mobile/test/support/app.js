@@ -1,8 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
 
 // EXPO_PUBLIC_API_URL is fixed when the code is compiled, and each test's backend has its own port.
 const mockBackend = { url: 'http://127.0.0.1:1' };
@@ -30,10 +31,11 @@ export async function startBackend(options = {}) {
 
 /** Starts the whole app at a link, as from cold. What an earlier launch stored is still there. */
 export function launch(initialUrl = '/') {
-  const app = renderRouter(path.join(__dirname, '../../app'), { initialUrl });
-  // renderRouter turns fake timers on, and real HTTP needs real ones.
-  jest.useRealTimers();
-  return app;
+  // Not renderRouter: it turns fake timers on, and real HTTP needs real ones.
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  return render(
+    <ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location={initialUrl} />,
+  );
 }
 
 export const press = async (name, role = 'button') =>

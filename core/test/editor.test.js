@@ -1,0 +1,190 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { shownDate } from '../src/calendar/schoolDays.js';
+import { fillForm, formForItems } from '../src/editor/fill.js';
+import { leaveOut, setNoteMode, setText, toggleSplit } from '../src/editor/form.js';
+import { formForLink } from '../src/editor/link.js';
+import { optionSections, searchOptions } from '../src/editor/optionList.js';
+import { matchOutcomes } from '../src/rules/outcome.js';
+import { describeItem, describePlan, inOneLine } from '../src/wording/describe.js';
+import { wordingFor } from '../src/wording/index.js';
+import { describeIssue } from '../src/wording/issues.js';
+import { fixture, openSchool } from './support/school.js';
+
+const wording = wordingFor('en');
+const [TUESDAY, WEDNESDAY, THURSDAY] = ['2027-03-09', '2027-03-10', '2027-03-11'];
+const { family, context, choose, formFor, review } = openSchool();
+const filling = { ...context, wording, presets: [] };
+
+const sentences = (form) => review(form).issues.map((issue) => describeIssue(wording, issue));
+const brief = (form) =>
+  review(form).rows.map(({ item }) =>
+    [item.childId, item.date.slice(8), item.optionId, item.earlyTime, item.carNumber, item.note]
+      .filter(Boolean)
+      .join(' '),
+  );
+
+function mapleWith(changes, now) {
+  const file = fixture('example-school');
+  Object.assign(file.schools[0], changes);
+  return openSchool(now, file);
+}
+
+test('a date that does not fit is named, and dropping it keeps it for a child whom it suits', () => {
+  let form = choose(formFor(['c1', 'c3'], [TUESDAY, WEDNESDAY]), 'c1', 'o2', { earlyTime: '2:30' });
+  form = choose(form, 'c3', 'o1', { earlyTime: '2:30' });
+  assert.deepEqual(sentences(form), [
+    'Ana, Wednesday, March 10: The time must be before dismissal at 2:00 PM.',
+  ]);
+  form = leaveOut(form, review(form).issues[0].slots);
+  assert.deepEqual(brief(form), ['c1 09 o2 14:30', 'c3 09 o1 14:30', 'c3 10 o1 14:30']);
+});
+
+test('siblings share a choice until it is split, and another school never does', () => {
+  let form = choose(formFor(['c1', 'c2', 'c3'], [TUESDAY]), 'c1', 'o2', { carNumber: 'ab12' });
+  assert.deepEqual(brief(form), ['c1 09 o2 AB12', 'c2 09 o2 AB12', 'c3 09']);
+  form = choose(toggleSplit(form, family, 'maple'), 'c2', 'o3');
+  assert.deepEqual(brief(form), ['c1 09 o2 AB12', 'c2 09 o3', 'c3 09']);
+  assert.deepEqual(sentences(form), ['Choose a dismissal option.']);
+});
+
+test('an option says what it requires and when it is offered', () => {
+  const tuesday = formFor(['c1'], [TUESDAY]);
+  assert.deepEqual(sentences(choose(tuesday, 'c1', 'o5')), ['This option needs an early time.']);
+  assert.deepEqual(sentences(choose(tuesday, 'c1', 'o6')), ['This option needs a car number.']);
+  assert.deepEqual(sentences(choose(formFor(['c1'], [WEDNESDAY]), 'c1', 'o7')), [
+    'Offered only on Tuesday.',
+    'This option needs a note.',
+  ]);
+});
+
+test('a note is kept across modes and never cut', () => {
+  const shared = setText(
+    choose(formFor(['c1', 'c2'], [TUESDAY]), 'c1', 'o3'),
+    'note@all',
+    ' Gran\r\ncollects ',
+  );
+  const perChild = setText(setNoteMode(shared, 'child'), 'note@child:c2', 'Dad');
+  assert.deepEqual(brief(perChild), ['c1 09 o3 Gran\ncollects', 'c2 09 o3 Dad']);
+  assert.deepEqual(sentences(setText(shared, 'note@all', '🚌'.repeat(500))), []);
+  assert.deepEqual(sentences(setText(shared, 'note@all', 'x'.repeat(501))), [
+    'The limit is 500 characters. This has 501.',
+  ]);
+});
+
+test('with no hours only the form of a time is checked, and an unreadable zone is closed', () => {
+  const verdict = (school, earlyTime) => {
+    const form = school.choose(formFor(['c1'], ['2027-03-12']), 'c1', 'o2', { earlyTime });
+    return school.review(form).issues[0]?.problem.code;
+  };
+  const noHours = mapleWith({ startTime: undefined, dismissalTime: undefined });
+  assert.equal(verdict(noHours, '6 PM'), undefined);
+  assert.equal(verdict(noHours, '2:30'), 'time_ambiguous');
+  for (const timezone of ['Mars/Olympus', 'local', undefined])
+    assert.equal(verdict(mapleWith({ timezone }), ''), 'zone_unreadable');
+});
+
+test('the cutoff is never later than dismissal', () => {
+  const { submit } = mapleWith(
+    { specialDays: [{ date: TUESDAY, dismissalTime: '12:00' }] },
+    '2027-03-09T17:00:00Z',
+  );
+  assert.equal(
+    submit([{ childId: 'c1', date: TUESDAY, kind: 'dismissal', optionId: 'o3' }])[0].details.limit,
+    '12:00',
+  );
+});
+
+test('Today moves on after rollover, never before the last dismissal, and skips closed days', () => {
+  const shown = (now, rollover) => shownDate(family.schools, Date.parse(now), rollover);
+  assert.equal(shown('2027-03-09T22:59:00Z'), TUESDAY);
+  assert.equal(shown('2027-03-09T23:00:00Z'), WEDNESDAY);
+  assert.equal(shown('2027-03-09T21:29:00Z', '12:00'), TUESDAY);
+  assert.equal(shown('2027-03-09T21:30:00Z', '12:00'), WEDNESDAY);
+  assert.equal(shown('2027-03-13T15:00:00Z'), '2027-03-15');
+  assert.equal(shown('2027-07-01T15:00:00Z'), '2027-07-01');
+});
+
+test('a preset fills what fits, and flags the rest', () => {
+  const preset = {
+    kind: 'dismissal',
+    schoolId: 'maple',
+    fields: { optionId: 'o2', earlyTime: '14:30', carNumber: '007' },
+  };
+  const { form, skipped } = fillForm(formFor(['c1', 'c3'], [THURSDAY]), preset, {
+    ...filling,
+    onlyWhatFits: true,
+  });
+  assert.deepEqual(brief(form), ['c1 11 o2 007', 'c3 11']);
+  assert.deepEqual(
+    skipped.map(({ issue }) => issue.problem.code),
+    ['time_after_latest', 'option_other_school'],
+  );
+});
+
+test('a link never guesses which school its option is from', () => {
+  const link = (params) => formForLink({ date: TUESDAY, option: 'o1', ...params }, filling);
+  assert.deepEqual(brief(link({ child: 'c3' }).form), ['c3 09 o1']);
+  assert.deepEqual(brief(link({ child: ['c1', 'c3'] }).form), ['c1 09', 'c3 09']);
+  assert.deepEqual(brief(link({ child: ['c1', 'c3'], school: 'maple' }).form), ['c1 09 o1', 'c3 09']);
+  assert.deepEqual(link({ child: 'c4', date: '2027-02-30', kind: 'x', extra: '1' }).faults, [
+    'link_child',
+    'link_date',
+    'link_kind',
+  ]);
+});
+
+test('drafts reopen on exactly their children and dates', () => {
+  const item = { kind: 'dismissal', optionId: 'o2', earlyTime: '09:30', note: 'Dentist' };
+  const items = [
+    { ...item, childId: 'c1', date: TUESDAY },
+    { ...item, childId: 'c2', date: WEDNESDAY },
+  ];
+  assert.deepEqual(brief(formForItems(items, filling).form), [
+    'c1 09 o2 09:30 Dentist',
+    'c2 10 o2 09:30 Dentist',
+  ]);
+});
+
+test('options are searched loosely and listed once, recent first', () => {
+  const options = family.options.filter(({ schoolId }) => schoolId === 'maple');
+  const ids = (found) => found.map(({ id }) => id).join(' ');
+  assert.equal(ids(searchOptions(options, ' BUS#21')), 'o3');
+  assert.equal(ids(searchOptions(options, 'gáte north')), 'o4');
+  assert.deepEqual(
+    optionSections(options, ['o6', 'gone']).map(({ name, options: own }) => `${name} ${ids(own)}`),
+    ['recent o6', 'bus o1 o3', 'car o2', 'walk o4', 'other o5 o7', 'absent o8'],
+  );
+});
+
+test('what is unknown or cleared is said', () => {
+  const day = { open: true, dismissalTime: '15:00' };
+  const title = (plan) => describePlan(wording, { plan, day }).title;
+  assert.deepEqual([undefined, { optionId: null }, { optionId: 'gone' }].map(title), [
+    'Plan not loaded yet',
+    'No plan on file',
+    'Unknown option. Contact the school.',
+  ]);
+  const change = {
+    item: { kind: 'dismissal', optionId: 'o1' },
+    option: family.options[0],
+    day,
+    before: { earlyTime: '14:30', carNumber: '7' },
+  };
+  assert.equal(
+    inOneLine(describeItem(wording, change)),
+    'Bus 12 · Normal dismissal, 3:00 PM · Early time removed · Car number removed',
+  );
+});
+
+test('a result is believed only when its saved record matches the item', () => {
+  const about = { childId: 'c1', date: TUESDAY };
+  const item = { key: 'a', ...about, kind: 'dismissal', optionId: 'o2', carNumber: '007' };
+  const status = (plan) =>
+    matchOutcomes([item], { results: [{ key: 'a', ...about, status: 'confirmed', plan }] })[0].status;
+  const saved = { ...about, optionId: 'o2', carNumber: '007', earlyTime: null };
+  assert.equal(status(saved), 'confirmed');
+  for (const other of [{ optionId: 'o1' }, { carNumber: '7' }, { earlyTime: '14:00' }])
+    assert.equal(status({ ...saved, ...other }), 'failed');
+  for (const plan of [undefined, { ...saved, childId: 'c2' }]) assert.equal(status(plan), 'unknown');
+});
