@@ -4,8 +4,8 @@ import { moveFocus, scrollIntoView } from '@/utils/focus';
 
 export const ScrollContext = createContext({ current: null });
 
-/** Scrolls a part of a screen into view: on each new `focusRequest`, and as the keyboard opens on it. */
-export function useReveal(ref, { focusRef = ref, focusRequest, typing }) {
+/** Scrolls a part of a screen into view: on each new `focusRequest`, and as the keyboard or an error opens on it. */
+export function useReveal(ref, { focusRef = ref, focusRequest, typing, invalid }) {
   const scrollRef = useContext(ScrollContext);
 
   useEffect(() => {
@@ -21,8 +21,8 @@ export function useReveal(ref, { focusRef = ref, focusRequest, typing }) {
   useEffect(() => {
     if (!typing) return undefined;
     const reveal = () => scrollIntoView(scrollRef.current, ref.current);
-    if (Keyboard.isVisible()) reveal();
+    if (Keyboard.isVisible() || invalid) reveal();
     const subscription = Keyboard.addListener('keyboardDidShow', reveal);
     return () => subscription.remove();
-  }, [typing, ref, scrollRef]);
+  }, [typing, invalid, ref, scrollRef]);
 }

@@ -46,12 +46,12 @@ export function ChangeCards({ rows, keyOf, describe, badge }) {
           <Box key={same[0].date} className="gap-2 border-t border-gray-100 pt-3">
             <FullDates dates={same.map(({ date }) => date)} />
             {before ? (
-              <Text variant="secondary">
-                {t('review.before', { plan: before })}
-                <Text aria-hidden variant="secondary">
-                  {'  →'}
+              <>
+                <Text className="text-gray-600">{t('review.before', { plan: before })}</Text>
+                <Text variant="label" className="text-indigo-700">
+                  {`→ ${t('review.after')}`}
                 </Text>
-              </Text>
+              </>
             ) : null}
             <Description large description={after} kind={kind} />
           </Box>

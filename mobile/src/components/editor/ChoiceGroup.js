@@ -67,25 +67,31 @@ export function ChoiceGroup({ family, scope, school, slots, choice, children }) 
           schoolId={school.id}
           chosen={option}
           issues={choice || checked ? issues : []}
-        />
+        >
+          {(needs.earlyTime || needs.carNumber) && (
+            <Card className="gap-4">
+              {needs.earlyTime && (
+                <FormField
+                  as={TimeField}
+                  field="earlyTime"
+                  need={needs.earlyTime}
+                  {...{ scope, slots, zone }}
+                />
+              )}
+              {needs.carNumber && (
+                <FormField
+                  as={CarNumberField}
+                  field="carNumber"
+                  need={needs.carNumber}
+                  schoolId={school.id}
+                  {...{ scope, slots }}
+                />
+              )}
+            </Card>
+          )}
+        </OptionPicker>
       ) : (
         <IssueBanner issue={issues[0]} />
-      )}
-      {(needs.earlyTime || needs.carNumber) && (
-        <Card className="gap-4">
-          {needs.earlyTime && (
-            <FormField as={TimeField} field="earlyTime" need={needs.earlyTime} {...{ scope, slots, zone }} />
-          )}
-          {needs.carNumber && (
-            <FormField
-              as={CarNumberField}
-              field="carNumber"
-              need={needs.carNumber}
-              schoolId={school.id}
-              {...{ scope, slots }}
-            />
-          )}
-        </Card>
       )}
     </Section>
   );

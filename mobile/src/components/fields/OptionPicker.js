@@ -22,7 +22,7 @@ function availability(wording, option, slots) {
 /**
  * One school's `options` as a radio list that folds to the `chosen` one. `slots` are the days it must be
  * offered on, `issues` the errors to show, and `marksOf(option)` whose usual or current plan it is.
- * `onChoose` should keep its identity between draws.
+ * Children are the option's fields, brought into view on choosing. `onChoose` should keep its identity.
  */
 export function OptionPicker(props) {
   const {
@@ -127,6 +127,7 @@ export function OptionPicker(props) {
           onPress={() => setUnfoldedOn(folded ? chosen.id : null)}
         />
       )}
+      {props.children}
     </Box>
   );
 }

@@ -2,13 +2,15 @@ import { signatureOf } from '@school-pickup/core/editor/fill';
 import { groupBy } from '@school-pickup/core/lists';
 import { describeRequest } from '@school-pickup/core/wording/describe';
 import { useState } from 'react';
+import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Badge, Box, Button, Card, Icon, Row, Text, Touchable, Wrap } from '@/components/ui';
+import { Badge, Box, Button, Card, Text, Touchable, Wrap } from '@/components/ui';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectReadOnly, selectRequestsAt } from '@/store/selectors';
 import { isEditable } from '@/store/slices/draftsSlice';
 import { openEditor } from '@/utils/navigation';
+import { cn } from '@/utils/theme';
 import { Avatar } from './Avatar';
 import { Description } from './Description';
 import { DraftNotice } from './DraftNotice';
@@ -55,12 +57,12 @@ export function ChildCard({ child, date, onOpen, children }) {
   const { school, day, plan, option, description } = usePlans().standing(child, date);
   const requests = useSelector(selectRequestsAt)({ childId: child.id, date });
   const readOnly = useSelector(selectReadOnly);
-  const Body = onOpen ? Touchable : Box;
+  const Name = onOpen ? Touchable : Box;
 
   return (
     <Card>
-      <Body className="gap-3" onPress={onOpen}>
-        <Row>
+      <Wrap>
+        <Name className="min-w-[55%] flex-1 flex-row items-center gap-3" onPress={onOpen}>
           <Avatar childId={child.id} />
           <Box className="flex-1">
             <Wrap className="gap-y-0">
@@ -75,28 +77,26 @@ export function ChildCard({ child, date, onOpen, children }) {
               {day.open && day.label ? `${school.name} · ${day.label}` : school.name}
             </Text>
           </Box>
-          {onOpen && <Icon name="chevron-forward" size={18} ink="gray-500" />}
-        </Row>
-        <Description description={description} kind={option?.kind} />
-        {requests.map((request) => (
-          <Description key={request.id} description={describeRequest(wording, request)} kind={request.kind} />
-        ))}
-      </Body>
-      <Drafts childId={child.id} date={date} />
-      <Wrap>
+        </Name>
         {!readOnly && day.open && (
           <Button
             small
             variant="tinted"
-            icon="create-outline"
-            className="grow"
             title={t('plan.change')}
             aria-label={t('plan.changeFor', { name: child.firstName })}
             onPress={() => openEditor({ child: child.id, date })}
           />
         )}
-        {children}
       </Wrap>
+      {/* A finger can open the day from here too; keyboards and screen readers use the name above. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={onOpen} style={cn('gap-3')}>
+        <Description description={description} kind={option?.kind} />
+        {requests.map((request) => (
+          <Description key={request.id} description={describeRequest(wording, request)} kind={request.kind} />
+        ))}
+      </Pressable>
+      <Drafts childId={child.id} date={date} />
+      {children ? <Wrap>{children}</Wrap> : null}
     </Card>
   );
 }

@@ -49,7 +49,7 @@ export function Field(props) {
   const ownRef = useRef(null);
   const inputRef = input.ref ?? ownRef;
   const [focused, setFocused] = useState(false);
-  useReveal(frameRef, { focusRef: inputRef, focusRequest, typing: focused });
+  useReveal(frameRef, { focusRef: inputRef, focusRequest, typing: focused, invalid: Boolean(error) });
 
   const described = error || reading || hint;
   const semantics =

@@ -10,6 +10,7 @@ export { Field, FieldLine } from './Field';
 export { Icon } from './Icon';
 export { IconTile } from './IconTile';
 export { ListRow, SwitchRow } from './ListRow';
+export { PagedList } from './PagedList';
 export { Pager } from './Pager';
 export { Screen } from './Screen';
 export { Section } from './Section';
