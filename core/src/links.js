@@ -46,3 +46,7 @@ export function callLink(phone) {
   const [number, extension] = phone.split(/ext|x|#/i).map((part) => part.replace(/[^\d+]/g, ''));
   return `tel:${number}${extension ? `,${extension}` : ''}`;
 }
+
+/** A school's link is opened only if it is a web page, never another app or a script. */
+export const isWebAddress = (address) =>
+  typeof address === 'string' && /^https?:\/\/[^\s/]\S*$/i.test(address);

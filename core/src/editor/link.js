@@ -8,8 +8,8 @@ import { chosenChildren, emptyForm } from './form.js';
 
 const TEXT_PARAMS = [...Object.keys(TIME_CHECKS), ...Object.keys(TEXT_READERS)];
 
-const allOf = (param) => unique([param ?? []].flat().filter(Boolean));
-const firstOf = (param) => allOf(param)[0];
+export const allOf = (param) => unique([param ?? []].flat().filter(Boolean));
+export const firstOf = (param) => allOf(param)[0];
 
 /**
  * The form that a link's parameters ask for. `faults` are codes for what could not be used; unknown

@@ -77,6 +77,8 @@ export default {
     car_hidden: 'Este número de auto lleva un carácter invisible. Usa solo letras A–Z y dígitos.',
     car_too_long: 'El número de auto no puede tener más de {{max}} caracteres. Este tiene {{length}}.',
     text_too_long: 'El límite es de {{max}} caracteres. Este texto tiene {{length}}.',
+    preset_name_required: 'Escribe un nombre.',
+    preset_name_taken: 'Ya hay otra plantilla con este nombre.',
     value_required: 'Falta un dato obligatorio.',
     value_not_text: 'Las horas, los números de auto y las notas deben enviarse como texto.',
     field_unsupported: 'El cambio lleva un dato que su opción no admite.',
@@ -87,6 +89,8 @@ export default {
     not_sent: 'Este cambio no se envió.',
     item_invalid: 'El dato {{name}} falta o no es válido.',
     child_unknown: 'Ese estudiante no está en esta cuenta.',
+    not_shown_yet:
+      'Se perdió la respuesta y, por ahora, la escuela no lo muestra como hecho. Inténtalo de nuevo.',
     request_unknown: 'Esa solicitud ya no está guardada.',
     screening_disabled: 'Esta escuela no usa el control de salud.',
     screening_outdated: 'Estas respuestas son de otro día. Responde de nuevo.',
@@ -113,6 +117,7 @@ export default {
     server_error: 'Algo falló en el servidor. Inténtalo en un momento.',
     refused: 'La plataforma de la escuela lo rechazó. Comunícate con la escuela.',
   },
+  reminder: { private: 'Pronto cierran los cambios del plan escolar', detail: '{{names}} · {{deadline}}' },
   sample: {
     bus: 'Autobús {{number}}',
     carLine: 'Fila de autos',

@@ -5,6 +5,9 @@ const MOST_DATES_NAMED = 4;
 export const namesIn = (wording, slots) => wording.list(unique(slots.map(({ child }) => child.firstName)));
 
 export function datesIn(wording, slots) {
+  // A routine's slots are weekdays, with no date.
+  if (slots.some(({ date }) => !date))
+    return wording.list(slots.map(({ day }) => wording.weekday(day.weekday)));
   const dates = unique(slots.map(({ date }) => date)).sort();
   if (dates.length === 1) return wording.date(dates[0]);
   const named = dates.slice(0, MOST_DATES_NAMED).map((date) => wording.date(date, 'day'));
