@@ -20,7 +20,6 @@ export default {
     writing: {
       offline: "Nothing can be changed until you're back online.",
       readOnly: 'Your session has ended. Sign in again to make changes.',
-      showMore: 'Show more ({{count}} left)',
     },
   },
   es: {
@@ -44,7 +43,6 @@ export default {
     writing: {
       offline: 'No se puede cambiar nada hasta que tengas conexión.',
       readOnly: 'Tu sesión terminó. Inicia sesión de nuevo para hacer cambios.',
-      showMore: 'Ver más (quedan {{count}})',
     },
   },
 };

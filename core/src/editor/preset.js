@@ -1,0 +1,68 @@
+import { earliest, latest } from '../calendar/clock.js';
+import { SCHOOL_WEEKDAYS } from '../calendar/dates.js';
+import { foldText, trimUnseen } from '../rules/text.js';
+import { fillForm } from './fill.js';
+import { EVERYONE, emptyForm, fieldId } from './form.js';
+import { readUndated, subjectOf, weekdaySlots } from './undated.js';
+
+export const PRESET_NAME_LIMIT = 40;
+const NAME_ID = fieldId('name', EVERYONE);
+
+/** Reads a name into `{value}` or `{problem}`. Voice finds a preset by name, so no two may sound the same. */
+export function readPresetName(text, otherPresets) {
+  const value = trimUnseen(text);
+  const length = [...value].length;
+  if (!length) return { problem: { code: 'preset_name_required' } };
+  if (length > PRESET_NAME_LIMIT)
+    return { problem: { code: 'text_too_long', length, max: PRESET_NAME_LIMIT } };
+  const taken = otherPresets.some(({ name }) => foldText(name) === foldText(value));
+  return taken ? { problem: { code: 'preset_name_taken' } } : { value };
+}
+
+/** A preset is for a school and no one child, so the school's first child stands in. */
+export const atSchool = (form, family, schoolId) => ({
+  ...form,
+  childIds: [(family.children.find((child) => child.schoolId === schoolId) ?? family.children[0]).id],
+});
+
+/** One slot with the school week's widest hours: whether a time suits a date is judged on applying. */
+export function presetSlots(form, family) {
+  const { child, school, option } = subjectOf(form, family);
+  const slots = weekdaySlots(child, school, option?.weekdays?.length ? option.weekdays : SCHOOL_WEEKDAYS);
+  const widest = (name, pick) => {
+    const times = slots.map(({ day }) => day[name]);
+    return times.every(Boolean) ? pick(times) : null;
+  };
+  const hours = {
+    startTime: widest('startTime', earliest),
+    dismissalTime: widest('dismissalTime', latest),
+    latestEarlyTime: widest('latestEarlyTime', latest),
+  };
+  return [{ ...slots[0], day: { ...slots[0].day, ...hours } }];
+}
+
+/** The form for a saved preset, or an empty one. `context` is fillForm's. */
+export function formForPreset(preset, context) {
+  const empty = atSchool(
+    emptyForm({ texts: { [NAME_ID]: preset?.name ?? '' } }),
+    context.family,
+    preset?.schoolId,
+  );
+  if (!preset) return { form: empty, skipped: [] };
+  const { form, skipped } = fillForm(empty, preset, context);
+  const { scope, choice } = subjectOf(form, context.family);
+  if (!choice) return { form, skipped };
+  // The version that was saved is kept, so that an option which has changed since must be chosen again.
+  const { optionVersion = choice.optionVersion } = preset.fields;
+  return { form: { ...form, choices: { [scope]: { ...choice, optionVersion } } }, skipped };
+}
+
+/** The preset's `values` that the form holds, and the ids of the `faulty` fields. */
+export function readPreset(form, family, otherPresets) {
+  const { value: name } = readPresetName(form.texts[NAME_ID], otherPresets);
+  const { fields, faulty } = readUndated(form, family, presetSlots(form, family));
+  return {
+    values: { name, kind: form.kind, schoolId: subjectOf(form, family).school.id, fields },
+    faulty: name ? faulty : [NAME_ID, ...faulty],
+  };
+}

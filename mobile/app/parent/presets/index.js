@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
+import { FamilyGate } from '@/components/plans/FamilyGate';
+import { WriteNotice, useCanWrite } from '@/components/plans/WriteNotice';
+import { PresetRow } from '@/components/presets/PresetRow';
+import { Banner, Button, EmptyState, PagedList, Screen } from '@/components/ui';
+import { useText } from '@/hooks/useText';
+
+export default function Presets() {
+  const { t } = useText();
+  const canWrite = useCanWrite();
+  const presets = useSelector((state) => state.presets);
+  const create = () => router.push('/parent/presets/edit');
+  return (
+    <Screen
+      title={t('presets.title')}
+      footer={<Button icon="add" title={t('presets.add')} disabled={!canWrite} onPress={create} />}
+    >
+      <FamilyGate>
+        <WriteNotice />
+        {presets.length ? (
+          <Banner message={t('presets.howToApply')} />
+        ) : (
+          <EmptyState icon="bookmark-outline" title={t('presets.none')} message={t('presets.noneMessage')} />
+        )}
+        <PagedList
+          items={[...presets].reverse()}
+          pageSize={12}
+          renderItem={(preset) => <PresetRow key={preset.id} preset={preset} />}
+        />
+      </FamilyGate>
+    </Screen>
+  );
+}

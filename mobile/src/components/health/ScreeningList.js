@@ -1,0 +1,47 @@
+import { findChild } from '@school-pickup/core/family';
+import { useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { LeaveDialog } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { selectFamily } from '@/store/selectors';
+import { ScreeningCard } from './ScreeningCard';
+
+/** The `loaded` screenings and the answers given since. The first unanswered one starts open. */
+export function ScreeningList({ loaded, onOutdated, onSaved }) {
+  const family = useSelector(selectFamily);
+  const [screenings, setScreenings] = useState(loaded);
+  const [drafts, setDrafts] = useState(() => {
+    const first = loaded.find(({ status }) => status === 'pending');
+    return first ? { [first.childId]: first.answers } : {};
+  });
+  const setDraft = (childId, draft) => setDrafts((all) => ({ ...all, [childId]: draft }));
+  const unsent = screenings.some(
+    ({ childId, answers }) => drafts[childId] && !shallowEqual(drafts[childId], answers),
+  );
+  const leaving = useLeaveGuard(unsent);
+
+  function keep(saved) {
+    setScreenings((all) => all.map((other) => (other.childId === saved.childId ? saved : other)));
+    setDraft(saved.childId, null);
+    onSaved();
+  }
+  return (
+    <>
+      {screenings.map((screening) => {
+        const child = findChild(family, screening.childId);
+        return (
+          child && (
+            <ScreeningCard
+              key={child.id}
+              {...{ child, screening, onOutdated }}
+              draft={drafts[child.id]}
+              onDraft={(draft) => setDraft(child.id, draft)}
+              onSaved={keep}
+            />
+          )
+        );
+      })}
+      <LeaveDialog {...leaving} />
+    </>
+  );
+}

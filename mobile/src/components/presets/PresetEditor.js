@@ -1,0 +1,108 @@
+import { atSchool, formForPreset, presetSlots, readPreset } from '@school-pickup/core/editor/preset';
+import { CHANGE_KINDS } from '@school-pickup/core/rules/item';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { FillNotice } from '@/components/editor/FillNotice';
+import { CheckContext } from '@/components/editor/FormField';
+import { WriteFailure } from '@/components/plans/WriteFailure';
+import { WriteNotice, useCanWrite } from '@/components/plans/WriteNotice';
+import { Button, Card, ChipGroup, Screen, Text } from '@/components/ui';
+import { UndatedFields } from '@/components/undated/UndatedFields';
+import { UndatedForm } from '@/components/undated/UndatedForm';
+import { UnsavedGuard } from '@/components/undated/UnsavedGuard';
+import { useAction } from '@/hooks/useAction';
+import { useEdit, useFormShape, useFormStore } from '@/hooks/useEditorForm';
+import { useText } from '@/hooks/useText';
+import { createPreset, updatePreset } from '@/store/actions/presets';
+import { selectFamily } from '@/store/selectors';
+import { DeletePreset } from './DeletePreset';
+import { NameField } from './NameField';
+
+const KINDS = CHANGE_KINDS.filter((kind) => kind !== 'restore');
+
+const Choices = ({ label, ...props }) => (
+  <>
+    <Text variant="label">{label}</Text>
+    <ChipGroup label={label} {...props} />
+  </>
+);
+
+function Fields({ preset, start }) {
+  const { t } = useText();
+  const dispatch = useDispatch();
+  const family = useSelector(selectFamily);
+  const others = useSelector((state) => state.presets).filter(({ id }) => id !== preset?.id);
+  const canWrite = useCanWrite();
+  const edit = useEdit();
+  const formStore = useFormStore();
+  const form = useFormShape();
+  const [check, setCheck] = useState({});
+  const [done, setDone] = useState(false);
+  const slots = presetSlots(form, family);
+
+  const saving = useAction(async () => {
+    const { values, faulty } = readPreset(formStore.getState(), family, others);
+    if (faulty.length) return setCheck({ checked: true, jump: { id: faulty[0] } });
+    await dispatch(preset ? updatePreset(preset.id, values) : createPreset(values));
+    setDone(true);
+  });
+  // After the draw in which the guard lets go.
+  useEffect(() => {
+    if (done) router.dismissTo('/parent/presets');
+  }, [done]);
+
+  return (
+    <CheckContext.Provider value={check}>
+      <Screen
+        title={t(preset ? 'presets.edit' : 'presets.add')}
+        footer={
+          <>
+            <WriteFailure error={saving.error} title={t('presets.notSaved')} />
+            <Button
+              title={t('presets.save')}
+              disabled={!canWrite}
+              busy={saving.busy || done}
+              onPress={saving.run}
+            />
+          </>
+        }
+      >
+        <WriteNotice />
+        <FillNotice skipped={start.skipped} />
+        <Card>
+          <NameField others={saving.busy || done ? [] : others} />
+          <Choices
+            label={t('editor.kind')}
+            choices={KINDS.map((value) => ({ value, title: t(`editor.kinds.${value}`) }))}
+            value={form.kind}
+            onChange={(kind) => edit((current) => ({ ...current, kind }))}
+          />
+          {family.schools.length > 1 && (
+            <Choices
+              label={t('presets.school')}
+              choices={family.schools.map(({ id, name }) => ({ value: id, title: name }))}
+              value={slots[0].school.id}
+              onChange={(schoolId) => edit(atSchool, family, schoolId)}
+            />
+          )}
+        </Card>
+        <UndatedFields form={form} family={family} slots={slots} />
+        {preset && <DeletePreset preset={preset} disabled={!canWrite} onDeleted={() => setDone(true)} />}
+      </Screen>
+      <UnsavedGuard start={start} saved={done} />
+    </CheckContext.Provider>
+  );
+}
+
+/** Edits `preset`, or makes a new one without it. */
+export function PresetEditor({ preset }) {
+  const { wording } = useText();
+  const family = useSelector(selectFamily);
+  const [start] = useState(() => formForPreset(preset, { family, wording }));
+  return (
+    <UndatedForm form={start.form}>
+      <Fields preset={preset} start={start} />
+    </UndatedForm>
+  );
+}

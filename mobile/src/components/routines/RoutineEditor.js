@@ -1,0 +1,89 @@
+import { formForRoutine } from '@school-pickup/core/editor/routine';
+import { readUndated, weekdaySlots } from '@school-pickup/core/editor/undated';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { FillNotice } from '@/components/editor/FillNotice';
+import { CheckContext } from '@/components/editor/FormField';
+import { WriteNotice } from '@/components/plans/WriteNotice';
+import { Button, Screen } from '@/components/ui';
+import { UndatedFields } from '@/components/undated/UndatedFields';
+import { UndatedForm } from '@/components/undated/UndatedForm';
+import { UnsavedGuard } from '@/components/undated/UnsavedGuard';
+import { useEdit, useFormShape, useFormStore } from '@/hooks/useEditorForm';
+import { useRoutines } from '@/hooks/useRoutines';
+import { useText } from '@/hooks/useText';
+import { selectFamily } from '@/store/selectors';
+import { RoutineReview } from './RoutineReview';
+import { WeekdayChips } from './WeekdayChips';
+
+function Steps({ child, school, start }) {
+  const { t } = useText();
+  const family = useSelector(selectFamily);
+  const edit = useEdit();
+  const formStore = useFormStore();
+  const form = useFormShape();
+  const [check, setCheck] = useState({});
+  const [reviewing, setReviewing] = useState(false);
+  const [savedFields, setSavedFields] = useState(null);
+
+  const { weekdays } = form;
+  const slots = weekdaySlots(child, school, weekdays);
+  const read = () => readUndated(formStore.getState(), family, slots);
+  const setWeekdays = (next) => edit((current) => ({ ...current, weekdays: next }));
+  const drop = (dropped) =>
+    setWeekdays(weekdays.filter((weekday) => !dropped.some(({ day }) => day.weekday === weekday)));
+  function review() {
+    const [id] = read().faulty;
+    setCheck({ checked: true, jump: id && { id } });
+    setReviewing(!id);
+  }
+
+  // A refresh can alter the option under an open Review, which then gives way to the field in error.
+  const { fields, faulty } = read();
+  if (reviewing && faulty.length && !savedFields) setReviewing(false);
+
+  return (
+    <CheckContext.Provider value={check}>
+      {reviewing ? (
+        <RoutineReview
+          {...{ child, weekdays }}
+          fields={savedFields ?? fields}
+          onEdit={() => setReviewing(false)}
+          onSaved={() => setSavedFields(fields)}
+        />
+      ) : (
+        <Screen
+          title={t('routines.editTitle')}
+          subtitle={child.firstName}
+          footer={
+            <Button
+              title={t('editor.review')}
+              icon="arrow-forward"
+              disabled={!weekdays.length}
+              onPress={review}
+            />
+          }
+        >
+          <WriteNotice />
+          <FillNotice skipped={start.skipped} />
+          <WeekdayChips weekdays={weekdays} onChange={setWeekdays} />
+          {weekdays.length > 0 && <UndatedFields {...{ form, family, slots }} onDrop={drop} />}
+        </Screen>
+      )}
+      <UnsavedGuard start={start} saved={Boolean(savedFields)} />
+    </CheckContext.Provider>
+  );
+}
+
+/** Sets one plan for some of `child`'s weekdays. A link's `params` only fill the form. */
+export function RoutineEditor({ child, params }) {
+  const { wording } = useText();
+  const family = useSelector(selectFamily);
+  const { school, routineOn } = useRoutines(child);
+  const [start] = useState(() => formForRoutine(params, child, routineOn, { family, wording }));
+  return (
+    <UndatedForm form={start.form}>
+      <Steps child={child} school={school} start={start} />
+    </UndatedForm>
+  );
+}

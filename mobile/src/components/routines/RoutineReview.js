@@ -1,0 +1,99 @@
+import { routineReach } from '@school-pickup/core/editor/routine';
+import { groupBy } from '@school-pickup/core/lists';
+import { inOneLine } from '@school-pickup/core/wording/describe';
+import { capitalised } from '@school-pickup/core/wording/index';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { ChildHeading } from '@/components/editor/ChangeCards';
+import { Description } from '@/components/plans/Description';
+import { WriteFailure } from '@/components/plans/WriteFailure';
+import { WriteNotice, useCanWrite } from '@/components/plans/WriteNotice';
+import { Banner, Box, Button, Card, Screen, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useRoutines } from '@/hooks/useRoutines';
+import { useText } from '@/hooks/useText';
+import { saveRoutines } from '@/store/actions/routines';
+import { selectFamily, selectMinute, serverNow } from '@/store/selectors';
+
+/** Old and new for each weekday; those that read the same are listed together. */
+function Changes({ child, weekdays, fields, saved }) {
+  const { t, wording } = useText();
+  const { school, routineOn, describe } = useRoutines(child);
+  const rows = weekdays.map((weekday) => ({
+    weekday,
+    before: !saved && inOneLine(describe(routineOn(weekday), weekday).description),
+    after: describe(fields, weekday),
+  }));
+  return (
+    <Card>
+      <ChildHeading child={child} school={school} />
+      {[...groupBy(rows, ({ before, after }) => JSON.stringify([before, after])).values()].map((same) => (
+        <Box key={same[0].weekday} className="gap-2 border-t border-gray-100 pt-3">
+          <Text variant="strong">
+            {capitalised(wording.list(same.map(({ weekday }) => wording.weekday(weekday))))}
+          </Text>
+          {!saved && <Text variant="secondary">{t('review.before', { plan: same[0].before })}</Text>}
+          <Description large {...same[0].after} />
+        </Box>
+      ))}
+    </Card>
+  );
+}
+
+/** Shows exactly what Save sends and from when it applies, and then that it is saved. */
+export function RoutineReview({ child, weekdays, fields, onEdit, onSaved }) {
+  const { t, wording } = useText();
+  const dispatch = useDispatch();
+  const store = useStore();
+  const family = useSelector(selectFamily);
+  const now = useSelector(selectMinute);
+  const isSample = useSelector((state) => state.session.isSample);
+  const canWrite = useCanWrite();
+  const { school } = useRoutines(child);
+  const [savedAt, setSavedAt] = useState(null);
+
+  const saving = useAction(async () => {
+    const { optionVersion: _version, ...plan } = fields;
+    await dispatch(saveRoutines(weekdays.map((weekday) => ({ childId: child.id, weekday, ...plan }))));
+    setSavedAt(serverNow(store.getState()));
+    onSaved();
+  });
+  const saved = savedAt !== null;
+  const { from, missesToday } = routineReach(family, school, { weekdays, fields }, savedAt ?? now);
+  const toRoutines = () => router.dismissTo({ pathname: '/parent/routines', params: { child: child.id } });
+
+  const footer = saved ? (
+    <Button title={t('common.done')} onPress={toRoutines} />
+  ) : (
+    <>
+      <Button
+        icon="checkmark-circle-outline"
+        title={t('routines.save')}
+        disabled={!canWrite && !saving.busy}
+        busy={saving.busy}
+        onPress={saving.run}
+      />
+      {/* This sits where Review was, so that a double tap there cannot save. */}
+      <Button variant="ghost" title={t('review.keepEditing')} onPress={() => saving.busy || onEdit()} />
+    </>
+  );
+  return (
+    <Screen
+      title={t(saved ? 'routines.saved' : 'review.title')}
+      onBack={saved || saving.busy ? null : onEdit}
+      footer={footer}
+    >
+      {!saved && <WriteNotice />}
+      <WriteFailure error={saving.error} title={t('routines.notSaved')} school={school} />
+      <Banner
+        alert={saved}
+        tone={saved ? 'success' : 'primary'}
+        title={t(saved ? 'routines.appliesFrom' : 'routines.willApplyFrom', { date: wording.date(from) })}
+        lines={[t('routines.datedChangesStay'), saved && isSample && t('result.sample')]}
+      />
+      {missesToday && <Banner tone="warning" message={t('routines.missesToday')} />}
+      <Changes {...{ child, weekdays, fields, saved }} />
+    </Screen>
+  );
+}

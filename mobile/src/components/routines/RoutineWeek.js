@@ -1,0 +1,84 @@
+import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
+import { routinePath } from '@school-pickup/core/links';
+import { capitalised } from '@school-pickup/core/wording/index';
+import { router } from 'expo-router';
+import { useDispatch } from 'react-redux';
+import { ChildHeading } from '@/components/editor/ChangeCards';
+import { Description } from '@/components/plans/Description';
+import { WriteFailure } from '@/components/plans/WriteFailure';
+import { useCanWrite } from '@/components/plans/WriteNotice';
+import { Badge, Banner, Button, Card, Icon, Row, Text, Touchable, Wrap } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useRoutines } from '@/hooks/useRoutines';
+import { useText } from '@/hooks/useText';
+import { confirmRoutines } from '@/store/actions/routines';
+
+function Weekday({ weekday, routine, described, onEdit }) {
+  const { t, wording } = useText();
+  return (
+    <Touchable disabled={!onEdit} onPress={onEdit} className="gap-2 border-t border-gray-100 pt-3">
+      <Row>
+        <Wrap className="flex-1 gap-y-0">
+          <Text variant="label">{capitalised(wording.weekday(weekday))}</Text>
+          {routine?.confirmed && <Badge tone="success" icon="checkmark" title={t('routines.confirmed')} />}
+          {routine && !routine.confirmed && <Badge tone="warning" title={t('routines.unconfirmed')} />}
+        </Wrap>
+        {onEdit && <Icon name="chevron-forward" size={18} ink="gray-500" />}
+      </Row>
+      <Description {...described} />
+    </Touchable>
+  );
+}
+
+/** One child's Monday to Friday, and the button that confirms it. */
+export function RoutineWeek({ child }) {
+  const { t } = useText();
+  const dispatch = useDispatch();
+  const canWrite = useCanWrite();
+  const { school, routineOn, describe } = useRoutines(child);
+  const saved = SCHOOL_WEEKDAYS.map(routineOn).filter(Boolean);
+  const unconfirmed = saved.filter(({ confirmed }) => !confirmed);
+  const confirming = useAction(() => dispatch(confirmRoutines(unconfirmed)));
+  const edit = (weekday) => router.push(routinePath({ childId: child.id, weekday }));
+
+  return (
+    <>
+      <Card>
+        <ChildHeading child={child} school={school} />
+        <Button
+          small
+          variant="tinted"
+          icon="create-outline"
+          title={t('routines.editWeek')}
+          disabled={!canWrite}
+          onPress={() => edit(SCHOOL_WEEKDAYS)}
+        />
+        {SCHOOL_WEEKDAYS.map((weekday) => (
+          <Weekday
+            key={weekday}
+            weekday={weekday}
+            routine={routineOn(weekday)}
+            described={describe(routineOn(weekday), weekday)}
+            onEdit={canWrite ? () => edit(weekday) : null}
+          />
+        ))}
+      </Card>
+      {unconfirmed.length > 0 && (
+        <>
+          <WriteFailure error={confirming.error} title={t('routines.unconfirmed')} school={school} />
+          <Text variant="secondary">{t('routines.confirmHint')}</Text>
+          <Button
+            icon="checkmark-circle-outline"
+            title={t('routines.confirm')}
+            disabled={!canWrite}
+            busy={confirming.busy}
+            onPress={confirming.run}
+          />
+        </>
+      )}
+      {saved.length > 0 && !unconfirmed.length && (
+        <Banner alert tone="success" message={t('routines.allConfirmed', { name: child.firstName })} />
+      )}
+    </>
+  );
+}

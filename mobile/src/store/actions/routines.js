@@ -1,0 +1,31 @@
+import { samePlan } from '@school-pickup/core/editor/routine';
+import { callForLists } from '@/services/api.service';
+import { routinesSaved } from '../slices/plansSlice';
+import { checkedWrite } from './checkedWrite';
+import { refresh } from './refresh';
+
+/** Done only when the school shows each `wanted` weekday with that very plan, and as `isReady` asks. */
+const writeRoutines = (name, input, wanted, isReady) => async (dispatch) => {
+  const ask = async (callName, body) => (await callForLists(callName, ['routines'], body)).routines;
+  const matches = (row, { childId, weekday, ...plan }) =>
+    row.childId === childId && row.weekday === weekday && samePlan(row, plan) && isReady(row);
+  const write = {
+    send: () => ask(name, input),
+    read: () => ask('routines'),
+    isDone: (rows) => wanted.every((routine) => rows.some((row) => matches(row, routine))),
+  };
+  try {
+    dispatch(routinesSaved(await dispatch(checkedWrite(write))));
+  } finally {
+    // The days' plans follow from the routines.
+    dispatch(refresh());
+  }
+};
+
+export const saveRoutines = (routines) => writeRoutines('saveRoutines', { routines }, routines, () => true);
+
+/** Confirms one child's `routines` as the parent saw them. */
+export function confirmRoutines(routines) {
+  const input = { childId: routines[0].childId, weekdays: routines.map(({ weekday }) => weekday) };
+  return writeRoutines('confirmRoutines', input, routines, ({ confirmed }) => confirmed);
+}

@@ -1,0 +1,48 @@
+export default {
+  en: {
+    presets: {
+      title: 'Presets',
+      add: 'New preset',
+      edit: 'Edit preset',
+      none: 'No presets yet',
+      noneMessage: 'Save a change that you make often, and fill it in with one tap next time.',
+      howToApply:
+        'To use one, tap Change on a plan and then Apply preset. Nothing is sent until you confirm.',
+      name: 'Name',
+      nameHint: 'Up to {{max}} characters, like “Grandma picks up”',
+      school: 'School',
+      save: 'Save preset',
+      notSaved: 'Not saved',
+      deleteThis: 'Delete preset',
+      delete: 'Delete',
+      askTitle: 'Delete this preset?',
+      askMessage: '“{{name}}” will be deleted from this device. Plans that you made with it stay.',
+      notDeleted: 'Not deleted',
+      unknown: "This preset isn't on this device",
+      seeAll: 'See the presets',
+    },
+  },
+  es: {
+    presets: {
+      title: 'Plantillas',
+      add: 'Nueva plantilla',
+      edit: 'Editar la plantilla',
+      none: 'Aún no hay plantillas',
+      noneMessage: 'Guarda un cambio que haces a menudo y complétalo con un toque la próxima vez.',
+      howToApply:
+        'Para usar una, toca Cambiar en un plan y luego Aplicar plantilla. No se envía nada hasta que confirmes.',
+      name: 'Nombre',
+      nameHint: 'Hasta {{max}} caracteres, como “Recoge la abuela”',
+      school: 'Escuela',
+      save: 'Guardar la plantilla',
+      notSaved: 'No se guardó',
+      deleteThis: 'Eliminar la plantilla',
+      delete: 'Eliminar',
+      askTitle: '¿Eliminar esta plantilla?',
+      askMessage: '“{{name}}” se eliminará de este dispositivo. Los planes que hiciste con ella no cambian.',
+      notDeleted: 'No se eliminó',
+      unknown: 'Esta plantilla no está en este dispositivo',
+      seeAll: 'Ver las plantillas',
+    },
+  },
+};
