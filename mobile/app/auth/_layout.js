@@ -5,6 +5,6 @@ import { PlainStack } from '@/components/PlainStack';
 export default function AuthLayout() {
   const { status, isSample, viewingSaved, returnTo, interruptedForm } = useSelector((state) => state.session);
   if (status !== 'active' && !viewingSaved) return <PlainStack />;
-  const onward = interruptedForm ? '/parent/change?resume=1' : returnTo;
-  return <Redirect withAnchor href={(status === 'active' && !isSample && onward) || '/parent'} />;
+  const onward = status === 'active' && !isSample && (interruptedForm ? '/parent/change?resume=1' : returnTo);
+  return onward ? <Redirect withAnchor href={onward} /> : <Redirect href="/parent" />;
 }

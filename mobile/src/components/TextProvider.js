@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TextContext } from '@/hooks/useText';
+import { setApiLanguage } from '@/services/api.service';
 import { deviceUses12Hours } from '@/services/locale.service';
 import { selectLanguage } from '@/store/selectors';
 import { i18n } from '@/texts';
@@ -27,6 +28,7 @@ export function TextProvider({ children }) {
   }, [language, translate]);
 
   useEffect(() => {
+    setApiLanguage(language);
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
 

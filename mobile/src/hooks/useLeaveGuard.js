@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { holdBrowserExits } from '@/utils/browserExit';
+import { goBack } from '@/utils/navigation';
 
 /**
  * Holds the screen while it has `unsaved` work, and gives the props for a LeaveDialog.
@@ -15,12 +16,7 @@ export function useLeaveGuard(unsaved, intercept) {
     if (!intercept?.()) setHeldAction(data.action);
   });
 
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return undefined;
-    const ask = (event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [unsaved]);
+  useEffect(() => (unsaved ? holdBrowserExits(goBack) : undefined), [unsaved]);
 
   return {
     visible: Boolean(heldAction),

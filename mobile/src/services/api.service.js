@@ -28,6 +28,11 @@ export class ApiError extends Error {
 
 const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null });
 
+/** The platform writes its confirmation emails in this language. */
+export function setApiLanguage(language) {
+  http.defaults.headers.common['Accept-Language'] = language;
+}
+
 // A new object for each session, so that a late reply can tell that its session is gone.
 let connection = {};
 

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconTile, Section, Text, Touchable, Wrap } from '@/components/ui';
 import { useText } from '@/hooks/useText';
@@ -18,6 +19,7 @@ export function QuickActions() {
   const screens = useSelector((state) =>
     selectFamily(state).schools.some((school) => school.healthScreeningEnabled),
   );
+  const tileWidth = Dimensions.get('window').fontScale > 1.3 ? 'w-[45%]' : 'w-[30%]';
   return (
     <Section title={t('today.quickActions')}>
       <Wrap className="items-stretch">
@@ -25,7 +27,10 @@ export function QuickActions() {
           <Touchable
             key={name}
             onPress={() => router.push(`/parent/${name}`)}
-            className="min-w-[30%] max-w-full grow items-center gap-2 rounded-2xl border border-gray-200 bg-white px-1 py-3"
+            className={[
+              tileWidth,
+              'grow items-center gap-2 rounded-2xl border border-gray-200 bg-white px-1 py-3',
+            ]}
           >
             <IconTile name={icon} tone={tone} />
             <Text variant="caption" className="text-center text-gray-700">

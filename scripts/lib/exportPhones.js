@@ -1,0 +1,21 @@
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { filesIn } from './files.js';
+import { EXPO_ENV, ROOT, run } from './run.js';
+
+/** Exports the iOS and Android bundles, and gives each one's size in bytes. */
+export function exportPhones() {
+  const outDir = mkdtempSync(join(tmpdir(), 'school-pickup-export-'));
+  // Hermes ships no compiler for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  run('npx', ['expo', 'export', '-p', 'ios', '-p', 'android', '--output-dir', outDir, ...bytecode], {
+    cwd: join(ROOT, 'mobile'),
+    env: EXPO_ENV,
+  });
+  const sizeOf = (platform) =>
+    filesIn(join(outDir, '_expo/static/js', platform)).reduce((sum, path) => sum + statSync(path).size, 0);
+  const sizes = { ios: sizeOf('ios'), android: sizeOf('android') };
+  rmSync(outDir, { recursive: true });
+  return sizes;
+}
