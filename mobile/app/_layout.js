@@ -1,10 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Provider, useSelector } from 'react-redux';
+import { CrashBoundary } from '@/components/CrashBoundary';
 import { PlainStack } from '@/components/PlainStack';
 import { TextProvider } from '@/components/TextProvider';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { createAppStore, runStore } from '@/store';
+import '@/utils/browserExit';
 
 function Screens() {
   const fontsReady = useAppFonts();
@@ -19,7 +21,9 @@ export default function App() {
     <Provider store={store}>
       <TextProvider>
         <StatusBar style="dark" />
-        <Screens />
+        <CrashBoundary>
+          <Screens />
+        </CrashBoundary>
       </TextProvider>
     </Provider>
   );

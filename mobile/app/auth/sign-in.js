@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { SignInForm } from '@/components/auth/SignInForm';
+import { SignOutDialog } from '@/components/auth/SignOutDialog';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { switchAccount } from '@/store/actions/session';
@@ -12,6 +14,7 @@ export default function SignIn() {
   const expired = useSelector((state) => state.session.status === 'expired');
   const hasPlans = useSelector((state) => Boolean(state.plans.family));
   const unconfirmed = useSelector((state) => state.drafts.length);
+  const [forgetting, setForgetting] = useState(false);
   return (
     <Screen
       title={t('auth.signIn')}
@@ -33,14 +36,16 @@ export default function SignIn() {
               onPress={() => dispatch(savedPlansViewed(true))}
             />
           )}
-          <Button
-            small
-            variant="outline"
-            title={t('auth.forget')}
-            onPress={() => dispatch(switchAccount())}
-          />
+          <Button small variant="outline" title={t('auth.forget')} onPress={() => setForgetting(true)} />
         </Banner>
       )}
+      <SignOutDialog
+        visible={expired && forgetting}
+        title={t('account.forgetQuestion')}
+        confirmTitle={t('auth.forget')}
+        onCancel={() => setForgetting(false)}
+        onConfirm={() => dispatch(switchAccount())}
+      />
       <SignInForm />
       <Text variant="secondary" className="text-center">
         {t('auth.independent')}

@@ -1,7 +1,8 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, router, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { PlainStack } from '@/components/PlainStack';
+import { onReminderTapped } from '@/services/notifier.service';
 import { returnPlanned } from '@/store/slices/sessionSlice';
 
 // A link opens its screen on top of Today.
@@ -17,6 +18,7 @@ export default function ParentLayout() {
   useEffect(() => {
     dispatch(returnPlanned(heldLink));
   }, [dispatch, heldLink]);
+  useEffect(() => onReminderTapped(() => router.dismissTo('/parent')), []);
 
   if (allowed) return <PlainStack />;
   return <Redirect href={status === 'expired' ? '/auth/sign-in' : entrance} />;

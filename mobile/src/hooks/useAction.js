@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { reportError } from '@/services/reporter.service';
 
 /** Runs one async job at a time, keeping whether it is `busy` and the `error` that it last threw. */
 export function useAction(job) {
@@ -14,6 +15,7 @@ export function useAction(job) {
       await job(...args);
     } catch (thrown) {
       error = thrown;
+      reportError(error, 'action');
     }
     running.current = false;
     setState({ busy: false, error });

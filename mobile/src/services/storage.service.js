@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const STORE_FORMAT = 1;
 
-// What a parent made is written twice, so that one damaged value does not lose it.
-const KEPT_TWICE = ['drafts', 'presets'];
+// What cannot be fetched again is written twice, so that one damaged value does not lose it.
+const KEPT_TWICE = ['session', 'settings', 'profile', 'drafts', 'presets'];
+
+const ACCOUNT_KEY = /^pickup\/account\/(.+)\/([a-z]+)(?:\.copy)?$/;
 
 const keysOf = (name, accountId) => {
   const key = accountId ? `pickup/account/${accountId}/${name}` : `pickup/${name}`;
@@ -18,46 +20,61 @@ function inTurn(work) {
   return turn;
 }
 
-// Records in a newer format than this release knows. They are never overwritten.
-const fromNewerRelease = new Set();
+// Keys that may hold what the app has not loaded: a newer release's record, or one that the device
+// failed to hand over. They are not overwritten while they do.
+const unloaded = new Set();
 
+/** The key's record, null when it is absent or damaged, and undefined when the device fails to read it. */
 async function readKey(key) {
+  const text = await AsyncStorage.getItem(key).catch(() => undefined);
   try {
-    return JSON.parse(await AsyncStorage.getItem(key));
+    return text === undefined ? undefined : JSON.parse(text);
   } catch {
     return null;
   }
 }
 
-/** A record's data, or undefined when it is absent or damaged. */
+/** A record's data, or undefined when it is absent, damaged or in a newer format. */
 export const readRecord = (name, accountId) =>
   inTurn(async () => {
-    for (const key of keysOf(name, accountId)) {
-      const record = await readKey(key);
-      if (record?.format === STORE_FORMAT && record.data) return record.data;
-      if (record?.format > STORE_FORMAT) fromNewerRelease.add(key);
-    }
+    const keys = keysOf(name, accountId);
+    const records = await Promise.all(keys.map(readKey));
+    const newer = records.some((record) => record?.format > STORE_FORMAT);
+    const whole = newer
+      ? undefined
+      : records.find((record) => record?.format === STORE_FORMAT && record.data);
+    const withheld = !whole && KEPT_TWICE.includes(name) && records.includes(undefined);
+    for (const key of keys) unloaded[newer || withheld ? 'add' : 'delete'](key);
+    return whole?.data;
   });
+
+async function removeFromAccounts(names, sparedAccountId) {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => {
+    const [, accountId, name] = ACCOUNT_KEY.exec(key) ?? [];
+    return names.includes(name) && accountId !== sparedAccountId;
+  });
+  if (keys.length) await AsyncStorage.multiRemove(keys);
+}
 
 export const saveRecord = (name, accountId, data) =>
   inTurn(async () => {
     const keys = keysOf(name, accountId);
-    if (fromNewerRelease.has(keys[0])) throw new Error('store_format_newer');
+    const doubtful = await Promise.all(keys.filter((key) => unloaded.has(key)).map(readKey));
+    if (doubtful.some((record) => record?.format)) throw new Error('record_not_loaded');
     const value = JSON.stringify({ format: STORE_FORMAT, data });
     const write = () => AsyncStorage.multiSet(keys.map((key) => [key, value]));
+    for (const key of keys) unloaded.delete(key);
     try {
       await write();
-    } catch (error) {
+    } catch {
       // The plans can be fetched again, so they make room. Outdated ones must not outlive a failed save.
-      if (!accountId) throw error;
-      await AsyncStorage.multiRemove(keysOf('plans', accountId));
+      await removeFromAccounts(['plans']);
       await write();
     }
   });
 
-export const removeRecords = (names, accountId) =>
-  inTurn(() => {
-    const keys = names.flatMap((name) => keysOf(name, accountId));
-    for (const key of keys) fromNewerRelease.delete(key);
-    return AsyncStorage.multiRemove(keys);
-  });
+export const removeRecord = (name) => inTurn(() => AsyncStorage.multiRemove(keysOf(name)));
+
+/** Removes the named records of every account on the device, or of every account but one. */
+export const removeAccountRecords = (names, sparedAccountId) =>
+  inTurn(() => removeFromAccounts(names, sparedAccountId));

@@ -1,15 +1,39 @@
 import { LANGUAGES } from '@school-pickup/core/wording/index';
 import { createInstance } from 'i18next';
+import account from './account';
+import alerts from './alerts';
 import answer from './answer';
 import auth from './auth';
 import common from './common';
 import days from './days';
 import editor from './editor';
 import fields from './fields';
+import help from './help';
 import plans from './plans';
+import presets from './presets';
+import requests from './requests';
+import routines from './routines';
+import school from './school';
+import settings from './settings';
 
 /** Each file holds `{en, es}` side by side, under top-level names of its own. */
-const AREAS = [answer, auth, common, days, editor, fields, plans];
+const AREAS = [
+  account,
+  alerts,
+  answer,
+  auth,
+  common,
+  days,
+  editor,
+  fields,
+  help,
+  plans,
+  presets,
+  requests,
+  routines,
+  school,
+  settings,
+];
 
 export const TEXTS = Object.fromEntries(
   LANGUAGES.map((language) => [language, Object.assign({}, ...AREAS.map((area) => area[language]))]),

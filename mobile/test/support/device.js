@@ -36,6 +36,8 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
+require('./notifications');
+
 jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
 
 beforeEach(async () => {

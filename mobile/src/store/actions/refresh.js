@@ -3,6 +3,7 @@ import { addDays, utcDate } from '@school-pickup/core/calendar/dates';
 import { chunks } from '@school-pickup/core/lists';
 import { matchOutcomes } from '@school-pickup/core/rules/outcome';
 import { ApiError, callForLists } from '@/services/api.service';
+import { reportError } from '@/services/reporter.service';
 import { selectReadOnly, serverNow } from '../selectors';
 import { draftsDiscarded, outcomesReceived } from '../slices/draftsSlice';
 import { plansRefreshed, rangeLoaded } from '../slices/plansSlice';
@@ -85,6 +86,7 @@ export const refresh = () => async (dispatch, getState, running) => {
   try {
     await runRefresh(dispatch, getState, isLatest);
   } catch (error) {
+    reportError(error, 'refresh');
     const code = error instanceof ApiError ? error.code : 'unreadable';
     if (isLatest() && code !== 'signed_out') dispatch(refreshFailed(code));
   }

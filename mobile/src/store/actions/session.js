@@ -2,7 +2,7 @@ import { SAMPLE_SIGN_IN } from '@school-pickup/core/sample/schoolFile';
 import { normalEmail } from '@school-pickup/core/rules/password';
 import { ApiError, call, connect } from '@/services/api.service';
 import { newSampleAdapter } from '@/services/sample.service';
-import { readRecord, removeRecords } from '@/services/storage.service';
+import { readRecord, removeAccountRecords, removeRecord } from '@/services/storage.service';
 import { readToken, removeToken, saveToken } from '@/services/token.service';
 import { selectLanguage } from '../selectors';
 import { accountClosed, accountOpened, sessionExpired } from '../slices/sessionSlice';
@@ -10,6 +10,9 @@ import { settingsLoaded } from '../slices/settingsSlice';
 import { recordStored } from '../slices/syncSlice';
 import { readAccountRecords, storeRecord } from './records';
 import { refresh } from './refresh';
+
+// Presets are all that an account leaves behind.
+const LEAVE_WITH_ACCOUNT = ['drafts', 'profile', 'plans'];
 
 const reportingFailure = (name, work) => (dispatch) =>
   work.then(
@@ -44,23 +47,21 @@ export const start = () => async (dispatch) => {
   connect();
   // The keychain outlives the app, so a token with no session beside it is from an earlier install.
   if (token) dispatch(reportingFailure('token', removeToken()));
+  // If the session's record was lost, no sign-out will remove its plans. Its drafts wait for a sign-in.
+  dispatch(reportingFailure('plans', removeAccountRecords(['plans'])));
   dispatch(accountClosed());
 };
 
 /** Takes the account off the device, offline too. Only its presets stay, for when it returns. */
 export const signOut = (next) => async (dispatch, getState) => {
   const { accountId, isSample, status } = getState().session;
+  if (isSample) dispatch(settingsLoaded(await readRecord('settings')));
   // The device is cleared whether or not the backend hears of it.
   if (status === 'active') call('signOut').catch(() => {});
   connect();
-  if (isSample) dispatch(settingsLoaded(await readRecord('settings')));
   dispatch(accountClosed(next));
   if (isSample || !accountId) return;
-  const removals = [
-    removeToken(),
-    removeRecords(['drafts', 'profile', 'plans'], accountId),
-    removeRecords(['session']),
-  ];
+  const removals = [removeToken(), removeAccountRecords(LEAVE_WITH_ACCOUNT), removeRecord('session')];
   await dispatch(reportingFailure('session', Promise.all(removals)));
 };
 
@@ -74,6 +75,7 @@ export const signIn = (typedEmail, password) => async (dispatch, getState) => {
 
   const returning = getState().session.accountId === accountId;
   if (!returning && getState().session.accountId) await dispatch(switchAccount());
+  await dispatch(reportingFailure('session', removeAccountRecords(LEAVE_WITH_ACCOUNT, accountId)));
   const session = { accountId, email, expiresAt };
   const saved = returning ? undefined : await readAccountRecords(accountId);
   await dispatch(storeRecord('session', session));

@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { call } from '@/services/api.service';
 import { feelOutcome } from '@/services/haptics.service';
 import { newId } from '@/services/id.service';
+import { reportError } from '@/services/reporter.service';
 import { selectFamily } from '../selectors';
 import { draftsRestored, itemsSubmitted, outcomesReceived } from '../slices/draftsSlice';
 import { choicesUsed } from '../slices/profileSlice';
@@ -25,6 +26,7 @@ async function sendBatch(items) {
   try {
     return { outcomes: matchOutcomes(items, await call('submitChanges', { items })) };
   } catch (error) {
+    reportError(error, 'submit');
     const outcomes = error.refused
       ? turnedAway(items, error.code === 'session_expired' ? 'not_sent' : error.code)
       : null;

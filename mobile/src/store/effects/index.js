@@ -1,7 +1,9 @@
 import { clock } from './clock';
 import { connection } from './connection';
+import { crashReports } from './crashReports';
 import { persist } from './persist';
+import { reminders } from './reminders';
 import { summary } from './summary';
 
 /** Each effect takes the store, follows it or the device, and returns the function that stops it. */
-export const EFFECTS = [clock, persist, connection, summary];
+export const EFFECTS = [clock, persist, connection, summary, crashReports, reminders];
