@@ -45,6 +45,9 @@ const FIREBASE_PLUGINS = [
   './plugins/withFirebaseFrameworks',
 ];
 
+// The watch's plugin warns of a missing Apple team, which is no matter to a JavaScript bundle.
+const onlyBundling = ['start', 'export'].includes(process.argv[2]);
+
 module.exports = {
   name: NAME,
   slug: 'school-pickup',
@@ -92,6 +95,6 @@ module.exports = {
     ],
     ['react-native-android-widget', { widgets: [androidWidget] }],
     ...(hasFirebase ? FIREBASE_PLUGINS : []),
-    '@bacons/apple-targets',
+    ...(onlyBundling ? [] : ['@bacons/apple-targets']),
   ],
 };

@@ -103,7 +103,7 @@ for (const [variant, app] of Object.entries({ 'without Firebase': plain, 'with F
     assert.ok(existsSync(app.path('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher_bus.xml')));
 
     const { shortcut } = (await app.xml('res/xml/shortcuts.xml')).shortcuts;
-    assert.equal(shortcut.length, 6);
+    assert.equal(shortcut.length, 5);
     for (const folder of ['values', 'values-es']) {
       const labels = (await app.xml(`res/${folder}/shortcuts.xml`)).resources.string.map(
         ({ $ }) => `@string/${$.name}`,

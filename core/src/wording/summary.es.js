@@ -21,7 +21,7 @@ export default {
     stale: 'Última actualización: {{moment}}, así que puede haber cambios.',
     notSaved: 'No hay nada guardado para ese día. Abre la app para verlo.',
   },
-  kind: { dismissal: 'Salida', late: 'Llegada tarde', leaveReturn: 'Salida y regreso' },
+  kind: { dismissal: 'Salida', late: 'Llegada tarde', leaveReturn: 'Salir y volver' },
   field: {
     earlyTime: 'Salida temprana',
     carNumber: 'Número de auto',
