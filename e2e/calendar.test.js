@@ -20,6 +20,8 @@ async function openWithChanges(t, path, options) {
 test('the calendar marks changes and closed days in each month, and a tap opens the day', async (t) => {
   const { page } = await openWithChanges(t, '/parent/calendar');
   await button(page, 'Wednesday, March 10, has changes').waitFor();
+  await sees(page, 'Conferences · Dismissal at 12:00 PM');
+  await sees(page, 'No school: Spring holiday');
   await button(page, 'Later dates').click();
   await button(page, 'Tuesday, April 6, has changes').click();
   await heading(page, 'Tuesday, April 6').waitFor();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { exampleSchool } from '../backend/test/support/backend.js';
 import { openApp } from './support/app.js';
 import { auditInBothLanguages } from './support/screens.js';
 import {
@@ -72,6 +73,20 @@ test('acceptance 6: what does not fit is flagged and left empty', async (t) => {
   await sees(page, /The option belongs to another school/);
   assert.equal(await radio(page, /^Bus 7/).isChecked(), false);
   assert.deepEqual(sent, []);
+});
+
+test('a preset whose option the school has altered is not saved again until one is chosen', async (t) => {
+  const { page, backend } = await openWithGrandma(t);
+  const file = exampleSchool();
+  file.schools[0].options[1].label = 'Car line, south gate';
+  await backend.importFile(file);
+  await page.reload();
+  await button(page, /^Grandma.*south gate/).click();
+  await save(page);
+  await sees(page, 'The school changed this option. Choose again.');
+  await radio(page, /^Car line, south gate/).click();
+  await save(page);
+  await button(page, /^Grandma.*Car AB12/).waitFor();
 });
 
 test('presets of the other kinds are made, edited and deleted, and outlast a relaunch', async (t) => {

@@ -63,6 +63,25 @@ test("each weekday's own hours and options apply, and the weekday at fault can b
   assert.deepEqual(await anasWeek(backend), ['o5 14:30', 'o5 14:30', 'o1', 'o5 14:30', 'o5 14:30']);
 });
 
+test('Review names what a new option clears, and it is not saved', async (t) => {
+  const { page, backend } = await openApp(t);
+  const routines = [{ childId: 'c1', weekday: 1, optionId: 'o2', earlyTime: '14:30', carNumber: '007' }];
+  await (
+    await backend.signIn(PARENT)
+  )('saveRoutines', { routines });
+  await page.goto('/parent/routines');
+  await button(page, /^Monday.*Car line/).click();
+  assert.equal(await field(page, /^Car number/).inputValue(), '007');
+  await button(page, /^Show all/).click();
+  await radio(page, /^Bus 21/).click();
+  await review(page);
+  await sees(page, 'Early time removed');
+  await sees(page, 'Car number removed');
+  await button(page, 'Save routine').click();
+  await sees(page, 'Routine saved');
+  assert.equal((await anasWeek(backend))[0], 'o3');
+});
+
 test('after the cutoff, a routine starts next week and says that today stays', async (t) => {
   const { page } = await openApp(t, { now: '2027-03-09T19:05:00Z', path: `${EDIT_ANA}&weekday=2&option=o3` });
   await review(page);

@@ -1,11 +1,14 @@
 import { findOption, schoolOf } from '@school-pickup/core/family';
 import { routineDay } from '@school-pickup/core/rules/routine';
-import { describePlan } from '@school-pickup/core/wording/describe';
+import { describeItem, describePlan } from '@school-pickup/core/wording/describe';
 import { useSelector } from 'react-redux';
 import { selectFamily, selectRoutineAt } from '@/store/selectors';
 import { useText } from './useText';
 
-/** A child's `school`, `routineOn(weekday)`, and `describe(plan, weekday)` for a Description's props. */
+/**
+ * A child's `school`, `routineOn(weekday)`, and `describe(plan, weekday, before)` for a Description's props.
+ * With `before`, it also names whatever that plan loses.
+ */
 export function useRoutines(child) {
   const { wording } = useText();
   const family = useSelector(selectFamily);
@@ -14,10 +17,13 @@ export function useRoutines(child) {
   return {
     school,
     routineOn: (weekday) => routineAt({ childId: child.id, day: { weekday } }),
-    describe(plan, weekday) {
+    describe(plan, weekday, before) {
       const option = findOption(family, school.id, plan?.optionId);
       const day = routineDay(school, weekday);
-      return { kind: option?.kind, description: describePlan(wording, { plan: plan ?? {}, option, day }) };
+      const description = before
+        ? describeItem(wording, { item: plan, option, day, before })
+        : describePlan(wording, { plan: plan ?? {}, option, day });
+      return { kind: option?.kind, description };
     },
   };
 }

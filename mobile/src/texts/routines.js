@@ -8,6 +8,7 @@ export default {
       confirm: 'Confirm routine',
       confirmHint: 'A saved routine already applies. Confirming tells the school that you have checked it.',
       allConfirmed: "{{name}}'s routine is confirmed.",
+      none: '{{name}} has no routine yet. Tap a weekday to set one.',
       editWeek: 'Edit the whole week',
       editTitle: 'Edit routine',
       seeAll: 'See the routines',
@@ -34,6 +35,7 @@ export default {
       confirmHint:
         'Una rutina guardada ya se aplica. Al confirmarla, le dices a la escuela que la revisaste.',
       allConfirmed: 'La rutina de {{name}} está confirmada.',
+      none: '{{name}} aún no tiene rutina. Toca un día para crearla.',
       editWeek: 'Editar toda la semana',
       editTitle: 'Editar la rutina',
       seeAll: 'Ver las rutinas',

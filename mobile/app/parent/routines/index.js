@@ -2,6 +2,7 @@ import { findChild } from '@school-pickup/core/family';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { FamilyScreen } from '@/components/plans/FamilyScreen';
+import { ConfirmRoutine } from '@/components/routines/ConfirmRoutine';
 import { RoutineWeek } from '@/components/routines/RoutineWeek';
 import { ChipGroup } from '@/components/ui';
 import { useText } from '@/hooks/useText';
@@ -12,7 +13,11 @@ export default function Routines() {
   const family = useSelector(selectFamily);
   const child = findChild(family, useLocalSearchParams().child) ?? family.children[0];
   return (
-    <FamilyScreen title={t('routines.title')} subtitle={t('routines.subtitle')}>
+    <FamilyScreen
+      title={t('routines.title')}
+      subtitle={t('routines.subtitle')}
+      footer={child && <ConfirmRoutine key={child.id} child={child} />}
+    >
       {family.children.length > 1 && (
         <ChipGroup
           label={t('editor.children')}
@@ -21,7 +26,7 @@ export default function Routines() {
           onChange={(id) => router.setParams({ child: id })}
         />
       )}
-      {child && <RoutineWeek key={child.id} child={child} />}
+      {child && <RoutineWeek child={child} />}
     </FamilyScreen>
   );
 }

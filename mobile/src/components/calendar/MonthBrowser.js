@@ -10,6 +10,7 @@ import { Legend } from './Legend';
 import { MonthGrid } from './MonthGrid';
 import { PeriodBar } from './PeriodBar';
 import { RangeLoader } from './RangeLoader';
+import { SpecialDays } from './SpecialDays';
 
 // For a school that does not say when its year starts and ends.
 const MONTHS_EACH_WAY = 12;
@@ -38,6 +39,7 @@ export function MonthBrowser({ selected, onPress }) {
         <Legend />
       </Card>
       <RangeLoader from={month} to={addDays(next, -1)} />
+      <SpecialDays month={month} schools={schools} />
     </>
   );
 }

@@ -4,10 +4,13 @@ import { CallButton } from '@/components/plans/CallButton';
 import { ChildCard } from '@/components/plans/ChildCard';
 import { Deadlines } from '@/components/plans/Deadlines';
 import { Button } from '@/components/ui';
+import { useFirstDraw } from '@/hooks/useFirstDraw';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectReadOnly } from '@/store/selectors';
 import { openEditor } from '@/utils/navigation';
+
+const ABOVE_THE_FOLD = 3;
 
 function DayCard({ child, date }) {
   const { t } = useText();
@@ -35,10 +38,11 @@ function DayCard({ child, date }) {
 /** One date's deadlines and plans, for the whole family or `only` one child. */
 export function DayPlans({ date, only }) {
   const { children } = useSelector(selectFamily);
+  const all = useFirstDraw() ? children.slice(0, ABOVE_THE_FOLD) : children;
   return (
     <>
       <Deadlines date={date} schoolId={only?.schoolId} />
-      {(only ? [only] : children).map((child) => (
+      {(only ? [only] : all).map((child) => (
         <DayCard key={child.id} child={child} date={date} />
       ))}
     </>

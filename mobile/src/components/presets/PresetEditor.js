@@ -13,6 +13,7 @@ import { UndatedForm } from '@/components/undated/UndatedForm';
 import { UnsavedGuard } from '@/components/undated/UnsavedGuard';
 import { useAction } from '@/hooks/useAction';
 import { useEdit, useFormShape, useFormStore } from '@/hooks/useEditorForm';
+import { useFirstDraw } from '@/hooks/useFirstDraw';
 import { useText } from '@/hooks/useText';
 import { createPreset, updatePreset } from '@/store/actions/presets';
 import { selectFamily } from '@/store/selectors';
@@ -39,6 +40,7 @@ function Fields({ preset, start }) {
   const form = useFormShape();
   const [check, setCheck] = useState({});
   const [done, setDone] = useState(false);
+  const firstDraw = useFirstDraw();
   const slots = presetSlots(form, family);
 
   const saving = useAction(async () => {
@@ -87,8 +89,10 @@ function Fields({ preset, start }) {
             />
           )}
         </Card>
-        <UndatedFields form={form} family={family} slots={slots} />
-        {preset && <DeletePreset preset={preset} disabled={!canWrite} onDeleted={() => setDone(true)} />}
+        {!firstDraw && <UndatedFields form={form} family={family} slots={slots} />}
+        {!firstDraw && preset && (
+          <DeletePreset preset={preset} disabled={!canWrite} onDeleted={() => setDone(true)} />
+        )}
       </Screen>
       <UnsavedGuard start={start} saved={done} />
     </CheckContext.Provider>

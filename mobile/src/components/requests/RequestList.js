@@ -3,11 +3,13 @@ import { requestOrder } from '@school-pickup/core/rules/requests';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ChipGroup, EmptyState, PagedList } from '@/components/ui';
+import { useFirstDraw } from '@/hooks/useFirstDraw';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectToday } from '@/store/selectors';
 import { RequestCard } from './RequestCard';
 
 const PERIODS = ['upcoming', 'past'];
+const ABOVE_THE_FOLD = 3;
 
 /** Upcoming or past requests, those nearest to today first. */
 export function RequestList({ onRemoved }) {
@@ -16,6 +18,7 @@ export function RequestList({ onRemoved }) {
   const today = useSelector(selectToday);
   const all = useSelector((state) => state.plans.requests);
   const [period, setPeriod] = useState('upcoming');
+  const firstDraw = useFirstDraw();
 
   const shown = useMemo(() => {
     const own = all.filter(({ childId }) => findChild(family, childId)).sort(requestOrder);
@@ -41,7 +44,7 @@ export function RequestList({ onRemoved }) {
       )}
       <PagedList
         key={period}
-        items={shown}
+        items={firstDraw ? shown.slice(0, ABOVE_THE_FOLD) : shown}
         pageSize={5}
         renderItem={(request) => <RequestCard key={request.id} request={request} onRemoved={onRemoved} />}
       />

@@ -23,7 +23,7 @@ function Changes({ child, weekdays, fields, saved }) {
   const rows = weekdays.map((weekday) => ({
     weekday,
     before: !saved && inOneLine(describe(routineOn(weekday), weekday).description),
-    after: describe(fields, weekday),
+    after: describe(fields, weekday, !saved && routineOn(weekday)),
   }));
   return (
     <Card>

@@ -2,16 +2,12 @@ import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
 import { routinePath } from '@school-pickup/core/links';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { router } from 'expo-router';
-import { useDispatch } from 'react-redux';
 import { ChildHeading } from '@/components/editor/ChangeCards';
 import { Description } from '@/components/plans/Description';
-import { WriteFailure } from '@/components/plans/WriteFailure';
 import { useCanWrite } from '@/components/plans/WriteNotice';
-import { Badge, Banner, Button, Card, Icon, Row, Text, Touchable, Wrap } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { Badge, Button, Card, Icon, Row, Text, Touchable, Wrap } from '@/components/ui';
 import { useRoutines } from '@/hooks/useRoutines';
 import { useText } from '@/hooks/useText';
-import { confirmRoutines } from '@/store/actions/routines';
 
 function Weekday({ weekday, routine, described, onEdit }) {
   const { t, wording } = useText();
@@ -30,15 +26,11 @@ function Weekday({ weekday, routine, described, onEdit }) {
   );
 }
 
-/** One child's Monday to Friday, and the button that confirms it. */
+/** One child's Monday to Friday; a tap on a weekday edits it. */
 export function RoutineWeek({ child }) {
   const { t } = useText();
-  const dispatch = useDispatch();
   const canWrite = useCanWrite();
   const { school, routineOn, describe } = useRoutines(child);
-  const saved = SCHOOL_WEEKDAYS.map(routineOn).filter(Boolean);
-  const unconfirmed = saved.filter(({ confirmed }) => !confirmed);
-  const confirming = useAction(() => dispatch(confirmRoutines(unconfirmed)));
   const edit = (weekday) => router.push(routinePath({ childId: child.id, weekday }));
 
   return (
@@ -63,22 +55,7 @@ export function RoutineWeek({ child }) {
           />
         ))}
       </Card>
-      {unconfirmed.length > 0 && (
-        <>
-          <WriteFailure error={confirming.error} title={t('routines.unconfirmed')} school={school} />
-          <Text variant="secondary">{t('routines.confirmHint')}</Text>
-          <Button
-            icon="checkmark-circle-outline"
-            title={t('routines.confirm')}
-            disabled={!canWrite}
-            busy={confirming.busy}
-            onPress={confirming.run}
-          />
-        </>
-      )}
-      {saved.length > 0 && !unconfirmed.length && (
-        <Banner alert tone="success" message={t('routines.allConfirmed', { name: child.firstName })} />
-      )}
+      <Text variant="secondary">{t('routines.confirmHint')}</Text>
     </>
   );
 }
