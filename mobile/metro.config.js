@@ -10,4 +10,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// A module runs when it is first used rather than at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

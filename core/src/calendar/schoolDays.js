@@ -1,3 +1,4 @@
+import { perObject } from '../memo.js';
 import { earliest, latest, schoolClock } from './clock.js';
 import { addDays, utcDate, weekdayOf } from './dates.js';
 
@@ -16,19 +17,14 @@ export function weekdayHours(school, weekday, special) {
   };
 }
 
-const specialDayIndexes = new WeakMap();
-
-function specialDay(school, date) {
-  if (!specialDayIndexes.has(school)) {
-    specialDayIndexes.set(school, new Map((school.specialDays ?? []).map((day) => [day.date, day])));
-  }
-  return specialDayIndexes.get(school).get(date);
-}
+const specialDaysOf = perObject(
+  (school) => new Map((school.specialDays ?? []).map((day) => [day.date, day])),
+);
 
 /** One date at one school: whether it is `open`, the school's `label` for it, and its hours. */
 export function schoolDay(school, date) {
   const weekday = weekdayOf(date);
-  const special = specialDay(school, date);
+  const special = specialDaysOf(school).get(date);
   const inYear = date >= (school.firstDay ?? date) && date <= (school.lastDay ?? date);
   return {
     date,

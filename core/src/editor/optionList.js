@@ -12,6 +12,7 @@ const kindOf = ({ kind }) => (OPTION_KINDS.includes(kind) ? kind : 'other');
 /** The options whose label or hint has every word of `query`, in any case, spacing or order. */
 export function searchOptions(options, query) {
   const words = wordsOf(query);
+  if (!words.length) return options;
   return options.filter(({ label, hint }) => {
     const text = foldText(`${label} ${hint ?? ''}`);
     return words.every((word) => text.includes(word));

@@ -1,4 +1,5 @@
 import { fingerprint } from '../fingerprint.js';
+import { perObject } from '../memo.js';
 import { checkDeadline } from './deadline.js';
 
 export const OPTION_KINDS = ['bus', 'car', 'walk', 'other', 'absent'];
@@ -14,7 +15,7 @@ export function optionFields(option) {
 }
 
 /** Changes whenever the school alters what a parent saw when choosing this option. */
-export const optionVersion = (option) =>
+export const optionVersion = perObject((option) =>
   fingerprint([
     option.label,
     option.kind,
@@ -22,7 +23,8 @@ export const optionVersion = (option) =>
     optionFields(option),
     option.weekdays,
     option.cutoffTime,
-  ]);
+  ]),
+);
 
 /** Why an option cannot be had on an otherwise open day. A weekday routine passes no `clock`. */
 export function checkOptionOffered(option, day, clock) {

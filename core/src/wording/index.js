@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { addDays } from '../calendar/dates.js';
+import { perKey } from '../memo.js';
 import en from './en.js';
 import es from './es.js';
 
@@ -27,12 +28,17 @@ const A_SUNDAY = '2023-01-01';
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-function createWording(language, hour12) {
-  const fixedT = i18n.getFixedT(language);
+/** An i18next `t` as `(key, values)`. Most texts take no values, and looking them up again would be slow. */
+export function textReader(translate) {
+  const plain = perKey((key) => translate(key));
   // `replace` keeps values from being read as i18next's own options.
-  const t = (key, values) => fixedT(key, { count: values?.count, replace: values });
+  return (key, values) => (values ? translate(key, { count: values.count, replace: values }) : plain(key));
+}
+
+function createWording(language, hour12) {
+  const t = textReader(i18n.getFixedT(language));
   const meridiems = [t('am'), t('pm')];
-  const formats = {};
+  const formatters = {};
 
   function time(value) {
     if (!hour12) return value;
@@ -41,8 +47,11 @@ function createWording(language, hour12) {
   }
 
   function date(value, style = 'long') {
-    formats[style] ??= new Intl.DateTimeFormat(`${language}-US`, { ...DATE_STYLES[style], timeZone: 'UTC' });
-    return formats[style].format(new Date(value));
+    if (!formatters[style]) {
+      const format = new Intl.DateTimeFormat(`${language}-US`, { ...DATE_STYLES[style], timeZone: 'UTC' });
+      formatters[style] = perKey((key) => format.format(new Date(key)));
+    }
+    return formatters[style](value);
   }
 
   const weekday = (number, style = 'weekday') => date(addDays(A_SUNDAY, number), style);

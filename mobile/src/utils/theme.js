@@ -1,9 +1,8 @@
+import { perKey } from '@school-pickup/core/memo';
 import { clsx } from 'clsx';
 import { Platform, StyleSheet } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { create } from 'twrnc';
-
-const tw = create();
+import tw from 'twrnc';
 
 const INTER_FACES = {
   400: 'Inter-Regular',
@@ -20,16 +19,12 @@ function withFont({ fontWeight, ...style }) {
     : { ...style, fontFamily: INTER_FACES[{ normal: 400, bold: 700 }[fontWeight] ?? fontWeight] };
 }
 
-const styles = new Map();
+const styleOf = perKey((classes) => StyleSheet.create({ style: withFont(tw.style(twMerge(classes))) }).style);
 
 /** Tailwind classes, given as clsx takes them, to a style. Later classes win. */
-export function cn(...classes) {
-  const key = clsx(classes);
-  if (!styles.has(key)) styles.set(key, StyleSheet.create({ style: withFont(tw.style(twMerge(key))) }).style);
-  return styles.get(key);
-}
+export const cn = (...classes) => styleOf(clsx(classes));
 
-export const color = (name) => tw.color(name);
+export const color = perKey((name) => tw.color(name));
 
 export const TYPE = {
   hero: 'text-[28px] leading-[34px] font-extrabold text-gray-900',

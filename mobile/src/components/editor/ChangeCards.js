@@ -3,6 +3,7 @@ import { capitalised } from '@school-pickup/core/wording/index';
 import { Avatar } from '@/components/plans/Avatar';
 import { Description } from '@/components/plans/Description';
 import { Box, Card, Row, Text, Wrap } from '@/components/ui';
+import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useText } from '@/hooks/useText';
 import { useZoneNote } from '@/hooks/useZoneNote';
 
@@ -37,7 +38,8 @@ export function FullDates({ dates }) {
  */
 export function ChangeCards({ rows, keyOf, describe, badge }) {
   const { t } = useText();
-  return [...groupBy(rows, ({ childId }) => childId)].map(([childId, own]) => (
+  const cards = useFirstThenAll([...groupBy(rows, ({ childId }) => childId)], 2);
+  return cards.map(([childId, own]) => (
     <Card key={childId}>
       <ChildHeading child={own[0].child} school={own[0].school} badge={badge} />
       {[...groupBy(own, keyOf).values()].map((same) => {

@@ -1,5 +1,5 @@
 import { toggleChild } from '@school-pickup/core/editor/form';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { Avatar } from '@/components/plans/Avatar';
 import { Box, Chip, FieldLine, Wrap } from '@/components/ui';
 import { useEdit } from '@/hooks/useEditorForm';
@@ -7,7 +7,7 @@ import { useReveal } from '@/hooks/useReveal';
 import { useText } from '@/hooks/useText';
 import { useCheck } from './FormField';
 
-export function ChildChips({ family, childIds }) {
+export const ChildChips = memo(function ChildChips({ family, childIds }) {
   const { t, wording } = useText();
   const edit = useEdit();
   const ref = useRef(null);
@@ -33,4 +33,4 @@ export function ChildChips({ family, childIds }) {
       <FieldLine error={checked && missing} hint={missing} />
     </Box>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { DraftNotice } from '@/components/plans/DraftNotice';
 import { Badge, Banner, Button, Card, Screen } from '@/components/ui';
+import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useRowWording } from '@/hooks/useRowWording';
 import { useText } from '@/hooks/useText';
 import { goBack } from '@/utils/navigation';
@@ -25,6 +26,7 @@ export function ResultStep({ rows, onRetry }) {
   const counts = [...groups]
     .reverse()
     .map(({ status, own }) => t(`result.count.${status}`, { count: own.length }));
+  const unconfirmed = useFirstThenAll([...failed, ...rowsWith('unknown')], 3);
   const confirmed = useRowWording({ saved: true });
 
   return (
@@ -43,7 +45,7 @@ export function ResultStep({ rows, onRetry }) {
           <Button small variant="outline" title={t('result.editAll')} onPress={() => onRetry(failed)} />
         )}
       </Banner>
-      {[...failed, ...rowsWith('unknown')].map((row) => (
+      {unconfirmed.map((row) => (
         <Card key={row.item.key}>
           <ChildHeading child={row.child} school={row.school} />
           <FullDates dates={[row.date]} />

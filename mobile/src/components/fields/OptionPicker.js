@@ -4,6 +4,7 @@ import { checkOptionOffered } from '@school-pickup/core/rules/option';
 import { describeIssue } from '@school-pickup/core/wording/issues';
 import { useCallback, useDeferredValue, useId, useRef, useState } from 'react';
 import { Box, Button, Field, FieldLine, Text } from '@/components/ui';
+import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useRecent } from '@/hooks/useRecent';
 import { useReveal } from '@/hooks/useReveal';
 import { useText } from '@/hooks/useText';
@@ -87,6 +88,7 @@ export function OptionPicker(props) {
         ...(long ? [heading(name)] : []),
         ...members.map(row),
       ]);
+  const drawn = useFirstThenAll(rows, SHORT_LIST, (element) => element.props.checked);
   const error = issues.map((issue) => describeIssue(wording, issue)).join('\n');
 
   return (
@@ -114,7 +116,7 @@ export function OptionPicker(props) {
           aria-describedby={error ? lineId : undefined}
           className="gap-2"
         >
-          {rows}
+          {drawn}
         </Box>
       )}
       {chosen && options.length > 1 && (

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Box } from '@/components/ui';
 import { selectFamily } from '@/store/selectors';
@@ -25,6 +26,6 @@ export const AvatarPicture = ({ name, size = 44 }) => (
   </Box>
 );
 
-export function Avatar({ childId, size }) {
+export const Avatar = memo(function Avatar({ childId, size }) {
   return <AvatarPicture name={useSelector((state) => selectAvatar(state, childId))} size={size} />;
-}
+});

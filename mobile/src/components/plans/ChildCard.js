@@ -1,6 +1,7 @@
 import { signatureOf } from '@school-pickup/core/editor/fill';
 import { groupBy } from '@school-pickup/core/lists';
 import { describeRequest } from '@school-pickup/core/wording/describe';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -24,7 +25,9 @@ function Drafts({ childId, date }) {
   const family = useSelector(selectFamily);
   const all = useSelector((state) => state.drafts);
   const drafts = all.filter(({ item }) => item.childId === childId);
-  if (!drafts.length) return null;
+  // A card under the editor need not follow every item that is sent.
+  const inView = useIsFocused();
+  if (!drafts.length || !inView) return null;
   const alike = groupBy(all.filter(isEditable), ({ item }) => signatureOf(family, item));
   const rank = ({ item }) => (item.date === date ? '' : item.date);
   const sorted = [...drafts].sort((a, b) => rank(a).localeCompare(rank(b)));

@@ -33,7 +33,7 @@ export function QuickActions() {
             ]}
           >
             <IconTile name={icon} tone={tone} />
-            <Text variant="caption" className="text-center text-gray-700">
+            <Text variant="caption" className="max-w-full text-center text-gray-700">
               {t(`today.go.${name}`)}
             </Text>
           </Touchable>

@@ -1,0 +1,22 @@
+/** Remembers `compute(object)` for as long as the object lives. The object must never be altered. */
+export function perObject(compute) {
+  const results = new WeakMap();
+  return (object) => {
+    if (!results.has(object)) results.set(object, compute(object));
+    return results.get(object);
+  };
+}
+
+const MOST_REMEMBERED = 2000;
+
+/** Remembers `compute(key)` by its key, and starts afresh when full so that memory stays bounded. */
+export function perKey(compute) {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) {
+      if (results.size >= MOST_REMEMBERED) results.clear();
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
+}
