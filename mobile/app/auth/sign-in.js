@@ -15,6 +15,14 @@ export default function SignIn() {
   const hasPlans = useSelector((state) => Boolean(state.plans.family));
   const unconfirmed = useSelector((state) => state.drafts.length);
   const [forgetting, setForgetting] = useState(false);
+  const [forgotten, setForgotten] = useState(false);
+
+  function forget() {
+    dispatch(switchAccount());
+    setForgetting(false);
+    setForgotten(true);
+  }
+
   return (
     <Screen
       title={t('auth.signIn')}
@@ -40,13 +48,14 @@ export default function SignIn() {
         </Banner>
       )}
       <SignOutDialog
-        visible={expired && forgetting}
+        visible={forgetting}
         title={t('account.forgetQuestion')}
         confirmTitle={t('auth.forget')}
         onCancel={() => setForgetting(false)}
-        onConfirm={() => dispatch(switchAccount())}
+        onConfirm={forget}
       />
-      <SignInForm />
+      {/* A new form, so that the removed account's email goes too. */}
+      <SignInForm key={forgotten} />
       <Text variant="secondary" className="text-center">
         {t('auth.independent')}
       </Text>

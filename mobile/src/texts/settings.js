@@ -5,7 +5,6 @@ export default {
       groups: { alerts: 'Alerts', display: 'Display', help: 'Help', account: 'Account' },
       unavailable: 'Not available',
       off: 'Off',
-      signInFirst: 'Sign in again to change this.',
     },
     rollover: {
       title: 'Next school day',
@@ -29,7 +28,7 @@ export default {
     appIcon: {
       title: 'App icon',
       name: { original: 'Original', bus: 'School bus' },
-      unavailable: "The icon can't be changed here. It can in the app installed on a phone.",
+      unavailable: "The icon can't be changed here. Use the app installed on a phone.",
       sample: 'In the sample, the icon on your Home Screen stays as it is.',
       failed: "The phone didn't change the icon. Try again.",
     },
@@ -48,7 +47,6 @@ export default {
       groups: { alerts: 'Avisos', display: 'Pantalla', help: 'Ayuda', account: 'Cuenta' },
       unavailable: 'No disponible',
       off: 'Desactivados',
-      signInFirst: 'Vuelve a iniciar sesión para cambiar esto.',
     },
     rollover: {
       title: 'Próximo día de clases',

@@ -1,17 +1,12 @@
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
+import { WriteNotice } from '@/components/plans/WriteNotice';
 import { Banner } from '@/components/ui';
-import { useText } from '@/hooks/useText';
 import { selectReadOnly } from '@/store/selectors';
 
 /** For a setting that the platform keeps, which an expired session cannot reach. */
 export function SessionGate({ children }) {
-  const { t } = useText();
-  return useSelector(selectReadOnly) ? (
-    <Banner tone="warning" message={t('settings.signInFirst')} />
-  ) : (
-    children
-  );
+  return useSelector(selectReadOnly) ? <WriteNotice /> : children;
 }
 
 /** For a choice that takes effect only for a real family on a phone: says why it does not here. */
