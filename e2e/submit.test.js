@@ -105,6 +105,23 @@ test('a Wi-Fi login page confirms nothing; sent again, the item keeps its key un
   assert.equal(await text(page, /Not known/).count(), 0);
 });
 
+test('a change that arrives after an empty look-up cannot be discarded, and is found', async (t) => {
+  const { page, context, backend, sent } = await reviewBus21(t);
+  await page.route(CHANGES, (route) => route.abort(), { times: 1 });
+  await confirmButton(page).click();
+  await button(page, 'Done').click();
+  await sees(page, 'may still be saved');
+  assert.equal(await button(page, /^Discard/).count(), 0);
+
+  await (
+    await backend.signIn(PARENT)
+  )('submitChanges', { items: sent[0] });
+  await page.waitForFunction(() => !document.querySelector('[aria-busy=true]'));
+  await context.clock.fastForward(16_000);
+  await sees(page, /^Bus 21$/);
+  assert.equal(await text(page, /Not known/).count(), 0);
+});
+
 test('results that are missing, reordered or about another plan confirm only what matches', async (t) => {
   const { page } = await openApp(t, {
     path: editorLink(['c1', 'c2'], [TODAY, '2027-03-10'], '&option=o3&review=1'),

@@ -122,6 +122,19 @@ test('a preset fills what fits, and flags the rest', () => {
   );
 });
 
+test('a preset applied before any child or date is chosen waits, unless its option has changed', () => {
+  const apply = (fields) =>
+    fillForm(
+      formFor([], []),
+      { kind: 'dismissal', schoolId: 'maple', fields },
+      { ...filling, onlyWhatFits: true },
+    );
+  const { form } = apply({ optionId: 'o2', earlyTime: '13:30' });
+  assert.deepEqual(brief({ ...form, childIds: ['c2', 'c3'], dates: [TUESDAY] }), ['c2 09 o2 13:30', 'c3 09']);
+  const altered = apply({ optionId: 'o2', optionVersion: 'older' });
+  assert.deepEqual([altered.form.choices, altered.skipped[0].issue.problem.code], [{}, 'option_changed']);
+});
+
 test('a link never guesses which school its option is from', () => {
   const link = (params) => formForLink({ date: TUESDAY, option: 'o1', ...params }, filling);
   assert.deepEqual(brief(link({ child: 'c3' }).form), ['c3 09 o1']);

@@ -93,7 +93,7 @@ test("a refusal comes back in the parent's language, whatever its shape", () => 
   const refusalOf = (refusal) => preview({ refusal }, { language: 'es' }).refusal;
   assert.match(
     refusalOf({ code: 'deadline_passed', details: { limit: '14:00' } }),
-    /\(2:00 p\. m\.\) ya cerró/,
+    /\(2:00 p\.\sm\.\) ya cerró/,
   );
   assert.match(refusalOf({ code: 'time_ambiguous', details: { times: 3 } }), /lo rechazó/);
 });

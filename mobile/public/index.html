@@ -22,6 +22,23 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, for the kit's bare elements. */
+      :where(.box, .text) {
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.text) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
       i[data-glyph] {
         flex: none;
         width: 1em;
@@ -31,6 +48,23 @@
       }
       i[data-glyph]::before {
         content: attr(data-glyph);
+      }
+      .input-frame {
+        flex: 1;
+        min-width: 0;
+      }
+      /* Contained, so that a keystroke lays out and paints the input alone. */
+      .input-frame > input {
+        display: block;
+        width: 100%;
+        height: 48px;
+        padding-block: 0;
+        contain: strict;
+        will-change: transform;
+      }
+      .input-frame > textarea {
+        display: block;
+        width: 100%;
       }
       :focus-visible {
         outline: 2px solid #4f46e5;

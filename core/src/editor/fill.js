@@ -1,8 +1,18 @@
 // Filling the form from a preset, a link or a draft. Filling never sends anything.
 import { findChild, findOption } from '../family.js';
 import { TIME_CHECKS, fieldsOf } from '../rules/item.js';
+import { checkOptionSeen } from '../rules/option.js';
 import { readTypedField, timeText } from './fields.js';
-import { EVERYONE, choiceGroups, chooseOption, emptyForm, fieldId, keepOnly, setText } from './form.js';
+import {
+  EVERYONE,
+  choiceGroups,
+  chooseOption,
+  emptyForm,
+  fieldId,
+  keepOnly,
+  schoolScope,
+  setText,
+} from './form.js';
 import { optionIssues } from './review.js';
 import { openSlotsOf, slotsOf } from './slots.js';
 
@@ -40,10 +50,10 @@ export function fillForm(start, { kind, schoolId, fields }, { family, now, wordi
     // An option and a car number mean something only at their own school.
     if (school.id !== schoolId) return skip('optionId', 'option_other_school', slots, slots.length > 0);
     const option = findOption(family, schoolId, fields.optionId);
-    const [issue] = optionIssues(family, school, fields, slots);
-    const gone = issue?.problem.code === 'option_changed' || !option;
+    const gone = checkOptionSeen(option, fields);
+    const [issue] = gone ? [{ problem: gone, slots }] : optionIssues(family, school, fields, slots);
     if (gone || (issue && onlyWhatFits)) {
-      skipped.push({ field: 'optionId', issue: issue ?? { problem: { code: 'option_unknown' }, slots } });
+      skipped.push({ field: 'optionId', issue });
       form = DISMISSAL_TEXTS.reduce((next, field) => setText(next, fieldId(field, scope), ''), form);
       form = withoutChoice(form, scope);
       return;
@@ -53,10 +63,14 @@ export function fillForm(start, { kind, schoolId, fields }, { family, now, wordi
   }
 
   if (kind === 'dismissal') {
-    if (fields.optionId) choiceGroups(form, family).forEach(fillGroup);
+    const groups = choiceGroups(form, family);
+    const school = family.schools.find(({ id }) => id === schoolId);
+    // Until a child is chosen, the choice waits at its school.
+    if (!groups.length && school) groups.push({ scope: schoolScope(schoolId), school, children: [] });
+    if (fields.optionId) groups.forEach(fillGroup);
     else if (typed) {
       // The texts wait, hidden, for the parent to choose an option that takes them.
-      for (const { scope } of choiceGroups(form, family).filter(({ school }) => school.id === schoolId)) {
+      for (const { scope } of groups.filter((group) => group.school === school)) {
         for (const field of DISMISSAL_TEXTS) fillText(field, scope, [], 'optional');
       }
     }

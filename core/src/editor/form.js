@@ -7,7 +7,7 @@ export const NOTE_MODES = ['shared', 'child', 'day'];
 
 /** Choices and texts belong to a scope: everyone, one school, one child or one date. */
 export const EVERYONE = 'all';
-const schoolScope = (schoolId) => `school:${schoolId}`;
+export const schoolScope = (schoolId) => `school:${schoolId}`;
 export const childScope = (childId) => `child:${childId}`;
 export const fieldId = (field, scope) => `${field}@${scope}`;
 

@@ -49,12 +49,7 @@ export function formForPreset(preset, context) {
     preset?.schoolId,
   );
   if (!preset) return { form: empty, skipped: [] };
-  const { form, skipped } = fillForm(empty, preset, context);
-  const { scope, choice } = subjectOf(form, context.family);
-  if (!choice) return { form, skipped };
-  // The version that was saved is kept, so that an option which has changed since must be chosen again.
-  const { optionVersion = choice.optionVersion } = preset.fields;
-  return { form: { ...form, choices: { [scope]: { ...choice, optionVersion } } }, skipped };
+  return fillForm(empty, preset, context);
 }
 
 /** The preset's `values` that the form holds, and the ids of the `faulty` fields. */

@@ -1,7 +1,7 @@
 import { findOption, optionsAt } from '../family.js';
 import { groupBy } from '../lists.js';
 import { checkReturn, checkSlot, fieldsOf, isRequestKind } from '../rules/item.js';
-import { checkOption, optionVersion } from '../rules/option.js';
+import { checkOption, checkOptionSeen } from '../rules/option.js';
 import { readTypedField } from './fields.js';
 import { EVERYONE, choiceScope, fieldId, scopeOf, textOf, unknownChildIds } from './form.js';
 import { findProblems, slotsOf } from './slots.js';
@@ -9,7 +9,7 @@ import { findProblems, slotsOf } from './slots.js';
 /** The option that a choice stands for, unless the school has since removed or altered it. */
 export function chosenOption(family, schoolId, choice) {
   const option = choice && findOption(family, schoolId, choice.optionId);
-  return option && optionVersion(option) === choice.optionVersion ? option : undefined;
+  return option && !checkOptionSeen(option, choice) ? option : undefined;
 }
 
 /** What is wrong with one group's choice of option, over that group's open slots. */

@@ -35,9 +35,12 @@ export function checkOptionOffered(option, day, clock) {
   return closed?.code === 'option_deadline_passed' ? closed : null;
 }
 
-export function checkOption(option, { optionId, optionVersion: seen }, day, clock) {
+/** Whether the school's `option` is still the one that the parent chose. */
+export function checkOptionSeen(option, { optionId, optionVersion: seen }) {
   if (!optionId) return { code: 'option_required' };
   if (!option) return { code: 'option_unknown' };
-  if (seen && seen !== optionVersion(option)) return { code: 'option_changed' };
-  return checkOptionOffered(option, day, clock);
+  return seen && seen !== optionVersion(option) ? { code: 'option_changed' } : null;
 }
+
+export const checkOption = (option, choice, day, clock) =>
+  checkOptionSeen(option, choice) ?? checkOptionOffered(option, day, clock);

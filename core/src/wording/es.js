@@ -2,8 +2,8 @@ import summary from './summary.es.js';
 
 export default {
   summary,
-  am: 'a. m.',
-  pm: 'p. m.',
+  am: 'a.\u00a0m.',
+  pm: 'p.\u00a0m.',
   list: '{{first}} y {{last}}',
   neither: 'Ni {{morning}} ni {{afternoon}} están dentro del horario escolar.',
   affected: '{{names}}, {{dates}}: {{sentence}}',

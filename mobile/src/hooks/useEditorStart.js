@@ -8,6 +8,8 @@ import { isEditable } from '@/store/slices/draftsSlice';
 import { editInterrupted } from '@/store/slices/sessionSlice';
 import { useText } from './useText';
 
+const REFRESH_DELAY_MS = 50;
+
 function startFor(params, state, wording) {
   const family = selectFamily(state);
   const context = { family, now: selectMinute(state), wording, presets: state.presets };
@@ -44,8 +46,12 @@ export function useEditorStart(params) {
   );
 
   useEffect(() => {
-    dispatch(refreshUnlessRunning());
-    if (waits) setAsked(true);
+    // After the editor's first paint, which it would otherwise hold up.
+    const timer = setTimeout(() => {
+      dispatch(refreshUnlessRunning());
+      if (waits) setAsked(true);
+    }, REFRESH_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [dispatch, waits]);
 
   useEffect(() => {

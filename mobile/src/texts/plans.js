@@ -48,6 +48,8 @@ export default {
       lastKnown: 'Last known plan: {{plan}}',
       notFound: 'Not known to the school: still {{plan}}',
       missing: 'The school has no record of this change so far. You can send it again.',
+      inTransit:
+        'The school has no record of this change so far, but it may still be saved. The app keeps checking.',
       asked: 'You asked for {{date}}: {{change}}',
       check: 'Check again',
       edit: 'Edit',
@@ -113,6 +115,8 @@ export default {
       lastKnown: 'Último plan conocido: {{plan}}',
       notFound: 'La escuela no lo tiene: sigue {{plan}}',
       missing: 'Por ahora la escuela no tiene registro de este cambio. Puedes enviarlo de nuevo.',
+      inTransit:
+        'Por ahora la escuela no tiene registro de este cambio, pero aún puede guardarse. La app sigue comprobando.',
       asked: 'Pediste para el {{date}}: {{change}}',
       check: 'Comprobar de nuevo',
       edit: 'Editar',

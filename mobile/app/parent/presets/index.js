@@ -1,23 +1,24 @@
 import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { FamilyGate } from '@/components/plans/FamilyGate';
-import { WriteNotice, useCanWrite } from '@/components/plans/WriteNotice';
+import { WriteNotice } from '@/components/plans/WriteNotice';
 import { PresetRow } from '@/components/presets/PresetRow';
 import { Banner, Button, EmptyState, PagedList, Screen } from '@/components/ui';
 import { useText } from '@/hooks/useText';
+import { selectReadOnly } from '@/store/selectors';
 
 export default function Presets() {
   const { t } = useText();
-  const canWrite = useCanWrite();
+  const readOnly = useSelector(selectReadOnly);
   const presets = useSelector((state) => state.presets);
   const create = () => router.push('/parent/presets/edit');
   return (
     <Screen
       title={t('presets.title')}
-      footer={<Button icon="add" title={t('presets.add')} disabled={!canWrite} onPress={create} />}
+      footer={<Button icon="add" title={t('presets.add')} disabled={readOnly} onPress={create} />}
     >
       <FamilyGate>
-        <WriteNotice />
+        {readOnly && <WriteNotice />}
         {presets.length ? (
           <Banner message={t('presets.howToApply')} />
         ) : (

@@ -51,7 +51,7 @@ const DayCell = memo(function DayCell({
 });
 
 // No change falls on a weekend, and five columns keep each day a thumb wide on the smallest phone.
-export function WeekdayNames() {
+export const WeekdayNames = memo(function WeekdayNames() {
   const { wording } = useText();
   return (
     <Row aria-hidden className="gap-1">
@@ -62,7 +62,7 @@ export function WeekdayNames() {
       ))}
     </Row>
   );
-}
+});
 
 /**
  * `weeks` rows of school days from the Monday `first`. A day is closed when all of `schools` are.

@@ -1,5 +1,5 @@
 import { fillForm } from '@school-pickup/core/editor/fill';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button, Dialog, ListRow } from '@/components/ui';
 import { KIND_ICONS } from '@/components/plans/Description';
@@ -8,7 +8,7 @@ import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
 
 /** Fills the form from a saved preset. `onApplied` gets what did not fit. */
-export function ApplyPreset({ onApplied }) {
+export const ApplyPreset = memo(function ApplyPreset({ onApplied }) {
   const { t, wording } = useText();
   const { family, now } = usePlans();
   const presets = useSelector((state) => state.presets);
@@ -51,4 +51,4 @@ export function ApplyPreset({ onApplied }) {
       </Dialog>
     </>
   );
-}
+});

@@ -1,9 +1,11 @@
 import { groupBy } from '@school-pickup/core/lists';
 import { capitalised } from '@school-pickup/core/wording/index';
+import { memo } from 'react';
 import { Avatar } from '@/components/plans/Avatar';
 import { Description } from '@/components/plans/Description';
-import { Box, Card, Row, Text, Wrap } from '@/components/ui';
+import { Badge, Box, Card, Row, Text, Wrap } from '@/components/ui';
 import { useFirstThenAll } from '@/hooks/useFirstThenAll';
+import { useRowWording } from '@/hooks/useRowWording';
 import { useText } from '@/hooks/useText';
 import { useZoneNote } from '@/hooks/useZoneNote';
 
@@ -33,12 +35,14 @@ export function FullDates({ dates }) {
 }
 
 /**
- * A card for each child of `rows`. `describe(row)` gives `{before, after, kind}`, with `before` as a line of
- * text; a child's dates that read the same are listed together. `keyOf(row)` says which those are.
+ * A card for each child of `rows`: old and new, or with `saved` what is now confirmed. A child's dates
+ * that read the same are listed together.
  */
-export function ChangeCards({ rows, keyOf, describe, badge }) {
+export const ChangeCards = memo(function ChangeCards({ rows, saved }) {
   const { t } = useText();
-  const cards = useFirstThenAll([...groupBy(rows, ({ childId }) => childId)], 2);
+  const { describe, keyOf } = useRowWording({ saved });
+  const badge = saved && <Badge tone="success" icon="checkmark" title={t('result.confirmed')} />;
+  const cards = useFirstThenAll([...groupBy(rows, ({ childId }) => childId)], 1);
   return cards.map(([childId, own]) => (
     <Card key={childId}>
       <ChildHeading child={own[0].child} school={own[0].school} badge={badge} />
@@ -61,4 +65,4 @@ export function ChangeCards({ rows, keyOf, describe, badge }) {
       })}
     </Card>
   ));
-}
+});

@@ -1,5 +1,5 @@
 import { hasEdits, keepOnly } from '@school-pickup/core/editor/form';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
 import { LeaveDialog } from '@/components/ui';
 import { FormContext, createFormStore, useEdit, useFormSelector, useFormStore } from '@/hooks/useEditorForm';
@@ -27,7 +27,7 @@ function Guard({ step, sendingRef, onEdit }) {
     [unsent, sendingRef, store, formStore],
   );
 
-  const dialog = useLeaveGuard(unsent || reviewing, () => {
+  const dialog = useLeaveGuard(useDeferredValue(unsent || reviewing) && step !== 'result', () => {
     if (reviewing && !sendingRef.current) onEdit();
     return reviewing;
   });

@@ -53,7 +53,7 @@ export function ChoiceGroup({ family, scope, school, slots, choice, children }) 
 
   const options = optionsAt(family, school.id);
   const option = chosenOption(family, school.id, choice);
-  const issues = optionIssues(family, school, choice, slots);
+  const issues = choice || checked || !options.length ? optionIssues(family, school, choice, slots) : [];
   const needs = option ? optionFields(option) : {};
   const title = t('editor.optionFor', { names: namesIn(wording, slots) });
 
@@ -66,7 +66,7 @@ export function ChoiceGroup({ family, scope, school, slots, choice, children }) 
           label={title}
           schoolId={school.id}
           chosen={option}
-          issues={choice || checked ? issues : []}
+          issues={issues}
         >
           {(needs.earlyTime || needs.carNumber) && (
             <Card className="gap-4">

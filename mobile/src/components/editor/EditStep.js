@@ -4,8 +4,9 @@ import { datesIn, namesIn } from '@school-pickup/core/wording/issues';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { ConnectionNotice } from '@/components/plans/Freshness';
-import { Button, ChipGroup, Columns, Screen } from '@/components/ui';
-import { useEdit, useFormShape } from '@/hooks/useEditorForm';
+import { Button, Columns, Screen } from '@/components/ui';
+import { useFormShape } from '@/hooks/useEditorForm';
+import { useFirstDraw } from '@/hooks/useFirstDraw';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectMinute } from '@/store/selectors';
 import { ApplyPreset } from './ApplyPreset';
@@ -13,22 +14,20 @@ import { ChildChips } from './ChildChips';
 import { DatePicker } from './DatePicker';
 import { DismissalFields } from './DismissalFields';
 import { FillNotice } from './FillNotice';
+import { KindChips } from './KindChips';
 import { NoteFields } from './NoteFields';
 import { PreviewStrip } from './PreviewStrip';
 import { RequestFields } from './RequestFields';
 import { SlotNotices } from './SlotNotices';
 
-const KINDS = ['dismissal', 'late', 'leaveReturn'];
-
 export function EditStep({ filled, onFilled, onReview }) {
   const { t, wording } = useText();
-  const edit = useEdit();
   const form = useFormShape();
   const family = useSelector(selectFamily);
   const now = useSelector(selectMinute);
   const slots = useMemo(() => slotsOf(form, family, now), [form, family, now]);
   const open = openSlotsOf(slots);
-  const kinds = form.kind === 'restore' ? [...KINDS, 'restore'] : KINDS;
+  const firstDraw = useFirstDraw();
 
   return (
     <Screen
@@ -49,19 +48,14 @@ export function EditStep({ filled, onFilled, onReview }) {
         <SlotNotices form={form} slots={slots} />
         {open.length > 0 && (
           <>
-            <ChipGroup
-              label={t('editor.kind')}
-              choices={kinds.map((value) => ({ value, title: t(`editor.kinds.${value}`) }))}
-              value={form.kind}
-              onChange={(kind) => edit((current) => ({ ...current, kind }))}
-            />
+            <KindChips kind={form.kind} />
             <ApplyPreset onApplied={onFilled} />
           </>
         )}
         <FillNotice {...filled} />
         {form.kind === 'dismissal' && <DismissalFields form={form} family={family} slots={slots} />}
         {open.length > 0 && isRequestKind(form.kind) && <RequestFields kind={form.kind} slots={open} />}
-        {open.length > 0 && form.kind !== 'restore' && (
+        {!firstDraw && open.length > 0 && form.kind !== 'restore' && (
           <NoteFields form={form} family={family} slots={open} />
         )}
         <PreviewStrip />

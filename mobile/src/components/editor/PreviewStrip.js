@@ -2,7 +2,7 @@ import { reviewForm } from '@school-pickup/core/editor/review';
 import { groupBy } from '@school-pickup/core/lists';
 import { describeItem, inOneLine } from '@school-pickup/core/wording/describe';
 import { datesIn, namesIn } from '@school-pickup/core/wording/issues';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Banner } from '@/components/ui';
 import { useFormStore } from '@/hooks/useEditorForm';
 import { usePlans } from '@/hooks/usePlans';
@@ -13,13 +13,15 @@ const PAUSE_MS = 300;
 /** The form as it stood at the last pause, which keeps this work out of the way of typing. */
 function useFormAtPause() {
   const store = useFormStore();
-  const [form, setForm] = useState(store.getState);
+  const [form, setForm] = useState(null);
   useEffect(() => {
     let timer;
-    const unsubscribe = store.subscribe(() => {
+    const restart = () => {
       clearTimeout(timer);
       timer = setTimeout(() => setForm(store.getState()), PAUSE_MS);
-    });
+    };
+    restart();
+    const unsubscribe = store.subscribe(restart);
     return () => {
       clearTimeout(timer);
       unsubscribe();
@@ -29,9 +31,12 @@ function useFormAtPause() {
 }
 
 /** What Review will show, in a line for each distinct change, once the form is whole. */
-export function PreviewStrip() {
+export const PreviewStrip = memo(function PreviewStrip() {
   const { wording } = useText();
-  const { rows, issues } = reviewForm(useFormAtPause(), usePlans());
+  const form = useFormAtPause();
+  const plans = usePlans();
+  if (!form) return null;
+  const { rows, issues } = reviewForm(form, plans);
   if (issues.length) return null;
   const byChoice = groupBy(rows, ({ school, item }) =>
     JSON.stringify([school.id, item.optionId, item.earlyTime, item.carNumber]),
@@ -42,4 +47,4 @@ export function PreviewStrip() {
     return `${namesIn(wording, same)}, ${datesIn(wording, same)}: ${change}`;
   });
   return <Banner icon="eye-outline" lines={lines} />;
-}
+});

@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
 import { DraftNotice } from '@/components/plans/DraftNotice';
-import { Badge, Banner, Button, Card, Screen } from '@/components/ui';
+import { Banner, Button, Card, Screen } from '@/components/ui';
 import { useFirstThenAll } from '@/hooks/useFirstThenAll';
-import { useRowWording } from '@/hooks/useRowWording';
 import { useText } from '@/hooks/useText';
 import { goBack } from '@/utils/navigation';
 import { ChangeCards, ChildHeading, FullDates } from './ChangeCards';
@@ -27,7 +26,6 @@ export function ResultStep({ rows, onRetry }) {
     .reverse()
     .map(({ status, own }) => t(`result.count.${status}`, { count: own.length }));
   const unconfirmed = useFirstThenAll([...failed, ...rowsWith('unknown')], 3);
-  const confirmed = useRowWording({ saved: true });
 
   return (
     <Screen
@@ -52,11 +50,7 @@ export function ResultStep({ rows, onRetry }) {
           <DraftNotice draft={drafts.get(row.item.key)} onEdit={() => onRetry([row])} discardable={false} />
         </Card>
       ))}
-      <ChangeCards
-        rows={rowsWith('confirmed')}
-        badge={<Badge tone="success" icon="checkmark" title={t('result.confirmed')} />}
-        {...confirmed}
-      />
+      <ChangeCards saved rows={rowsWith('confirmed')} />
     </Screen>
   );
 }

@@ -1,14 +1,15 @@
 import { leaveOut } from '@school-pickup/core/editor/form';
 import { reviewForm } from '@school-pickup/core/editor/review';
-import { useState } from 'react';
+import { slotId } from '@school-pickup/core/family';
+import { useCallback, useMemo, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ConnectionNotice } from '@/components/plans/Freshness';
 import { Banner, Button, FieldLine, Screen } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useEdit, useWholeForm } from '@/hooks/useEditorForm';
 import { usePlans } from '@/hooks/usePlans';
-import { useRowWording } from '@/hooks/useRowWording';
 import { useText } from '@/hooks/useText';
+import { ApiError } from '@/services/api.service';
 import { submitItems } from '@/store/actions/submit';
 import { selectOffline, selectReadOnly, serverNow } from '@/store/selectors';
 import { ChangeCards } from './ChangeCards';
@@ -24,25 +25,40 @@ export function ReviewStep({ onEdit, onSending, onSent }) {
   const offline = useSelector(selectOffline);
   const readOnly = useSelector(selectReadOnly);
 
-  // The plans stay as the parent saw them on opening. If one changes meanwhile, the school refuses the item.
-  const [seenPlanAt] = useState(() => livePlanAt);
-  const planAt = (slot) => seenPlanAt(slot) ?? livePlanAt(slot);
-  const { rows, issues } = reviewForm(form, { family, planAt, now });
+  // Each plan stays as the parent first saw it here. If it changes meanwhile, the school refuses the item.
+  const [seen] = useState(() => new Map());
+  const planAt = useCallback(
+    (slot) => {
+      const id = slotId(slot);
+      if (!seen.get(id)) seen.set(id, livePlanAt(slot));
+      return seen.get(id);
+    },
+    [seen, livePlanAt],
+  );
+  const current = useMemo(() => {
+    const review = reviewForm(form, { family, planAt, now });
+    const troubled = new Set(review.issues.flatMap(({ slots }) => slots));
+    return { ...review, soundRows: review.rows.filter((row) => !troubled.has(row)) };
+  }, [form, family, planAt, now]);
+  // Once it is on its way, neither a lost connection nor a passing deadline means that nothing was sent.
+  const [sent, setSent] = useState(null);
+  const { rows, issues, soundRows } = sent ?? current;
 
   const sending = useAction(async () => {
     const final = reviewForm(form, { family, planAt, now: serverNow(store.getState()) });
     // The deadline passed within the last second; the next tick of the clock shows it.
     if (final.issues.length) return;
+    setSent(current);
     onSending(true);
     const items = await dispatch(submitItems(final.rows.map(({ item }) => item)));
     onSending(false);
-    if (!items) throw { code: 'storage_failed' };
+    if (!items) {
+      setSent(null);
+      throw new ApiError('storage_failed');
+    }
     onSent(final.rows.map((row, index) => ({ ...row, item: items[index] })));
   });
 
-  const troubled = new Set(issues.flatMap(({ slots }) => slots));
-  // Once it is on its way, neither a lost connection nor a passing deadline means that nothing was sent.
-  const shownIssues = sending.busy ? [] : issues;
   const cannotSend = !sending.busy && (issues.length > 0 || offline || readOnly);
 
   return (
@@ -69,7 +85,7 @@ export function ReviewStep({ onEdit, onSending, onSent }) {
       {sending.error && (
         <Banner alert tone="danger" title={t('review.notSent')} message={explain(sending.error)} />
       )}
-      {shownIssues.map((issue, index) => (
+      {issues.map((issue, index) => (
         <IssueBanner key={index} issue={issue} onDrop={(slots) => edit(leaveOut, slots)}>
           <Button
             small
@@ -80,10 +96,7 @@ export function ReviewStep({ onEdit, onSending, onSent }) {
           />
         </IssueBanner>
       ))}
-      <ChangeCards
-        rows={sending.busy ? rows : rows.filter((row) => !troubled.has(row))}
-        {...useRowWording()}
-      />
+      <ChangeCards rows={soundRows} />
     </Screen>
   );
 }

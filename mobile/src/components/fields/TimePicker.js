@@ -9,6 +9,15 @@ import { useText } from '@/hooks/useText';
 const instantOf = (time) => new Date(Date.UTC(2001, 0, 1, 0, toMinutes(time)));
 const timeOf = (instant) => toTime(instant.getUTCHours(), instant.getUTCMinutes());
 
+// The library turns the dial back whenever its handlers change, so it gets the same ones throughout.
+function AndroidPicker({ onPick, onCancel, ...props }) {
+  const [handlers] = useState(() => ({
+    onValueChange: (_event, instant) => onPick(timeOf(instant)),
+    onDismiss: onCancel,
+  }));
+  return <DateTimePicker {...props} {...handlers} />;
+}
+
 /** The platform's own picker. `onPick` gets `HH:mm`; cancelling changes nothing. */
 export function TimePicker({ title, value, range, onPick, onCancel }) {
   const { t, wording } = useText();
@@ -16,16 +25,8 @@ export function TimePicker({ title, value, range, onPick, onCancel }) {
   const [shown, setShown] = useState(() => instantOf(value ?? (noonFits ? '12:00' : range.from)));
   const common = { mode: 'time', value: shown, timeZoneName: 'UTC', testID: 'time-picker' };
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...common}
-        is24Hour={!wording.hour12}
-        onValueChange={(_event, instant) => onPick(timeOf(instant))}
-        onDismiss={onCancel}
-      />
-    );
-  }
+  if (Platform.OS === 'android')
+    return <AndroidPicker {...common} is24Hour={!wording.hour12} {...{ onPick, onCancel }} />;
   return (
     <Dialog
       title={title}

@@ -6,7 +6,7 @@ import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
 import { refresh } from '@/store/actions/refresh';
 import { selectReadOnly } from '@/store/selectors';
-import { draftsDiscarded, isEditable } from '@/store/slices/draftsSlice';
+import { draftsDiscarded, isEditable, mayStillLand } from '@/store/slices/draftsSlice';
 import { openEditor } from '@/utils/navigation';
 import { CallButton } from './CallButton';
 
@@ -19,7 +19,7 @@ export function DraftNotice({
 }) {
   const { t, wording, explain } = useText();
   const dispatch = useDispatch();
-  const { family, standing } = usePlans();
+  const { family, standing, now } = usePlans();
   const readOnly = useSelector(selectReadOnly);
   const checking = useSelector((state) => state.sync.refreshing);
   const { item, status } = draft;
@@ -46,6 +46,7 @@ export function DraftNotice({
       {...props}
     />
   );
+  const inTransit = mayStillLand(draft, now);
   const undecided = !isEditable(draft);
   const stands = inOneLine({
     ...description,
@@ -53,7 +54,7 @@ export function DraftNotice({
   });
   const lines = undecided
     ? [t('draft.mayBeSaved'), t('draft.lastKnown', { plan: stands })]
-    : [status === 'failed' ? explain(draft) : t('draft.missing')];
+    : [status === 'failed' ? explain(draft) : t(inTransit ? 'draft.inTransit' : 'draft.missing')];
 
   return (
     <Banner
@@ -74,6 +75,7 @@ export function DraftNotice({
       {!readOnly &&
         !undecided &&
         discardable &&
+        !inTransit &&
         button('draft.discard', () => dispatch(draftsDiscarded([item.key])))}
       {!readOnly && !undecided && alike > 1 && (
         <Button

@@ -1,12 +1,12 @@
 import { atSchool, formForPreset, presetSlots, readPreset } from '@school-pickup/core/editor/preset';
-import { CHANGE_KINDS } from '@school-pickup/core/rules/item';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { FillNotice } from '@/components/editor/FillNotice';
 import { CheckContext } from '@/components/editor/FormField';
+import { KindChips } from '@/components/editor/KindChips';
 import { WriteFailure } from '@/components/plans/WriteFailure';
-import { WriteNotice, useCanWrite } from '@/components/plans/WriteNotice';
+import { WriteNotice } from '@/components/plans/WriteNotice';
 import { Button, Card, ChipGroup, Screen, Text } from '@/components/ui';
 import { UndatedFields } from '@/components/undated/UndatedFields';
 import { UndatedForm } from '@/components/undated/UndatedForm';
@@ -16,25 +16,16 @@ import { useEdit, useFormShape, useFormStore } from '@/hooks/useEditorForm';
 import { useFirstDraw } from '@/hooks/useFirstDraw';
 import { useText } from '@/hooks/useText';
 import { createPreset, updatePreset } from '@/store/actions/presets';
-import { selectFamily } from '@/store/selectors';
+import { selectFamily, selectReadOnly } from '@/store/selectors';
 import { DeletePreset } from './DeletePreset';
 import { NameField } from './NameField';
-
-const KINDS = CHANGE_KINDS.filter((kind) => kind !== 'restore');
-
-const Choices = ({ label, ...props }) => (
-  <>
-    <Text variant="label">{label}</Text>
-    <ChipGroup label={label} {...props} />
-  </>
-);
 
 function Fields({ preset, start }) {
   const { t } = useText();
   const dispatch = useDispatch();
   const family = useSelector(selectFamily);
   const others = useSelector((state) => state.presets).filter(({ id }) => id !== preset?.id);
-  const canWrite = useCanWrite();
+  const readOnly = useSelector(selectReadOnly);
   const edit = useEdit();
   const formStore = useFormStore();
   const form = useFormShape();
@@ -63,35 +54,34 @@ function Fields({ preset, start }) {
             <WriteFailure error={saving.error} title={t('presets.notSaved')} />
             <Button
               title={t('presets.save')}
-              disabled={!canWrite}
+              disabled={readOnly}
               busy={saving.busy || done}
               onPress={saving.run}
             />
           </>
         }
       >
-        <WriteNotice />
+        {readOnly && <WriteNotice />}
         <FillNotice skipped={start.skipped} />
         <Card>
           <NameField others={saving.busy || done ? [] : others} />
-          <Choices
-            label={t('editor.kind')}
-            choices={KINDS.map((value) => ({ value, title: t(`editor.kinds.${value}`) }))}
-            value={form.kind}
-            onChange={(kind) => edit((current) => ({ ...current, kind }))}
-          />
+          <Text variant="label">{t('editor.kind')}</Text>
+          <KindChips kind={form.kind} />
           {family.schools.length > 1 && (
-            <Choices
-              label={t('presets.school')}
-              choices={family.schools.map(({ id, name }) => ({ value: id, title: name }))}
-              value={slots[0].school.id}
-              onChange={(schoolId) => edit(atSchool, family, schoolId)}
-            />
+            <>
+              <Text variant="label">{t('presets.school')}</Text>
+              <ChipGroup
+                label={t('presets.school')}
+                choices={family.schools.map(({ id, name }) => ({ value: id, title: name }))}
+                value={slots[0].school.id}
+                onChange={(schoolId) => edit(atSchool, family, schoolId)}
+              />
+            </>
           )}
         </Card>
         {!firstDraw && <UndatedFields form={form} family={family} slots={slots} />}
         {!firstDraw && preset && (
-          <DeletePreset preset={preset} disabled={!canWrite} onDeleted={() => setDone(true)} />
+          <DeletePreset preset={preset} disabled={readOnly} onDeleted={() => setDone(true)} />
         )}
       </Screen>
       <UnsavedGuard start={start} saved={done} />

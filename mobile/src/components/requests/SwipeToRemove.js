@@ -33,7 +33,7 @@ export function SwipeToRemove({ onSwipe, children }) {
   });
 
   return (
-    <Box className="overflow-hidden rounded-2xl">
+    <Box className="relative overflow-hidden rounded-2xl">
       <Box className="absolute bottom-1 right-1 top-1 w-32 items-center justify-center rounded-2xl bg-red-700">
         <Icon name="trash-outline" size={26} ink="white" />
       </Box>

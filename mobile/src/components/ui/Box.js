@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { cn } from '@/utils/theme';
+import { ViewPrimitive as View } from './primitives';
 
 export const Box = ({ className, ...props }) => <View style={cn(className)} {...props} />;
 

@@ -1,10 +1,11 @@
 import { useEffect, useId, useRef, useState } from 'react';
-import { Platform, TextInput } from 'react-native';
+import { Platform } from 'react-native';
 import { useReveal } from '@/hooks/useReveal';
 import { announce } from '@/utils/focus';
 import { cn, color } from '@/utils/theme';
 import { Box, Row } from './Box';
 import { Icon } from './Icon';
+import { Input } from './Input';
 import { Text } from './Text';
 
 /** The line under a control: its error, or else what was understood, or else its hint. */
@@ -72,7 +73,7 @@ export function Field(props) {
           ]}
         >
           {icon && <Icon name={icon} size={18} ink={error ? 'red-700' : 'gray-500'} />}
-          <TextInput
+          <Input
             aria-label={label}
             placeholderTextColor={color('gray-500')}
             style={cn('min-h-12 min-w-0 flex-1 py-3 pr-3 text-[16px] font-normal text-gray-900')}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useText } from '@/hooks/useText';
 import { signOut } from '@/store/actions/session';
@@ -21,7 +22,7 @@ function Strip({ title, message, children }) {
 }
 
 /** What every screen must say: that this is the sample, or read-only, or that the device failed to save. */
-export function SessionStrip() {
+export const SessionStrip = memo(function SessionStrip() {
   const { t } = useText();
   const dispatch = useDispatch();
   const isSample = useSelector((state) => state.session.isSample);
@@ -45,4 +46,4 @@ export function SessionStrip() {
       {unsaved && <Strip title={t('error.storage_failed')} />}
     </>
   );
-}
+});

@@ -1,13 +1,12 @@
 import { ApiError } from '@/services/api.service';
 import { newId } from '@/services/id.service';
-import { serverNow } from '../selectors';
+import { selectReadOnly, serverNow } from '../selectors';
 import { presetsSaved } from '../slices/presetsSlice';
-import { requireWritable } from './checkedWrite';
 import { storeRecord } from './records';
 
 /** The list changes only once the device holds it. Throws an ApiError otherwise. */
 const changePresets = (change) => async (dispatch, getState) => {
-  requireWritable(getState());
+  if (selectReadOnly(getState())) throw new ApiError('session_expired');
   const { presets, session } = getState();
   const next = change(presets);
   const stored = await dispatch(storeRecord('presets', next));

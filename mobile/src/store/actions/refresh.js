@@ -62,8 +62,11 @@ async function fetchEverything(getState) {
   return { family, plans, range, requests, routines, clockOffset, fetchedAt, misplaced };
 }
 
-async function runRefresh(dispatch, getState, isLatest) {
-  await lookUpDrafts(dispatch, getState);
+async function runRefresh(dispatch, getState, isLatest, clockCorrected) {
+  // A draft that cannot be looked up stays unknown, and must not keep the plans from loading.
+  await lookUpDrafts(dispatch, getState).catch((error) => {
+    if (['session_expired', 'signed_out'].includes(error.code) || !(error instanceof ApiError)) throw error;
+  });
   const { writes } = getState().sync;
   const fetched = await fetchEverything(getState);
   if (!isLatest()) return;
@@ -74,7 +77,7 @@ async function runRefresh(dispatch, getState, isLatest) {
   const childIds = fetched.family.children.map(({ id }) => id);
   const orphans = getState().drafts.filter(({ item }) => !childIds.includes(item.childId));
   if (orphans.length) dispatch(draftsDiscarded(orphans.map(({ item }) => item.key)));
-  if (fetched.misplaced) return runRefresh(dispatch, getState, isLatest);
+  if (fetched.misplaced && !clockCorrected) return runRefresh(dispatch, getState, isLatest, true);
 }
 
 /** Fetches the family, its plans, requests and routines. Only the newest refresh is believed. */

@@ -7,7 +7,7 @@ import { call } from '@/services/api.service';
 import { feelOutcome } from '@/services/haptics.service';
 import { newId } from '@/services/id.service';
 import { reportError } from '@/services/reporter.service';
-import { selectFamily } from '../selectors';
+import { selectFamily, serverNow } from '../selectors';
 import { draftsRestored, itemsSubmitted, outcomesReceived } from '../slices/draftsSlice';
 import { choicesUsed } from '../slices/profileSlice';
 import { storeRecord } from './records';
@@ -58,7 +58,7 @@ export const submitItems = (unkeyed) => async (dispatch, getState) => {
   const items = unkeyed.map((item) => withKey(item, before));
   const resent = new Set(before.map(({ item }) => item.key));
 
-  dispatch(itemsSubmitted(items));
+  dispatch(itemsSubmitted({ items, sentAt: serverNow(getState()) }));
   const stored = await dispatch(storeRecord('drafts', getState().drafts));
   if (!sameAccount()) return null;
   if (!stored) {

@@ -5,11 +5,17 @@ import { createAccountSlice } from './accountSlice';
 /** Two items in one lane are tries at the same thing: a day's plan, or its request of one kind. */
 export const laneOf = (item) => `${isRequestKind(item.kind) ? item.kind : 'plan'}/${slotId(item)}`;
 
-/** A draft can be edited or discarded once it is known not to be saved. */
+/** A draft can be edited once the school is known not to have it. */
 export const isEditable = ({ status, missing }) => status === 'failed' || Boolean(missing);
 
+// Longer than the backend and a platform behind it hold a request.
+const IN_TRANSIT_MS = 3 * 60_000;
+
+/** A request that timed out can still arrive for a while, however empty a look-up comes back. */
+export const mayStillLand = ({ status, sentAt }, now) => status === 'unknown' && now - sentAt < IN_TRANSIT_MS;
+
 /**
- * Changes that are not confirmed, as `{item, status}`. The status is 'submitting', 'failed' (with
+ * Changes that are not confirmed, as `{item, sentAt, status}`. The status is 'submitting', 'failed' (with
  * `code` and `details`) or 'unknown' (with `missing` once a look-up has not found its key).
  */
 export const draftsSlice = createAccountSlice({
@@ -22,12 +28,12 @@ export const draftsSlice = createAccountSlice({
       .filter((draft) => draft?.item?.key)
       .map((draft) => (draft.status === 'submitting' ? { ...draft, status: 'unknown' } : draft)),
   reducers: {
-    itemsSubmitted(drafts, { payload: items }) {
+    itemsSubmitted(drafts, { payload: { items, sentAt } }) {
       const lanes = new Set(items.map(laneOf));
       const keys = new Set(items.map(({ key }) => key));
       const stays = ({ item, status }) =>
         !keys.has(item.key) && !(status === 'failed' && lanes.has(laneOf(item)));
-      return [...drafts.filter(stays), ...items.map((item) => ({ item, status: 'submitting' }))];
+      return [...drafts.filter(stays), ...items.map((item) => ({ item, sentAt, status: 'submitting' }))];
     },
     outcomesReceived(drafts, { payload: outcomes }) {
       const byKey = new Map(outcomes.map((outcome) => [outcome.key, outcome]));
@@ -41,7 +47,7 @@ export const draftsSlice = createAccountSlice({
         if (!outcome)
           return settledLanes.has(laneOf(draft.item)) && draft.status !== 'submitting' ? [] : [draft];
         const { status, code, reason, details, missing } = outcome;
-        return status === 'confirmed' ? [] : [{ item: draft.item, status, code, reason, details, missing }];
+        return status === 'confirmed' ? [] : [{ ...draft, status, code, reason, details, missing }];
       });
     },
     draftsDiscarded: (drafts, { payload: keys }) => drafts.filter(({ item }) => !keys.includes(item.key)),

@@ -1,0 +1,1 @@
+export { Text as TextPrimitive, View as ViewPrimitive } from 'react-native';
