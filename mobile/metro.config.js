@@ -15,4 +15,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is compiled in, so code cached for one backend must not serve another.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = config;

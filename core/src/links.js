@@ -14,8 +14,6 @@ function withQuery(path, values) {
 
 export const TODAY_PATH = '/parent';
 
-export const SCHOOL_PATH = '/parent/school';
-
 export const dayPath = (date, childId) => withQuery(`/parent/day/${date}`, { child: childId });
 
 /** `texts` are the editor's fields as typed. `optionId` applies only to the children at `schoolId`. */

@@ -36,6 +36,7 @@
         min-height: 0;
       }
       :where(.text) {
+        text-align: start;
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }

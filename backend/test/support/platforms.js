@@ -17,7 +17,7 @@ function startSample() {
   return { send: apiClient({ adapter }), setNow: (iso) => (now = Date.parse(iso)), close() {} };
 }
 
-export async function startRelay() {
+async function startRelay() {
   const platform = await startBackend();
   const relay = await startBackend({ platformUrl: `${platform.url}/api` });
   return { ...relay, platform, setNow: platform.setNow, close: () => relay.close().then(platform.close) };

@@ -52,13 +52,14 @@ export function fillForm(start, { kind, schoolId, fields }, { family, now, wordi
     const option = findOption(family, schoolId, fields.optionId);
     const gone = checkOptionSeen(option, fields);
     const [issue] = gone ? [{ problem: gone, slots }] : optionIssues(family, school, fields, slots);
-    if (gone || (issue && onlyWhatFits)) {
+    if (!option || (issue && onlyWhatFits)) {
       skipped.push({ field: 'optionId', issue });
       form = DISMISSAL_TEXTS.reduce((next, field) => setText(next, fieldId(field, scope), ''), form);
       form = withoutChoice(form, scope);
       return;
     }
-    form = chooseOption(form, scope, option);
+    // With the version that was seen, an option that has changed since must be chosen again.
+    form = chooseOption(form, scope, option, fields.optionVersion);
     for (const field of DISMISSAL_TEXTS) fillText(field, scope, slots, fieldsOf(kind, option)[field]);
   }
 

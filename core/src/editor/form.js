@@ -8,7 +8,7 @@ export const NOTE_MODES = ['shared', 'child', 'day'];
 /** Choices and texts belong to a scope: everyone, one school, one child or one date. */
 export const EVERYONE = 'all';
 export const schoolScope = (schoolId) => `school:${schoolId}`;
-export const childScope = (childId) => `child:${childId}`;
+const childScope = (childId) => `child:${childId}`;
 export const fieldId = (field, scope) => `${field}@${scope}`;
 
 export const emptyForm = (start) => ({
@@ -55,9 +55,9 @@ export const hasEdits = (form) =>
 
 export const setText = (form, id, text) => ({ ...form, texts: { ...form.texts, [id]: text } });
 
-export const chooseOption = (form, scope, option) => ({
+export const chooseOption = (form, scope, option, version = optionVersion(option)) => ({
   ...form,
-  choices: { ...form.choices, [scope]: { optionId: option.id, optionVersion: optionVersion(option) } },
+  choices: { ...form.choices, [scope]: { optionId: option.id, optionVersion: version } },
 });
 
 // Choosing a child or date anew brings back whatever of it was left out.

@@ -22,7 +22,7 @@ export function failure(item, { code, ...details }, plan) {
 }
 
 /** Judges one item without saving it: `{problem, plan}`, or the `pupil`, `day` and clean `values`. */
-export function judgeItem(context, item) {
+function judgeItem(context, item) {
   const malformed = !isDate(item?.date) ? 'date' : !CHANGE_KINDS.includes(item.kind) ? 'kind' : null;
   if (malformed) return { problem: { code: 'item_invalid', name: malformed } };
   const pupil = pupilOf(context, item.childId);

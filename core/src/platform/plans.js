@@ -24,7 +24,7 @@ export const planValues = (source) => ({
 });
 
 /** A child's plan for a school day: its dated change if there is one, or else the routine. */
-export function resolvePlan({ child, school }, day, change, routineRows) {
+function resolvePlan({ child, school }, day, change, routineRows) {
   const about = { childId: child.id, date: day.date };
   if (change?.schoolId === school.id) {
     return { ...about, ...planValues(change), isUsual: false, version: change.version };

@@ -1,7 +1,3 @@
-import { earliest } from '../calendar/clock.js';
-
-export const closingTime = (day, option) => earliest([day.cutoffTime, option?.cutoffTime]);
-
 /** Why `day` takes no change on the school's `clock`, or null while it does. */
 export function checkDeadline(day, clock, option) {
   if (!day.open) return { code: 'no_school' };

@@ -1,5 +1,5 @@
 // Most boxes and texts have only a style and children. As bare elements they skip react-native-web's
-// per-element hooks and prop mapping, which were the largest part of drawing a screen.
+// per-element hooks and prop mapping, which take about a quarter of the time to draw a screen.
 import { perObject } from '@school-pickup/core/memo';
 import { StyleSheet, Text, View } from 'react-native';
 

@@ -2,7 +2,7 @@ import { ApiError } from '@/services/api.service';
 import { feelOutcome } from '@/services/haptics.service';
 import { selectOffline, selectReadOnly } from '../selectors';
 
-export function requireWritable(state) {
+function requireWritable(state) {
   if (selectReadOnly(state)) throw new ApiError('session_expired');
   if (selectOffline(state)) throw new ApiError('offline');
 }

@@ -2,7 +2,7 @@ import { readRecord, saveRecord } from '@/services/storage.service';
 import { recordStored } from '../slices/syncSlice';
 
 /** An account's slices, each stored under its own name. */
-export const ACCOUNT_RECORDS = ['drafts', 'presets', 'profile', 'plans'];
+const ACCOUNT_RECORDS = ['drafts', 'presets', 'profile', 'plans'];
 
 export async function readAccountRecords(accountId) {
   const values = await Promise.all(ACCOUNT_RECORDS.map((name) => readRecord(name, accountId)));
