@@ -76,7 +76,7 @@ describe.each(Object.entries(WORDS))('in %s', (language, words) => {
     async (name) => {
       await open(appLink(changePath({ ...LINKS[name], review: true })));
       expect(await screen.findByRole('button', { name: words.confirm })).toBeEnabled();
-      for (const text of words[name]) expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+      for (const text of words[name]) expect(await sees(text)).toBeOnTheScreen();
       await expectNothingSent();
     },
   );
