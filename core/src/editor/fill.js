@@ -4,9 +4,11 @@ import { TIME_CHECKS, fieldsOf } from '../rules/item.js';
 import { checkOptionSeen } from '../rules/option.js';
 import { readTypedField, timeText } from './fields.js';
 import {
+  DISMISSAL_TEXTS,
   EVERYONE,
   choiceGroups,
   chooseOption,
+  clearScope,
   emptyForm,
   fieldId,
   keepOnly,
@@ -15,13 +17,6 @@ import {
 } from './form.js';
 import { optionIssues } from './review.js';
 import { openSlotsOf, slotsOf } from './slots.js';
-
-const DISMISSAL_TEXTS = ['earlyTime', 'carNumber'];
-
-const withoutChoice = (form, scope) => {
-  const { [scope]: _dropped, ...choices } = form.choices;
-  return { ...form, choices };
-};
 
 /**
  * Puts `{kind, schoolId, fields}` into the form for its chosen children and dates, and lists what was
@@ -54,8 +49,7 @@ export function fillForm(start, { kind, schoolId, fields }, { family, now, wordi
     const [issue] = gone ? [{ problem: gone, slots }] : optionIssues(family, school, fields, slots);
     if (!option || (issue && onlyWhatFits)) {
       skipped.push({ field: 'optionId', issue });
-      form = DISMISSAL_TEXTS.reduce((next, field) => setText(next, fieldId(field, scope), ''), form);
-      form = withoutChoice(form, scope);
+      form = clearScope(form, scope);
       return;
     }
     // With the version that was seen, an option that has changed since must be chosen again.

@@ -97,12 +97,18 @@ export function keepOnly(form, slots) {
 
 export const includeAll = (form) => ({ ...form, leftOut: [] });
 
+/** The typed fields that go with a choice of option. */
+export const DISMISSAL_TEXTS = ['earlyTime', 'carNumber'];
+
+/** Gives the scope `to` the choice and texts of `from`, or empties it when there is no `from`. */
 function copyScope(form, from, to) {
   const { [to]: _replaced, ...choices } = form.choices;
   const texts = { ...form.texts };
-  for (const field of ['earlyTime', 'carNumber']) texts[fieldId(field, to)] = textOf(form, field, from);
+  for (const field of DISMISSAL_TEXTS) texts[fieldId(field, to)] = textOf(form, field, from);
   return { ...form, texts, choices: form.choices[from] ? { ...choices, [to]: form.choices[from] } : choices };
 }
+
+export const clearScope = (form, scope) => copyScope(form, null, scope);
 
 /** Splitting starts each sibling from the shared choice; sharing again starts from the first sibling's. */
 export function toggleSplit(form, family, schoolId) {
