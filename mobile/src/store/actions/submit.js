@@ -1,6 +1,6 @@
 import { LIMITS } from '@school-pickup/core/api/calls';
 import { findChild } from '@school-pickup/core/family';
-import { chunks } from '@school-pickup/core/lists';
+import { chunks, groupBy } from '@school-pickup/core/lists';
 import { matchOutcomes } from '@school-pickup/core/rules/outcome';
 import { shallowEqual } from 'react-redux';
 import { call } from '@/services/api.service';
@@ -8,17 +8,19 @@ import { feelOutcome } from '@/services/haptics.service';
 import { newId } from '@/services/id.service';
 import { reportError } from '@/services/reporter.service';
 import { selectFamily, serverNow } from '../selectors';
-import { draftsRestored, itemsSubmitted, outcomesReceived } from '../slices/draftsSlice';
+import { draftsRestored, itemsSubmitted, laneOf, outcomesReceived } from '../slices/draftsSlice';
 import { choicesUsed } from '../slices/profileSlice';
 import { storeRecord } from './records';
 import { refresh } from './refresh';
 
 /** An item that may already be saved keeps its key, so that sending it again cannot write twice. */
-function withKey(item, drafts) {
-  const same = drafts.find(
-    (draft) => draft.status !== 'failed' && shallowEqual(draft.item, { ...item, key: draft.item.key }),
-  );
-  return { key: same?.item.key ?? newId(), ...item };
+function withKeys(items, drafts) {
+  const undecided = drafts.filter(({ status }) => status !== 'failed').map(({ item }) => item);
+  const byLane = groupBy(undecided, laneOf);
+  return items.map((item) => {
+    const same = byLane.get(laneOf(item))?.find((other) => shallowEqual(other, { ...item, key: other.key }));
+    return { key: same?.key ?? newId(), ...item };
+  });
 }
 
 /** Gives the batch's outcomes, and `stop` when there is no point in sending the next. */
@@ -55,7 +57,7 @@ const rememberChoices = (outcomes) => (dispatch, getState) => {
 export const submitItems = (unkeyed) => async (dispatch, getState) => {
   const { drafts: before, session } = getState();
   const sameAccount = () => getState().session.accountId === session.accountId;
-  const items = unkeyed.map((item) => withKey(item, before));
+  const items = withKeys(unkeyed, before);
   const resent = new Set(before.map(({ item }) => item.key));
 
   dispatch(itemsSubmitted({ items, sentAt: serverNow(getState()) }));

@@ -3,7 +3,7 @@ import { isRequestKind } from '@school-pickup/core/rules/item';
 import { createAccountSlice } from './accountSlice';
 
 /** Two items in one lane are tries at the same thing: a day's plan, or its request of one kind. */
-const laneOf = (item) => `${isRequestKind(item.kind) ? item.kind : 'plan'}/${slotId(item)}`;
+export const laneOf = (item) => `${isRequestKind(item.kind) ? item.kind : 'plan'}/${slotId(item)}`;
 
 /** A draft can be edited once the school is known not to have it. */
 export const isEditable = ({ status, missing }) => status === 'failed' || Boolean(missing);
