@@ -13,7 +13,8 @@ const stampFile = join(outDir, '.source-hash');
 
 function sourceHash() {
   const folders = ['core/src', 'mobile/app', 'mobile/src', 'mobile/assets', 'mobile/public', 'scripts'];
-  const files = ['package-lock.json', 'mobile/index.js', 'mobile/app.config.js', 'mobile/metro.config.js'];
+  const configs = ['app', 'metro', 'postcss'].map((name) => `mobile/${name}.config.js`);
+  const files = ['package-lock.json', 'mobile/index.js', ...configs];
   const paths = [
     ...folders.flatMap((name) => filesIn(join(ROOT, name))),
     ...files.map((name) => join(ROOT, name)),

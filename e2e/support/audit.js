@@ -11,7 +11,7 @@ function layoutFaults(controls) {
     const { width, height } = element.getBoundingClientRect();
     if (Math.min(width, height) < 47.5) faults.push(`under 48 points: ${name(element)}`);
   }
-  for (const element of [...document.querySelectorAll('[dir=auto]:not(input, textarea)')].filter(shown)) {
+  for (const element of [...document.querySelectorAll('.text')].filter(shown)) {
     const { left, right } = element.getBoundingClientRect();
     const outside = left < -1 || right > window.innerWidth + 1;
     if (outside || element.scrollWidth > element.clientWidth + 1) faults.push(`cut off: ${name(element)}`);
@@ -22,12 +22,13 @@ function layoutFaults(controls) {
 /** Doubles every text's size and line height, as a phone's 200% text setting does. Gives the undo. */
 async function doubleText(page) {
   const sheet = await page.evaluateHandle(() => {
-    const rules = [...document.getElementById('react-native-stylesheet').sheet.cssRules]
+    const rules = [...document.querySelector('link[rel=stylesheet]').sheet.cssRules]
       .map((rule) => rule.cssText)
-      .filter((rule) => /font-size|line-height/.test(rule))
+      .filter((rule) => /^\.(text|leading)-.*(font-size|line-height)/.test(rule))
       .map((rule) =>
         rule.replace(/(font-size|line-height): ([\d.]+)px/g, (_, name, px) => `${name}: ${px * 2}px`),
       );
+    if (!rules.length) throw new Error('No text sizes were found to double.');
     const doubled = new CSSStyleSheet();
     doubled.replaceSync(rules.join('\n'));
     document.adoptedStyleSheets = [doubled];

@@ -12,5 +12,3 @@ export function scrollIntoView(scrollView, node) {
 }
 
 export const announce = (text) => AccessibilityInfo.announceForAccessibility(text);
-
-export const keyboardProps = () => null;

@@ -1,30 +1,17 @@
 import { perKey } from '@school-pickup/core/memo';
 import { clsx } from 'clsx';
-import { Platform, StyleSheet } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import tw from 'twrnc';
+import { styleOf } from './styles';
 
-const INTER_FACES = {
-  400: 'Inter-Regular',
-  600: 'Inter-SemiBold',
-  700: 'Inter-Bold',
-  800: 'Inter-ExtraBold',
-};
+export { color } from './styles';
 
-// A phone needs a font's own name for each weight; a browser picks the face by weight.
-function withFont({ fontWeight, ...style }) {
-  if (!fontWeight) return style;
-  return Platform.OS === 'web'
-    ? { ...style, fontWeight, fontFamily: 'Inter, system-ui, sans-serif' }
-    : { ...style, fontFamily: INTER_FACES[{ normal: 400, bold: 700 }[fontWeight] ?? fontWeight] };
-}
+const mergedStyleOf = perKey((classes) => styleOf(twMerge(classes)));
 
-const styleOf = perKey((classes) => StyleSheet.create({ style: withFont(tw.style(twMerge(classes))) }).style);
-
-/** Tailwind classes, given as clsx takes them, to a style. Later classes win. */
-export const cn = (...classes) => styleOf(clsx(classes));
-
-export const color = perKey((name) => tw.color(name));
+/**
+ * Tailwind classes, given as clsx takes them, to a style. Later classes win. Write each class out whole,
+ * since the browser's rules are built from those found in the source.
+ */
+export const cn = (...classes) => mergedStyleOf(clsx(classes));
 
 export const TYPE = {
   hero: 'text-[28px] leading-[34px] font-extrabold text-gray-900',

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { Box } from '@/components/ui';
+import { Picture } from '@/components/ui';
 import { selectFamily } from '@/store/selectors';
 
 const PICTURES = {
@@ -21,9 +20,7 @@ export const selectAvatar = (state, childId) =>
   AVATAR_NAMES.at(selectFamily(state).children.findIndex(({ id }) => id === childId) % AVATAR_NAMES.length);
 
 export const AvatarPicture = ({ name, size = 44 }) => (
-  <Box aria-hidden>
-    <Image alt="" source={PICTURES[name]} style={{ width: size, height: size, borderRadius: size / 2 }} />
-  </Box>
+  <Picture source={PICTURES[name]} size={size} radius={size / 2} />
 );
 
 export const Avatar = memo(function Avatar({ childId, size }) {

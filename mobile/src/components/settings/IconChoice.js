@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
 import { useSelector } from 'react-redux';
-import { Banner, Box, EmptyState } from '@/components/ui';
+import { Banner, Box, EmptyState, Picture } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { useText } from '@/hooks/useText';
@@ -13,8 +12,8 @@ const PICTURES = {
 };
 
 const IconPicture = ({ name }) => (
-  <Box aria-hidden className="p-2">
-    <Image alt="" source={PICTURES[name]} style={{ width: 80, height: 80, borderRadius: 18 }} />
+  <Box className="p-2">
+    <Picture source={PICTURES[name]} size={80} radius={18} />
   </Box>
 );
 

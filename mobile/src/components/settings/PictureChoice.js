@@ -13,7 +13,7 @@ export function PictureChoice({ label, choices, value, onChange }) {
             aria-checked={checked}
             onPress={() => onChange(choice.value)}
             className={[
-              'min-w-[30%] max-w-full grow items-center gap-1 rounded-xl border-[1.5px] p-2',
+              'relative min-w-[30%] max-w-full grow items-center gap-1 rounded-xl border-[1.5px] p-2',
               checked ? 'border-indigo-600 bg-indigo-50' : 'border-gray-200 bg-white',
             ]}
           >

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Box } from './Box';
+import { View } from 'react-native';
 
 let loadedCarousel = null;
 
@@ -26,7 +26,7 @@ export function Pager({ count, index, onIndexChange, renderPage }) {
     if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
   };
   return (
-    <Box onLayout={measure}>
+    <View onLayout={measure}>
       {SwipePages && size ? (
         <SwipePages
           {...{ count, index, onIndexChange, renderPage }}
@@ -36,6 +36,6 @@ export function Pager({ count, index, onIndexChange, renderPage }) {
       ) : (
         renderPage(index)
       )}
-    </Box>
+    </View>
   );
 }

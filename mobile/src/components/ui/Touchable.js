@@ -1,17 +1,6 @@
-import { Pressable } from 'react-native';
-import { keyboardProps } from '@/utils/focus';
-import { cn } from '@/utils/theme';
+import { PressablePrimitive } from './primitives';
 
 /** Anything that can be tapped: at least 48 points, with a role, and dimmed while pressed. */
-export function Touchable({ role = 'button', className, onPress, disabled, ...props }) {
-  return (
-    <Pressable
-      role={role}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => cn('min-h-12 min-w-12', className, pressed && 'opacity-70')}
-      {...(!disabled && keyboardProps(role, onPress))}
-      {...props}
-    />
-  );
-}
+export const Touchable = ({ role = 'button', className, ...props }) => (
+  <PressablePrimitive role={role} className={['min-h-12 min-w-12', className]} {...props} />
+);

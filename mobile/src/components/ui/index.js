@@ -12,6 +12,7 @@ export { IconTile } from './IconTile';
 export { ListRow, SwitchRow } from './ListRow';
 export { PagedList } from './PagedList';
 export { Pager } from './Pager';
+export { Picture } from './primitives';
 export { Screen } from './Screen';
 export { Section } from './Section';
 export { Text } from './Text';

@@ -1,31 +1,43 @@
-// Most boxes and texts have only a style and children. As bare elements they skip react-native-web's
-// per-element hooks and prop mapping, which take about a quarter of the time to draw a screen.
-import { perObject } from '@school-pickup/core/memo';
-import { StyleSheet, Text, View } from 'react-native';
+// Bare elements. react-native-web's hooks and prop mapping for each would double the time to draw a screen.
+import { cn } from '@/utils/theme';
 
-const classesOf = perObject((style) => StyleSheet([style])[0]);
+const ARROW_STEPS = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 
-const isBare = (props) => Object.values(props).every((value) => value === undefined);
-
-export function ViewPrimitive({ style, children, ...props }) {
-  if (isBare(props)) return <div className={`box ${classesOf(style)}`}>{children}</div>;
-  return (
-    <View style={style} {...props}>
-      {children}
-    </View>
-  );
+function focusNeighbourRadio(event) {
+  const step = ARROW_STEPS[event.key];
+  if (!step) return;
+  event.preventDefault();
+  const group = event.currentTarget.closest('[role=radiogroup]');
+  const radios = [...(group?.querySelectorAll('[role=radio]:enabled') ?? [])];
+  radios.at((radios.indexOf(event.currentTarget) + step) % radios.length)?.focus();
 }
 
-export function TextPrimitive({ style, children, ...props }) {
-  if (isBare(props))
-    return (
-      <span dir="auto" className={`text ${classesOf(style)}`}>
-        {children}
-      </span>
-    );
-  return (
-    <Text style={style} {...props}>
-      {children}
-    </Text>
-  );
+export const ViewPrimitive = ({ className, accessible: _phonesOnly, ...props }) => (
+  <div className={cn('box', className).classes} {...props} />
+);
+
+export function TextPrimitive({ className, heading, selectable: _always, ...props }) {
+  const Tag = heading ? `h${heading}` : 'span';
+  return <Tag className={cn('text', className).classes} {...props} />;
 }
+
+export const PressablePrimitive = ({ className, onPress, ...props }) => (
+  <button
+    type="button"
+    className={cn('box pressable enabled:active:opacity-70', className).classes}
+    onClick={() => onPress()}
+    onKeyDown={props.role === 'radio' ? focusNeighbourRadio : undefined}
+    {...props}
+  />
+);
+
+export const Picture = ({ source, size, radius }) => (
+  <img
+    alt=""
+    src={source.uri}
+    width={size}
+    height={size}
+    draggable={false}
+    style={{ borderRadius: radius }}
+  />
+);
