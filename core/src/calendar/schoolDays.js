@@ -1,4 +1,4 @@
-import { perObject } from '../memo.js';
+import { perKey, perObject } from '../memo.js';
 import { earliest, latest, schoolClock } from './clock.js';
 import { addDays, utcDate, weekdayOf } from './dates.js';
 
@@ -17,23 +17,24 @@ export function weekdayHours(school, weekday, special) {
   };
 }
 
-const specialDaysOf = perObject(
-  (school) => new Map((school.specialDays ?? []).map((day) => [day.date, day])),
-);
+const daysOf = perObject((school) => {
+  const specialDays = new Map((school.specialDays ?? []).map((day) => [day.date, day]));
+  return perKey((date) => {
+    const weekday = weekdayOf(date);
+    const special = specialDays.get(date);
+    const inYear = date >= (school.firstDay ?? date) && date <= (school.lastDay ?? date);
+    return Object.freeze({
+      date,
+      weekday,
+      open: weekday <= 5 && inYear && !special?.closed,
+      label: special?.label ?? null,
+      ...weekdayHours(school, weekday, special),
+    });
+  });
+});
 
 /** One date at one school: whether it is `open`, the school's `label` for it, and its hours. */
-export function schoolDay(school, date) {
-  const weekday = weekdayOf(date);
-  const special = specialDaysOf(school).get(date);
-  const inYear = date >= (school.firstDay ?? date) && date <= (school.lastDay ?? date);
-  return {
-    date,
-    weekday,
-    open: weekday <= 5 && inYear && !special?.closed,
-    label: special?.label ?? null,
-    ...weekdayHours(school, weekday, special),
-  };
-}
+export const schoolDay = (school, date) => daysOf(school)(date);
 
 /** The first school day on or after `date`, or null once the year is over. */
 export function schoolDayFrom(school, date) {

@@ -12,7 +12,6 @@ i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  interpolation: { escapeValue: false },
 });
 
 const DATE_STYLES = {
@@ -28,11 +27,19 @@ const A_SUNDAY = '2023-01-01';
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** An i18next `t` as `(key, values)`. Most texts take no values, and looking them up again would be slow. */
+/**
+ * An i18next `t` as `(key, values)`. Looking a text up is slow, so each is looked up once and then filled
+ * in, in one pass, so that a value which looks like a placeholder stays text.
+ */
 export function textReader(translate) {
-  const plain = perKey((key) => translate(key));
-  // `replace` keeps values from being read as i18next's own options.
-  return (key, values) => (values ? translate(key, { count: values.count, replace: values }) : plain(key));
+  const templatesFor = perKey((count) => perKey((key) => translate(key, { count, skipInterpolation: true })));
+  return (key, values) => {
+    const template = templatesFor(values?.count)(key);
+    if (!values) return template;
+    return template.replace(/{{(\w+)}}/g, (blank, name) =>
+      values[name] === undefined ? blank : (values[name] ?? ''),
+    );
+  };
 }
 
 function createWording(language, hour12) {

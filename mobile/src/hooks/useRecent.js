@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { findChild } from '@school-pickup/core/family';
 import { unique } from '@school-pickup/core/lists';
 import { useSelector } from 'react-redux';
 import { selectFamily } from '@/store/selectors';
@@ -16,13 +15,11 @@ const selectRecent = createSelector(
     (_state, schoolId) => schoolId,
   ],
   (recent, bySlot, family, schoolId) => {
+    const childIds = new Set(family.children.filter((child) => child.schoolId === schoolId).map(({ id }) => id));
     const used = [
       ...recent.filter((choice) => choice.schoolId === schoolId),
       ...Object.values(bySlot)
-        .filter(
-          (plan) =>
-            (!plan.isUsual || plan.carNumber) && findChild(family, plan.childId)?.schoolId === schoolId,
-        )
+        .filter((plan) => (!plan.isUsual || plan.carNumber) && childIds.has(plan.childId))
         .reverse(),
     ];
     const newest = (name, most) => unique(used.map((choice) => choice[name]).filter(Boolean)).slice(0, most);

@@ -45,5 +45,4 @@ i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  interpolation: { escapeValue: false },
 });

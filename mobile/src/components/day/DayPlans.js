@@ -4,7 +4,7 @@ import { CallButton } from '@/components/plans/CallButton';
 import { ChildCard } from '@/components/plans/ChildCard';
 import { Deadlines } from '@/components/plans/Deadlines';
 import { Button } from '@/components/ui';
-import { useFirstDraw } from '@/hooks/useFirstDraw';
+import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectReadOnly } from '@/store/selectors';
@@ -38,11 +38,11 @@ function DayCard({ child, date }) {
 /** One date's deadlines and plans, for the whole family or `only` one child. */
 export function DayPlans({ date, only }) {
   const { children } = useSelector(selectFamily);
-  const all = useFirstDraw() ? children.slice(0, ABOVE_THE_FOLD) : children;
+  const drawn = useFirstThenAll(only ? [only] : children, ABOVE_THE_FOLD);
   return (
     <>
       <Deadlines date={date} schoolId={only?.schoolId} />
-      {(only ? [only] : all).map((child) => (
+      {drawn.map((child) => (
         <DayCard key={child.id} child={child} date={date} />
       ))}
     </>

@@ -34,19 +34,15 @@ export function FullDates({ dates }) {
   );
 }
 
-/**
- * A card for each child of `rows`: old and new, or with `saved` what is now confirmed. A child's dates
- * that read the same are listed together.
- */
-export const ChangeCards = memo(function ChangeCards({ rows, saved }) {
+/** A child's dates that read the same are listed together. */
+function ChangeCard({ rows, saved }) {
   const { t } = useText();
   const { describe, keyOf } = useRowWording({ saved });
   const badge = saved && <Badge tone="success" icon="checkmark" title={t('result.confirmed')} />;
-  const cards = useFirstThenAll([...groupBy(rows, ({ childId }) => childId)], 1);
-  return cards.map(([childId, own]) => (
-    <Card key={childId}>
-      <ChildHeading child={own[0].child} school={own[0].school} badge={badge} />
-      {[...groupBy(own, keyOf).values()].map((same) => {
+  return (
+    <Card>
+      <ChildHeading child={rows[0].child} school={rows[0].school} badge={badge} />
+      {[...groupBy(rows, keyOf).values()].map((same) => {
         const { before, after, kind } = describe(same[0]);
         return (
           <Box key={same[0].date} className="gap-2 border-t border-gray-100 pt-3">
@@ -64,5 +60,11 @@ export const ChangeCards = memo(function ChangeCards({ rows, saved }) {
         );
       })}
     </Card>
-  ));
+  );
+}
+
+/** A card for each child of `rows`: old and new, or with `saved` what is now confirmed. */
+export const ChangeCards = memo(function ChangeCards({ rows, saved }) {
+  const cards = useFirstThenAll([...groupBy(rows, ({ childId }) => childId)], 1);
+  return cards.map(([childId, own]) => <ChangeCard key={childId} rows={own} saved={saved} />);
 });

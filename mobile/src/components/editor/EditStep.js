@@ -6,7 +6,6 @@ import { useSelector } from 'react-redux';
 import { ConnectionNotice } from '@/components/plans/Freshness';
 import { Button, Columns, Screen } from '@/components/ui';
 import { useFormShape } from '@/hooks/useEditorForm';
-import { useFirstDraw } from '@/hooks/useFirstDraw';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectMinute } from '@/store/selectors';
 import { ApplyPreset } from './ApplyPreset';
@@ -27,7 +26,6 @@ export function EditStep({ filled, onFilled, onReview }) {
   const now = useSelector(selectMinute);
   const slots = useMemo(() => slotsOf(form, family, now), [form, family, now]);
   const open = openSlotsOf(slots);
-  const firstDraw = useFirstDraw();
 
   return (
     <Screen
@@ -55,7 +53,7 @@ export function EditStep({ filled, onFilled, onReview }) {
         <FillNotice {...filled} />
         {form.kind === 'dismissal' && <DismissalFields form={form} family={family} slots={slots} />}
         {open.length > 0 && isRequestKind(form.kind) && <RequestFields kind={form.kind} slots={open} />}
-        {!firstDraw && open.length > 0 && form.kind !== 'restore' && (
+        {open.length > 0 && form.kind !== 'restore' && (
           <NoteFields form={form} family={family} slots={open} />
         )}
         <PreviewStrip />

@@ -2,9 +2,12 @@ import { findChild } from '@school-pickup/core/family';
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { LeaveDialog } from '@/components/ui';
+import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { selectFamily } from '@/store/selectors';
 import { ScreeningCard } from './ScreeningCard';
+
+const ABOVE_THE_FOLD = 3;
 
 /** The `loaded` screenings and the answers given since. The first unanswered one starts open. */
 export function ScreeningList({ loaded, onOutdated, onSaved }) {
@@ -19,6 +22,7 @@ export function ScreeningList({ loaded, onOutdated, onSaved }) {
     ({ childId, answers }) => drafts[childId] && !shallowEqual(drafts[childId], answers),
   );
   const leaving = useLeaveGuard(unsent);
+  const drawn = useFirstThenAll(screenings, ABOVE_THE_FOLD);
 
   function keep(saved) {
     setScreenings((all) => all.map((other) => (other.childId === saved.childId ? saved : other)));
@@ -27,7 +31,7 @@ export function ScreeningList({ loaded, onOutdated, onSaved }) {
   }
   return (
     <>
-      {screenings.map((screening) => {
+      {drawn.map((screening) => {
         const child = findChild(family, screening.childId);
         return (
           child && (

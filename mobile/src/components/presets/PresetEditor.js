@@ -13,7 +13,6 @@ import { UndatedForm } from '@/components/undated/UndatedForm';
 import { UnsavedGuard } from '@/components/undated/UnsavedGuard';
 import { useAction } from '@/hooks/useAction';
 import { useEdit, useFormShape, useFormStore } from '@/hooks/useEditorForm';
-import { useFirstDraw } from '@/hooks/useFirstDraw';
 import { useText } from '@/hooks/useText';
 import { createPreset, updatePreset } from '@/store/actions/presets';
 import { selectFamily, selectReadOnly } from '@/store/selectors';
@@ -31,7 +30,6 @@ function Fields({ preset, start }) {
   const form = useFormShape();
   const [check, setCheck] = useState({});
   const [done, setDone] = useState(false);
-  const firstDraw = useFirstDraw();
   const slots = presetSlots(form, family);
 
   const saving = useAction(async () => {
@@ -79,8 +77,8 @@ function Fields({ preset, start }) {
             </>
           )}
         </Card>
-        {!firstDraw && <UndatedFields form={form} family={family} slots={slots} />}
-        {!firstDraw && preset && (
+        <UndatedFields form={form} family={family} slots={slots} />
+        {preset && (
           <DeletePreset preset={preset} disabled={readOnly} onDeleted={() => setDone(true)} />
         )}
       </Screen>

@@ -3,7 +3,7 @@ import { requestOrder } from '@school-pickup/core/rules/requests';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ChipGroup, EmptyState, PagedList } from '@/components/ui';
-import { useFirstDraw } from '@/hooks/useFirstDraw';
+import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectToday } from '@/store/selectors';
 import { RequestCard } from './RequestCard';
@@ -18,7 +18,6 @@ export function RequestList({ onRemoved }) {
   const today = useSelector(selectToday);
   const all = useSelector((state) => state.plans.requests);
   const [period, setPeriod] = useState('upcoming');
-  const firstDraw = useFirstDraw();
 
   const shown = useMemo(() => {
     const own = all.filter(({ childId }) => findChild(family, childId)).sort(requestOrder);
@@ -26,6 +25,7 @@ export function RequestList({ onRemoved }) {
       ? own.filter(({ date }) => date < today).reverse()
       : own.filter(({ date }) => date >= today);
   }, [all, family, period, today]);
+  const drawn = useFirstThenAll(shown, ABOVE_THE_FOLD);
 
   return (
     <>
@@ -44,7 +44,7 @@ export function RequestList({ onRemoved }) {
       )}
       <PagedList
         key={period}
-        items={firstDraw ? shown.slice(0, ABOVE_THE_FOLD) : shown}
+        items={drawn}
         pageSize={5}
         renderItem={(request) => <RequestCard key={request.id} request={request} onRemoved={onRemoved} />}
       />

@@ -1,6 +1,6 @@
 import { slotId } from '@school-pickup/core/family';
 import { isRequestKind } from '@school-pickup/core/rules/item';
-import { createAccountSlice } from './accountSlice';
+import { createAccountSlice, plain } from './accountSlice';
 
 /** Two items in one lane are tries at the same thing: a day's plan, or its request of one kind. */
 export const laneOf = (item) => `${isRequestKind(item.kind) ? item.kind : 'plan'}/${slotId(item)}`;
@@ -28,14 +28,14 @@ export const draftsSlice = createAccountSlice({
       .filter((draft) => draft?.item?.key)
       .map((draft) => (draft.status === 'submitting' ? { ...draft, status: 'unknown' } : draft)),
   reducers: {
-    itemsSubmitted(drafts, { payload: { items, sentAt } }) {
+    itemsSubmitted: plain((drafts, { items, sentAt }) => {
       const lanes = new Set(items.map(laneOf));
       const keys = new Set(items.map(({ key }) => key));
       const stays = ({ item, status }) =>
         !keys.has(item.key) && !(status === 'failed' && lanes.has(laneOf(item)));
       return [...drafts.filter(stays), ...items.map((item) => ({ item, sentAt, status: 'submitting' }))];
-    },
-    outcomesReceived(drafts, { payload: outcomes }) {
+    }),
+    outcomesReceived: plain((drafts, outcomes) => {
       const byKey = new Map(outcomes.map((outcome) => [outcome.key, outcome]));
       const settledLanes = new Set(
         outcomes
@@ -49,7 +49,7 @@ export const draftsSlice = createAccountSlice({
         const { status, code, reason, details, missing } = outcome;
         return status === 'confirmed' ? [] : [{ ...draft, status, code, reason, details, missing }];
       });
-    },
+    }),
     draftsDiscarded: (drafts, { payload: keys }) => drafts.filter(({ item }) => !keys.includes(item.key)),
     draftsRestored: (_drafts, { payload }) => payload,
   },

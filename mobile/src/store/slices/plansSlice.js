@@ -1,7 +1,6 @@
-import { original } from '@reduxjs/toolkit';
 import { slotId } from '@school-pickup/core/family';
 import { isReplacedBy } from '@school-pickup/core/rules/requests';
-import { createAccountSlice } from './accountSlice';
+import { createAccountSlice, plain } from './accountSlice';
 import { outcomesReceived } from './draftsSlice';
 
 const initialState = {
@@ -37,9 +36,6 @@ function withOutcomes(state, outcomes) {
   }
   return { ...state, bySlot, requests };
 }
-
-// A year of plans is too much to walk through immer's proxies, so reducers work on the plain state.
-const plain = (reducer) => (draft, action) => reducer(original(draft), action.payload);
 
 export const plansSlice = createAccountSlice({
   name: 'plans',
