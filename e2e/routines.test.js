@@ -2,7 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApp } from './support/app.js';
 import { auditInBothLanguages, loseReplies } from './support/screens.js';
-import { PARENT, button, checkbox, field, fieldState, radio, review, sees, text } from './support/steps.js';
+import {
+  COPARENT,
+  PARENT,
+  button,
+  checkbox,
+  field,
+  fieldState,
+  radio,
+  review,
+  sees,
+  text,
+} from './support/steps.js';
 
 const EDIT_ANA = '/parent/routines/edit?child=c1';
 
@@ -61,6 +72,33 @@ test("each weekday's own hours and options apply, and the weekday at fault can b
   await button(page, 'Save routine').click();
   await sees(page, 'Routine saved');
   assert.deepEqual(await anasWeek(backend), ['o5 14:30', 'o5 14:30', 'o1', 'o5 14:30', 'o5 14:30']);
+});
+
+test("another parent's edit is shown before it is replaced or confirmed", async (t) => {
+  const { page, backend } = await openApp(t);
+  const coparent = await backend.signIn(COPARENT);
+  const setMonday = (optionId) =>
+    coparent('saveRoutines', { routines: [{ childId: 'c1', weekday: 1, optionId }] });
+  await button(page, 'Routines').click();
+  await setMonday('o4');
+  await button(page, 'Confirm routine').click();
+  await sees(page, 'Someone else changed this plan after you opened it.');
+  assert.deepEqual(await anasWeek(backend), ['o4', 'o1', 'o1', 'o1', 'o1']);
+
+  const refreshed = button(page, /^Monday.*Walker/);
+  await refreshed.waitFor();
+  await Promise.all([page.waitForResponse('**/api/routines'), refreshed.click()]);
+  await button(page, /^Show all/).click();
+  await radio(page, /^Bus 21/).click();
+  await review(page);
+  await setMonday('o1');
+  await button(page, 'Save routine').click();
+  await sees(page, 'Someone else changed this plan after you opened it.');
+  await sees(page, /^Now: Bus 12/);
+  assert.equal((await anasWeek(backend))[0], 'o1');
+  await button(page, 'Save routine').click();
+  await sees(page, 'Routine saved');
+  assert.equal((await anasWeek(backend))[0], 'o3');
 });
 
 test('Review names what a new option clears, and it is not saved', async (t) => {

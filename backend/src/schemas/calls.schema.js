@@ -18,13 +18,14 @@ import { DateText, Weekday } from './values.schema.js';
 const Nothing = z.object({});
 const listOf = (name, schema) => z.looseObject({ [name]: z.array(schema) });
 const text = z.string().nullish();
+const PlanValues = z.object({ optionId: text, earlyTime: text, carNumber: text, note: text });
+const SEEN = 'The routine as the parent saw it. If it has changed since, nothing is saved.';
 const RoutineEntry = z.object({
   childId: z.string(),
   weekday: z.number(),
-  optionId: text,
-  earlyTime: text,
-  carNumber: text,
-  note: text,
+  ...PlanValues.shape,
+  optionVersion: Item.shape.optionVersion,
+  seen: PlanValues.optional().describe(SEEN),
 });
 
 /**
@@ -111,13 +112,25 @@ export const CALL_SCHEMAS = {
     summary: 'Save the weekdays that are sent, all or nothing',
     input: z.object({ routines: z.array(RoutineEntry) }),
     reply: listOf('routines', Routine),
-    refusals: { 404: 'child_unknown', 413: 'too_many_items, body_too_large', 422: "a dismissal rule's code" },
+    refusals: {
+      404: 'child_unknown',
+      409: 'plan_changed',
+      413: 'too_many_items, body_too_large',
+      422: "a dismissal rule's code",
+    },
   },
   confirmRoutines: {
     summary: "Confirm a child's routine: the given weekdays, or all",
-    input: z.object({ childId: z.string(), weekdays: z.array(Weekday).optional() }),
+    input: z.object({
+      childId: z.string(),
+      weekdays: z.array(Weekday).optional(),
+      seen: z
+        .array(PlanValues.extend({ weekday: Weekday }))
+        .optional()
+        .describe(SEEN),
+    }),
     reply: listOf('routines', Routine),
-    refusals: { 404: 'child_unknown', 422: "a dismissal rule's code" },
+    refusals: { 404: 'child_unknown', 409: 'plan_changed', 422: "a dismissal rule's code" },
   },
   screenings: {
     summary: 'Questions and results for each child whose school asks for them',

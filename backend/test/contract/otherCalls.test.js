@@ -67,6 +67,26 @@ onEveryPlatform(
   },
 );
 
+onEveryPlatform(
+  'a routine that changed since the parent saw it is neither replaced nor confirmed',
+  async ({ send, signIn }) => {
+    const parent = await signIn(PARENT);
+    const refusal = async (name, input) => refusalOf(await send(name, input, parent.token));
+    const monday = { childId: 'c1', weekday: 1 };
+    const walks = { routines: [{ ...monday, optionId: 'o4', seen: { optionId: 'o1' } }] };
+    const saved = await parent('saveRoutines', walks);
+
+    const late = [2, 1].map((weekday) => ({ ...monday, weekday, optionId: 'o3', seen: { optionId: 'o1' } }));
+    assert.equal(await refusal('saveRoutines', { routines: late }), '409 plan_changed');
+    const seen = [{ weekday: 1, optionId: 'o1' }];
+    assert.equal(await refusal('confirmRoutines', { childId: 'c1', seen }), '409 plan_changed');
+    const altered = [{ ...monday, optionId: 'o3', optionVersion: 'older' }];
+    assert.equal(await refusal('saveRoutines', { routines: altered }), '422 option_changed');
+    assert.deepEqual(await parent('routines'), saved);
+    assert.deepEqual(await parent('saveRoutines', walks), saved, 'a repeat is no conflict');
+  },
+);
+
 onEveryPlatform('health screening is for the schools that ask for it', async ({ send, signIn }) => {
   const parent = await signIn(PARENT);
   const statuses = async () =>

@@ -2,15 +2,13 @@ import { earliest } from '../calendar/clock.js';
 import { SCHOOL_WEEKDAYS, addDays, weekdayOf } from '../calendar/dates.js';
 import { schoolDayFrom, schoolToday } from '../calendar/schoolDays.js';
 import { optionsAt } from '../family.js';
-import { planValues } from '../platform/plans.js';
+import { planValues, samePlan } from '../platform/plans.js';
 import { routineStart } from '../platform/routines.js';
 import { fillForm } from './fill.js';
 import { emptyForm } from './form.js';
 import { allOf, firstOf } from './link.js';
 
 const LINK_PARAMS = { optionId: 'option', earlyTime: 'earlyTime', carNumber: 'carNumber', note: 'note' };
-
-export const samePlan = (a, b) => JSON.stringify(planValues(a)) === JSON.stringify(planValues(b));
 
 /**
  * The form for a link to `child`'s routine, with its `weekdays`. It starts from their usual plan when they

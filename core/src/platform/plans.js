@@ -23,6 +23,8 @@ export const planValues = (source) => ({
   note: source?.note ?? null,
 });
 
+export const samePlan = (a, b) => JSON.stringify(planValues(a)) === JSON.stringify(planValues(b));
+
 /** A child's plan for a school day: its dated change if there is one, or else the routine. */
 function resolvePlan({ child, school }, day, change, routineRows) {
   const about = { childId: child.id, date: day.date };

@@ -6,7 +6,7 @@ import { checkDeadline } from '../rules/deadline.js';
 import { checkRoutine } from '../rules/routine.js';
 import { checkItemCount } from './changes.js';
 import { offeredOption, pupilsOf, requirePupil } from './family.js';
-import { planValues, routineOn } from './plans.js';
+import { planValues, routineOn, samePlan } from './plans.js';
 
 const ALWAYS = '0000-01-01';
 
@@ -44,10 +44,12 @@ function validRoutine(school, routine) {
   return planValues(values);
 }
 
+const changedSinceSeen = (childId, weekday) => new Refusal(409, 'plan_changed', { childId, weekday });
+
 /** Gives a weekday new `values` from their first possible date, unless it already has them. */
 function reviseRoutine({ store, now }, { child, school }, rows, { weekday, values, byParent }) {
   const current = newest(rows, school, weekday);
-  if (JSON.stringify(planValues(current)) === JSON.stringify(values)) return;
+  if (samePlan(current, values)) return;
   const start = current || byParent ? routineStart(school, values, now) : ALWAYS;
   const laterStarts = rows.filter((row) => row.weekday === weekday && row.fromDate > start);
   for (const fromDate of [start, ...laterStarts.map((row) => row.fromDate)]) {
@@ -72,7 +74,13 @@ export function saveRoutines(context, input) {
   checkItemCount(input.routines);
   const checked = input.routines.map((routine) => {
     const pupil = requirePupil(context, routine?.childId);
-    return { pupil, weekday: routine.weekday, values: validRoutine(pupil.school, routine) };
+    const { childId, weekday, seen } = routine;
+    const values = validRoutine(pupil.school, routine);
+    const current = newest(context.store.routines(childId), pupil.school, weekday);
+    // Sending again what already stands overwrites nothing.
+    if (seen && !samePlan(current, seen) && !samePlan(current, values))
+      throw changedSinceSeen(childId, weekday);
+    return { pupil, weekday, values };
   });
   for (const { pupil, weekday, values } of checked) {
     reviseRoutine(context, pupil, context.store.routines(pupil.child.id), {
@@ -84,10 +92,12 @@ export function saveRoutines(context, input) {
   return routines(context);
 }
 
-export function confirmRoutines(context, { childId, weekdays = SCHOOL_WEEKDAYS }) {
+export function confirmRoutines(context, { childId, weekdays = SCHOOL_WEEKDAYS, seen = [] }) {
   const { school } = requirePupil(context, childId);
   if (!Array.isArray(weekdays)) throw new Refusal(400, 'request_invalid');
   const rows = context.store.routines(childId);
+  const outdated = seen.find((plan) => !samePlan(newest(rows, school, plan.weekday), plan));
+  if (outdated) throw changedSinceSeen(childId, outdated.weekday);
   const chosen = SCHOOL_WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
     .map((weekday) => newest(rows, school, weekday))
     .filter((row) => row?.optionId);

@@ -1,5 +1,6 @@
 import { routineReach } from '@school-pickup/core/editor/routine';
 import { groupBy } from '@school-pickup/core/lists';
+import { planValues } from '@school-pickup/core/platform/plans';
 import { inOneLine } from '@school-pickup/core/wording/describe';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { router } from 'expo-router';
@@ -50,12 +51,17 @@ export function RoutineReview({ child, weekdays, fields, onEdit, onSaved }) {
   const now = useSelector(selectMinute);
   const isSample = useSelector((state) => state.session.isSample);
   const canWrite = useCanWrite();
-  const { school } = useRoutines(child);
+  const { school, routineOn } = useRoutines(child);
   const [savedAt, setSavedAt] = useState(null);
 
   const saving = useAction(async () => {
-    const { optionVersion: _version, ...plan } = fields;
-    await dispatch(saveRoutines(weekdays.map((weekday) => ({ childId: child.id, weekday, ...plan }))));
+    const entry = (weekday) => ({
+      childId: child.id,
+      weekday,
+      ...fields,
+      seen: planValues(routineOn(weekday)),
+    });
+    await dispatch(saveRoutines(weekdays.map(entry)));
     setSavedAt(serverNow(store.getState()));
     onSaved();
   });

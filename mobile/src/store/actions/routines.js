@@ -1,4 +1,4 @@
-import { samePlan } from '@school-pickup/core/editor/routine';
+import { planValues, samePlan } from '@school-pickup/core/platform/plans';
 import { callForLists } from '@/services/api.service';
 import { routinesSaved } from '../slices/plansSlice';
 import { checkedWrite } from './checkedWrite';
@@ -26,6 +26,7 @@ export const saveRoutines = (routines) => writeRoutines('saveRoutines', { routin
 
 /** Confirms one child's `routines` as the parent saw them. */
 export function confirmRoutines(routines) {
-  const input = { childId: routines[0].childId, weekdays: routines.map(({ weekday }) => weekday) };
+  const seen = routines.map((routine) => ({ weekday: routine.weekday, ...planValues(routine) }));
+  const input = { childId: routines[0].childId, weekdays: seen.map(({ weekday }) => weekday), seen };
   return writeRoutines('confirmRoutines', input, routines, ({ confirmed }) => confirmed);
 }
