@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import { PlainStack } from '@/components/PlainStack';
 
 export default function AuthLayout() {
-  const { status, isSample, viewingSaved, returnTo, interruptedForm } = useSelector((state) => state.session);
+  const { status, isSample, viewingSaved, returnTo, interrupted } = useSelector((state) => state.session);
   if (status !== 'active' && !viewingSaved) return <PlainStack />;
-  const onward = status === 'active' && !isSample && (interruptedForm ? '/parent/change?resume=1' : returnTo);
+  const onward = status === 'active' && !isSample && (interrupted?.href ?? returnTo);
   return onward ? <Redirect withAnchor href={onward} /> : <Redirect href="/parent" />;
 }

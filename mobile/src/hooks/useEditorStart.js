@@ -5,16 +5,16 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { refreshUnlessRunning } from '@/store/actions/refresh';
 import { selectFamily, selectMinute } from '@/store/selectors';
 import { isEditable } from '@/store/slices/draftsSlice';
-import { editInterrupted } from '@/store/slices/sessionSlice';
+import { useKeptForm } from './useInterruption';
 import { useText } from './useText';
 
 const REFRESH_DELAY_MS = 50;
 
+export const RESUMED_EDITOR = '/parent/change?resume=1';
+
 function startFor(params, state, wording) {
   const family = selectFamily(state);
   const context = { family, now: selectMinute(state), wording, presets: state.presets };
-  if (params.resume && state.session.interruptedForm) return { form: state.session.interruptedForm };
-
   const draft = state.drafts.find(({ item }) => item.key === params.draft);
   if (draft) {
     const isAlike = (other) =>
@@ -39,7 +39,8 @@ export function useEditorStart(params) {
   const dispatch = useDispatch();
   const store = useStore();
   const [asked, setAsked] = useState(false);
-  const [start, setStart] = useState(null);
+  const kept = useKeptForm(params.resume && RESUMED_EDITOR);
+  const [start, setStart] = useState(kept && { form: kept });
   const waits = Boolean(params.review || params.option || params.preset);
   const ready = useSelector(
     (state) => selectFamily(state).children.length > 0 && (!waits || (asked && !state.sync.refreshing)),
@@ -53,10 +54,6 @@ export function useEditorStart(params) {
     }, REFRESH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [dispatch, waits]);
-
-  useEffect(() => {
-    if (start && store.getState().session.interruptedForm) dispatch(editInterrupted(null));
-  }, [start, store, dispatch]);
 
   if (!start && ready) setStart(startFor(params, store.getState(), wording));
   return start;

@@ -15,7 +15,9 @@ const selectRecent = createSelector(
     (_state, schoolId) => schoolId,
   ],
   (recent, bySlot, family, schoolId) => {
-    const childIds = new Set(family.children.filter((child) => child.schoolId === schoolId).map(({ id }) => id));
+    const childIds = new Set(
+      family.children.filter((child) => child.schoolId === schoolId).map(({ id }) => id),
+    );
     const used = [
       ...recent.filter((choice) => choice.schoolId === schoolId),
       ...Object.values(bySlot)

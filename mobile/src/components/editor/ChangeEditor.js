@@ -1,10 +1,11 @@
 import { hasEdits, keepOnly } from '@school-pickup/core/editor/form';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { Provider, useStore } from 'react-redux';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { Provider } from 'react-redux';
 import { LeaveDialog } from '@/components/ui';
 import { FormContext, createFormStore, useEdit, useFormSelector, useFormStore } from '@/hooks/useEditorForm';
+import { RESUMED_EDITOR } from '@/hooks/useEditorStart';
+import { useKeepOnExpiry } from '@/hooks/useInterruption';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { editInterrupted } from '@/store/slices/sessionSlice';
 import { EditStep } from './EditStep';
 import { CheckContext } from './FormField';
 import { ResultStep } from './ResultStep';
@@ -12,20 +13,12 @@ import { ReviewStep } from './ReviewStep';
 
 /** Apart from the steps, so that the first keystroke, which makes the form unsent, redraws only this. */
 function Guard({ step, sendingRef, onEdit }) {
-  const store = useStore();
   const formStore = useFormStore();
   const edited = useFormSelector(hasEdits);
   const reviewing = useFormSelector((form) => form.kind !== 'restore') && step === 'review';
   const unsent = edited && step !== 'result';
 
-  // An expired session closes the editor without asking, so the form waits for the next sign-in.
-  useEffect(
-    () => () => {
-      const interrupted = unsent && !sendingRef.current && store.getState().session.status === 'expired';
-      if (interrupted) store.dispatch(editInterrupted(formStore.getState()));
-    },
-    [unsent, sendingRef, store, formStore],
-  );
+  useKeepOnExpiry(RESUMED_EDITOR, () => unsent && !sendingRef.current && formStore.getState());
 
   const dialog = useLeaveGuard(useDeferredValue(unsent || reviewing) && step !== 'result', () => {
     if (reviewing && !sendingRef.current) onEdit();

@@ -3,17 +3,23 @@ import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { LeaveDialog } from '@/components/ui';
 import { useFirstThenAll } from '@/hooks/useFirstThenAll';
+import { useKeepOnExpiry, useKeptForm } from '@/hooks/useInterruption';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { selectFamily } from '@/store/selectors';
 import { ScreeningCard } from './ScreeningCard';
 
 const ABOVE_THE_FOLD = 3;
+const HREF = '/parent/health';
 
 /** The `loaded` screenings and the answers given since. The first unanswered one starts open. */
 export function ScreeningList({ loaded, onOutdated, onSaved }) {
   const family = useSelector(selectFamily);
   const [screenings, setScreenings] = useState(loaded);
+  const kept = useKeptForm(HREF);
+  const dates = loaded.map(({ date }) => date).join();
   const [drafts, setDrafts] = useState(() => {
+    // Answers hold only for the day on which they were given.
+    if (kept?.dates === dates) return kept.drafts;
     const first = loaded.find(({ status }) => status === 'pending');
     return first ? { [first.childId]: first.answers } : {};
   });
@@ -22,6 +28,7 @@ export function ScreeningList({ loaded, onOutdated, onSaved }) {
     ({ childId, answers }) => drafts[childId] && !shallowEqual(drafts[childId], answers),
   );
   const leaving = useLeaveGuard(unsent);
+  useKeepOnExpiry(HREF, () => unsent && { dates, drafts });
   const drawn = useFirstThenAll(screenings, ABOVE_THE_FOLD);
 
   function keep(saved) {

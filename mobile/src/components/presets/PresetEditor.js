@@ -19,7 +19,7 @@ import { selectFamily, selectReadOnly } from '@/store/selectors';
 import { DeletePreset } from './DeletePreset';
 import { NameField } from './NameField';
 
-function Fields({ preset, start }) {
+function Fields({ preset, start, href }) {
   const { t } = useText();
   const dispatch = useDispatch();
   const family = useSelector(selectFamily);
@@ -78,11 +78,9 @@ function Fields({ preset, start }) {
           )}
         </Card>
         <UndatedFields form={form} family={family} slots={slots} />
-        {preset && (
-          <DeletePreset preset={preset} disabled={readOnly} onDeleted={() => setDone(true)} />
-        )}
+        {preset && <DeletePreset preset={preset} disabled={readOnly} onDeleted={() => setDone(true)} />}
       </Screen>
-      <UnsavedGuard start={start} saved={done} />
+      <UnsavedGuard href={href} start={start} saved={done} />
     </CheckContext.Provider>
   );
 }
@@ -92,9 +90,10 @@ export function PresetEditor({ preset }) {
   const { wording } = useText();
   const family = useSelector(selectFamily);
   const [start] = useState(() => formForPreset(preset, { family, wording }));
+  const href = `/parent/presets/edit${preset ? `?id=${preset.id}` : ''}`;
   return (
-    <UndatedForm form={start.form}>
-      <Fields preset={preset} start={start} />
+    <UndatedForm form={start.form} href={href}>
+      <Fields preset={preset} start={start} href={href} />
     </UndatedForm>
   );
 }

@@ -1,5 +1,6 @@
 import { formForRoutine } from '@school-pickup/core/editor/routine';
 import { readUndated, weekdaySlots } from '@school-pickup/core/editor/undated';
+import { routinePath } from '@school-pickup/core/links';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { FillNotice } from '@/components/editor/FillNotice';
@@ -16,7 +17,7 @@ import { selectFamily } from '@/store/selectors';
 import { RoutineReview } from './RoutineReview';
 import { WeekdayChips } from './WeekdayChips';
 
-function Steps({ child, school, start }) {
+function Steps({ child, school, start, href }) {
   const { t } = useText();
   const family = useSelector(selectFamily);
   const edit = useEdit();
@@ -70,7 +71,7 @@ function Steps({ child, school, start }) {
           {weekdays.length > 0 && <UndatedFields {...{ form, family, slots }} onDrop={drop} />}
         </Screen>
       )}
-      <UnsavedGuard start={start} saved={Boolean(savedFields)} />
+      <UnsavedGuard href={href} start={start} saved={Boolean(savedFields)} />
     </CheckContext.Provider>
   );
 }
@@ -81,9 +82,10 @@ export function RoutineEditor({ child, params }) {
   const family = useSelector(selectFamily);
   const { school, routineOn } = useRoutines(child);
   const [start] = useState(() => formForRoutine(params, child, routineOn, { family, wording }));
+  const href = routinePath({ childId: child.id });
   return (
-    <UndatedForm form={start.form}>
-      <Steps child={child} school={school} start={start} />
+    <UndatedForm form={start.form} href={href}>
+      <Steps child={child} school={school} start={start} href={href} />
     </UndatedForm>
   );
 }

@@ -9,9 +9,9 @@ const initialState = {
   isSample: false,
   /** After expiry, the parent chose to look at the saved plans. */
   viewingSaved: false,
-  /** Where to go after signing in, and the unsent form that an expiry interrupted. */
+  /** Where to go after signing in, and the `{href, form}` that an expiry interrupted. */
   returnTo: null,
-  interruptedForm: null,
+  interrupted: null,
   /** Where someone who is signed out starts. */
   entrance: '/auth/welcome',
 };
@@ -30,7 +30,7 @@ export const sessionSlice = createSlice({
     sessionExpired: (state) => ({ ...state, status: 'expired' }),
     savedPlansViewed: (state, { payload }) => ({ ...state, viewingSaved: payload }),
     returnPlanned: (state, { payload }) => ({ ...state, returnTo: payload }),
-    editInterrupted: (state, { payload }) => ({ ...state, interruptedForm: payload }),
+    editInterrupted: (state, { payload }) => ({ ...state, interrupted: payload }),
   },
 });
 
