@@ -94,11 +94,24 @@ test("another parent's edit is shown before it is replaced or confirmed", async 
   await setMonday('o1');
   await button(page, 'Save routine').click();
   await sees(page, 'Someone else changed this plan after you opened it.');
-  await sees(page, /^Now: Bus 12/);
+  await sees(page, /^Monday is now: Bus 12/);
   assert.equal((await anasWeek(backend))[0], 'o1');
-  await button(page, 'Save routine').click();
+  await button(page, 'Save mine instead').click();
   await sees(page, 'Routine saved');
   assert.equal((await anasWeek(backend))[0], 'o3');
+});
+
+test("a refresh does not make another parent's edit count as seen", async (t) => {
+  const { page, backend } = await openApp(t);
+  await button(page, 'Routines').click();
+  const coparent = await backend.signIn(COPARENT);
+  await coparent('saveRoutines', { routines: [{ childId: 'c1', weekday: 1, optionId: 'o4' }] });
+  await button(page, /^Monday.*Bus 12/).click();
+  await field(page, /^Note/).fill('Has a cello');
+  await review(page);
+  await sees(page, /^Monday is now: Walker/);
+  assert.equal(await button(page, 'Save routine').isDisabled(), true);
+  assert.equal((await anasWeek(backend))[0], 'o4');
 });
 
 test('Review names what a new option clears, and it is not saved', async (t) => {

@@ -10,9 +10,13 @@ import { allOf, firstOf } from './link.js';
 
 const LINK_PARAMS = { optionId: 'option', earlyTime: 'earlyTime', carNumber: 'carNumber', note: 'note' };
 
+export const weekOf = (routineOn) =>
+  Object.fromEntries(SCHOOL_WEEKDAYS.map((weekday) => [weekday, planValues(routineOn(weekday))]));
+
 /**
  * The form for a link to `child`'s routine, with its `weekdays`. It starts from their usual plan when they
- * share one. `prefilled` means that the link brought values of its own. `context` is fillForm's.
+ * share one, and keeps each weekday's plan as `seen`. `prefilled` means that the link brought values of its
+ * own. `context` is fillForm's.
  */
 export function formForRoutine(params, child, routineOn, context) {
   const asked = allOf(params.weekday);
@@ -30,7 +34,7 @@ export function formForRoutine(params, child, routineOn, context) {
   const fields = { ...(keepsUsual && planValues(first)), ...given };
 
   const filled = fillForm(
-    emptyForm({ childIds: [child.id], weekdays }),
+    emptyForm({ childIds: [child.id], weekdays, seen: weekOf(routineOn) }),
     { kind: 'dismissal', schoolId: child.schoolId, fields },
     { ...context, typed: Boolean(given.earlyTime) },
   );

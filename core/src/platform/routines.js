@@ -44,6 +44,10 @@ function validRoutine(school, routine) {
   return planValues(values);
 }
 
+/** Sending again what already stands replaces nothing. */
+export const replacesUnseen = (values, current, seen) =>
+  !samePlan(current, seen) && !samePlan(current, values);
+
 const changedSinceSeen = (childId, weekday) => new Refusal(409, 'plan_changed', { childId, weekday });
 
 /** Gives a weekday new `values` from their first possible date, unless it already has them. */
@@ -77,9 +81,7 @@ export function saveRoutines(context, input) {
     const { childId, weekday, seen } = routine;
     const values = validRoutine(pupil.school, routine);
     const current = newest(context.store.routines(childId), pupil.school, weekday);
-    // Sending again what already stands overwrites nothing.
-    if (seen && !samePlan(current, seen) && !samePlan(current, values))
-      throw changedSinceSeen(childId, weekday);
+    if (seen && replacesUnseen(values, current, seen)) throw changedSinceSeen(childId, weekday);
     return { pupil, weekday, values };
   });
   for (const { pupil, weekday, values } of checked) {

@@ -27,7 +27,7 @@ function Steps({ child, school, start, href }) {
   const [reviewing, setReviewing] = useState(false);
   const [savedFields, setSavedFields] = useState(null);
 
-  const { weekdays } = form;
+  const { weekdays, seen } = form;
   const slots = weekdaySlots(child, school, weekdays);
   const read = () => readUndated(formStore.getState(), family, slots);
   const setWeekdays = (next) => edit((current) => ({ ...current, weekdays: next }));
@@ -47,7 +47,7 @@ function Steps({ child, school, start, href }) {
     <CheckContext.Provider value={check}>
       {reviewing ? (
         <RoutineReview
-          {...{ child, weekdays }}
+          {...{ child, weekdays, seen }}
           fields={savedFields ?? fields}
           onEdit={() => setReviewing(false)}
           onSaved={() => setSavedFields(fields)}

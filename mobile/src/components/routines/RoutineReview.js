@@ -1,6 +1,6 @@
-import { routineReach } from '@school-pickup/core/editor/routine';
+import { routineReach, weekOf } from '@school-pickup/core/editor/routine';
 import { groupBy } from '@school-pickup/core/lists';
-import { planValues } from '@school-pickup/core/platform/plans';
+import { replacesUnseen } from '@school-pickup/core/platform/routines';
 import { inOneLine } from '@school-pickup/core/wording/describe';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { router } from 'expo-router';
@@ -16,6 +16,7 @@ import { useRoutines } from '@/hooks/useRoutines';
 import { useText } from '@/hooks/useText';
 import { saveRoutines } from '@/store/actions/routines';
 import { selectFamily, selectMinute, serverNow } from '@/store/selectors';
+import { OvertakenNotice } from './OvertakenNotice';
 
 /** Old and new for each weekday; those that read the same are listed together. */
 function Changes({ child, weekdays, fields, saved }) {
@@ -42,8 +43,11 @@ function Changes({ child, weekdays, fields, saved }) {
   );
 }
 
-/** Shows exactly what Save sends and from when it applies, and then that it is saved. */
-export function RoutineReview({ child, weekdays, fields, onEdit, onSaved }) {
+/**
+ * Shows exactly what Save sends and from when it applies, and then that it is saved. `seen` is the week that
+ * the form was filled from, which a refresh must not move on.
+ */
+export function RoutineReview({ child, weekdays, seen, fields, onEdit, onSaved }) {
   const { t, wording } = useText();
   const dispatch = useDispatch();
   const store = useStore();
@@ -54,18 +58,15 @@ export function RoutineReview({ child, weekdays, fields, onEdit, onSaved }) {
   const { school, routineOn } = useRoutines(child);
   const [savedAt, setSavedAt] = useState(null);
 
-  const saving = useAction(async () => {
-    const entry = (weekday) => ({
-      childId: child.id,
-      weekday,
-      ...fields,
-      seen: planValues(routineOn(weekday)),
-    });
+  const saving = useAction(async (week) => {
+    const entry = (weekday) => ({ childId: child.id, weekday, ...fields, seen: week[weekday] });
     await dispatch(saveRoutines(weekdays.map(entry)));
     setSavedAt(serverNow(store.getState()));
     onSaved();
   });
   const saved = savedAt !== null;
+  const overtaken = weekdays.filter((day) => !saved && replacesUnseen(fields, routineOn(day), seen[day]));
+  const isOvertaken = overtaken.length > 0;
   const { from, missesToday } = routineReach(family, school, { weekdays, fields }, savedAt ?? now);
   const toRoutines = () => router.dismissTo({ pathname: '/parent/routines', params: { child: child.id } });
 
@@ -76,9 +77,9 @@ export function RoutineReview({ child, weekdays, fields, onEdit, onSaved }) {
       <Button
         icon="checkmark-circle-outline"
         title={t('routines.save')}
-        disabled={!canWrite && !saving.busy}
+        disabled={(!canWrite || isOvertaken) && !saving.busy}
         busy={saving.busy}
-        onPress={saving.run}
+        onPress={() => saving.run(seen)}
       />
       {/* This sits where Review was, so that a double tap there cannot save. */}
       <Button variant="ghost" title={t('review.keepEditing')} onPress={() => saving.busy || onEdit()} />
@@ -91,7 +92,17 @@ export function RoutineReview({ child, weekdays, fields, onEdit, onSaved }) {
       footer={footer}
     >
       {!saved && <WriteNotice />}
-      <WriteFailure error={saving.error} title={t('routines.notSaved')} school={school} />
+      {!(isOvertaken && saving.error?.code === 'plan_changed') && (
+        <WriteFailure error={saving.error} title={t('routines.notSaved')} school={school} />
+      )}
+      {isOvertaken && (
+        <OvertakenNotice
+          child={child}
+          weekdays={overtaken}
+          disabled={!canWrite || saving.busy}
+          onReplace={() => saving.run(weekOf(routineOn))}
+        />
+      )}
       <Banner
         alert={saved}
         tone={saved ? 'success' : 'primary'}
