@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApp } from './support/app.js';
 import { largeFamilyFile } from './support/largeFamily.js';
-import { button, heading, sees } from './support/steps.js';
+import { button, checkbox, heading, sees } from './support/steps.js';
 
 const focusedText = (page) => page.evaluate(() => document.activeElement.textContent);
 
@@ -41,4 +41,14 @@ test('a long list is drawn whole after its first screenful', async (t) => {
     await sees(page, 'Liam');
     assert.equal(await page.getByRole('heading', { level: 2 }).count(), 6);
   }
+});
+
+test('a held Enter presses once', async (t) => {
+  const { page } = await openApp(t, { path: '/parent/change?child=c1&date=2027-03-09' });
+  const date = checkbox(page, /March 10/);
+  await date.focus();
+  await page.keyboard.down('Enter');
+  await page.keyboard.down('Enter');
+  await page.keyboard.up('Enter');
+  assert.equal(await date.isChecked(), true);
 });

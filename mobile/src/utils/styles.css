@@ -75,6 +75,11 @@ body {
 .stacked[aria-hidden='true'] {
   content-visibility: hidden;
 }
+@supports not (content-visibility: hidden) {
+  .stacked[aria-hidden='true'] {
+    visibility: hidden;
+  }
+}
 
 .input-frame {
   flex: 1;

@@ -12,6 +12,12 @@ function focusNeighbourRadio(event) {
   radios.at((radios.indexOf(event.currentTarget) + step) % radios.length)?.focus();
 }
 
+function onPressableKey(event) {
+  // A button presses again on each repeat of a held Enter, which would tick and untick a date.
+  if (event.key === 'Enter' && event.repeat) event.preventDefault();
+  if (event.currentTarget.matches('[role=radio]')) focusNeighbourRadio(event);
+}
+
 export const ViewPrimitive = ({ className, accessible: _phonesOnly, ...props }) => (
   <div className={cn('box', className).classes} {...props} />
 );
@@ -26,7 +32,7 @@ export const PressablePrimitive = ({ className, onPress, ...props }) => (
     type="button"
     className={cn('box pressable enabled:active:opacity-70', className).classes}
     onClick={() => onPress()}
-    onKeyDown={props.role === 'radio' ? focusNeighbourRadio : undefined}
+    onKeyDown={onPressableKey}
     {...props}
   />
 );
