@@ -64,3 +64,16 @@ test("yesterday's unsent health answers are not offered for today", async (t) =>
   await sees(page, 'Wednesday, March 10, 2027');
   assert.equal(await form.isKept(page), false);
 });
+
+test("unsent health answers give way to another parent's result", async (t) => {
+  const { page, backend } = await interrupt(t, FORMS['Health Screening']);
+  const call = await backend.signIn(PARENT);
+  const [{ childId, questions }] = (await call('screenings')).screenings;
+  await call('submitScreening', {
+    childId,
+    answers: Object.fromEntries(questions.map(({ id }) => [id, true])),
+  });
+  await submitSignIn(page, PARENT);
+  await sees(page, 'Not cleared');
+  assert.equal(await radio(page, 'Yes').count(), 0);
+});

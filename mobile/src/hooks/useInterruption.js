@@ -1,11 +1,12 @@
-// An expired session closes a screen without asking. Its unsent form waits in memory, and signing in
-// again reopens the screen at `href`.
+// An expired session closes the screens without asking. Their unsent forms wait in memory, and signing in
+// again reopens each at its `href`.
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
-import { editInterrupted } from '@/store/slices/sessionSlice';
+import { editInterrupted, editResumed } from '@/store/slices/sessionSlice';
 import { watch } from '@/store/watch';
 
-const selectExpired = (state) => state.session.status === 'expired';
+const selectAtSignIn = ({ session }) => session.status === 'expired' && !session.viewingSaved;
 
 /** `readUnsent()` gives the form as it stands, or nothing when there is nothing to lose. */
 export function useKeepOnExpiry(href, readUnsent) {
@@ -14,18 +15,21 @@ export function useKeepOnExpiry(href, readUnsent) {
     const form = readUnsent();
     if (form) store.dispatch(editInterrupted({ href, form }));
   });
-  useEffect(() => watch(store, selectExpired, (expired) => expired && keep()), [store]);
+  useEffect(() => watch(store, selectAtSignIn, (atSignIn) => atSignIn && keep()), [store]);
 }
 
 /** The form that was kept for `href`, if this is the screen's first opening since signing in again. */
 export function useKeptForm(href) {
   const store = useStore();
-  const [form] = useState(() => {
+  const [kept] = useState(() => {
     const { status, interrupted } = store.getState().session;
-    return status === 'active' && interrupted && interrupted.href === href ? interrupted.form : null;
+    return status === 'active' && interrupted[0]?.href === href ? interrupted[0] : undefined;
   });
   useEffect(() => {
-    if (form) store.dispatch(editInterrupted(null));
-  }, [form, store]);
-  return form;
+    const [first, next] = store.getState().session.interrupted;
+    if (!kept || kept !== first) return;
+    store.dispatch(editResumed());
+    if (next) router.push(next.href);
+  }, [kept, store]);
+  return kept?.form;
 }

@@ -45,11 +45,15 @@ export const type = async (label, text) => fireEvent.changeText(await screen.fin
 
 export const sees = async (text) => (await screen.findAllByText(text))[0];
 
+export async function signIn(password = 'example-parent-1') {
+  await type('Email', 'parent@example.org');
+  await type('Password', password);
+  await press('Sign in');
+}
+
 export async function launchSignedIn() {
   const app = launch('/auth/sign-in');
-  await type('Email', 'parent@example.org');
-  await type('Password', 'example-parent-1');
-  await press('Sign in');
+  await signIn();
   await sees(/^Last updated/);
   return app;
 }

@@ -3,32 +3,37 @@ import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { LeaveDialog } from '@/components/ui';
 import { useFirstThenAll } from '@/hooks/useFirstThenAll';
-import { useKeepOnExpiry, useKeptForm } from '@/hooks/useInterruption';
+import { useKeepOnExpiry } from '@/hooks/useInterruption';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { selectFamily } from '@/store/selectors';
 import { ScreeningCard } from './ScreeningCard';
 
 const ABOVE_THE_FOLD = 3;
-const HREF = '/parent/health';
+
+export const HEALTH_HREF = '/parent/health';
+
+/** Answers that were `kept` hold only while their screening's day, questions and result are the same. */
+function startingDrafts(loaded, kept) {
+  const unchanged = new Set(kept?.screenings.map((screening) => JSON.stringify(screening)));
+  const resumed = loaded
+    .filter((screening) => unchanged.has(JSON.stringify(screening)) && kept.drafts[screening.childId])
+    .map(({ childId }) => [childId, kept.drafts[childId]]);
+  if (resumed.length) return Object.fromEntries(resumed);
+  const first = loaded.find(({ status }) => status === 'pending');
+  return first ? { [first.childId]: first.answers } : {};
+}
 
 /** The `loaded` screenings and the answers given since. The first unanswered one starts open. */
-export function ScreeningList({ loaded, onOutdated, onSaved }) {
+export function ScreeningList({ loaded, kept, onOutdated, onSaved }) {
   const family = useSelector(selectFamily);
   const [screenings, setScreenings] = useState(loaded);
-  const kept = useKeptForm(HREF);
-  const dates = loaded.map(({ date }) => date).join();
-  const [drafts, setDrafts] = useState(() => {
-    // Answers hold only for the day on which they were given.
-    if (kept?.dates === dates) return kept.drafts;
-    const first = loaded.find(({ status }) => status === 'pending');
-    return first ? { [first.childId]: first.answers } : {};
-  });
+  const [drafts, setDrafts] = useState(() => startingDrafts(loaded, kept));
   const setDraft = (childId, draft) => setDrafts((all) => ({ ...all, [childId]: draft }));
   const unsent = screenings.some(
     ({ childId, answers }) => drafts[childId] && !shallowEqual(drafts[childId], answers),
   );
   const leaving = useLeaveGuard(unsent);
-  useKeepOnExpiry(HREF, () => unsent && { dates, drafts });
+  useKeepOnExpiry(HEALTH_HREF, () => unsent && { screenings, drafts });
   const drawn = useFirstThenAll(screenings, ABOVE_THE_FOLD);
 
   function keep(saved) {

@@ -2,16 +2,18 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { WriteNotice, useCanWrite } from '@/components/plans/WriteNotice';
 import { Banner, Button, EmptyState, Loading } from '@/components/ui';
+import { useKeptForm } from '@/hooks/useInterruption';
 import { useLoad } from '@/hooks/useLoad';
 import { useText } from '@/hooks/useText';
 import { loadScreenings } from '@/store/actions/screenings';
 import { selectFamily } from '@/store/selectors';
-import { ScreeningList } from './ScreeningList';
+import { HEALTH_HREF, ScreeningList } from './ScreeningList';
 
 export function Screenings() {
   const { t, explain } = useText();
   const enabled = useSelector(selectFamily).schools.some((school) => school.healthScreeningEnabled);
   const connected = useCanWrite();
+  const kept = useKeptForm(HEALTH_HREF);
   // Once loaded they stay, so that losing the connection loses no answers.
   const [loaded, setLoaded] = useState(null);
   const [outdated, setOutdated] = useState(false);
@@ -31,7 +33,9 @@ export function Screenings() {
     <>
       <WriteNotice />
       {outdated && <Banner alert tone="warning" message={t('health.outdated')} />}
-      {loaded && <ScreeningList loaded={loaded} onOutdated={startAgain} onSaved={() => setOutdated(false)} />}
+      {loaded && (
+        <ScreeningList {...{ loaded, kept }} onOutdated={startAgain} onSaved={() => setOutdated(false)} />
+      )}
       {!loaded && connected && !error && <Loading />}
       {!loaded && (error || !connected) && (
         <EmptyState

@@ -9,9 +9,9 @@ const initialState = {
   isSample: false,
   /** After expiry, the parent chose to look at the saved plans. */
   viewingSaved: false,
-  /** Where to go after signing in, and the `{href, form}` that an expiry interrupted. */
+  /** Where to go after signing in, and each `{href, form}` that an expiry interrupted, lowest screen first. */
   returnTo: null,
-  interrupted: null,
+  interrupted: [],
   /** Where someone who is signed out starts. */
   entrance: '/auth/welcome',
 };
@@ -27,10 +27,12 @@ export const sessionSlice = createSlice({
       ...session,
     }),
     accountClosed: (_state, { payload }) => ({ ...initialState, status: 'signedOut', ...payload }),
-    sessionExpired: (state) => ({ ...state, status: 'expired' }),
+    sessionExpired: (state) =>
+      state.status === 'expired' ? state : { ...state, status: 'expired', interrupted: [] },
     savedPlansViewed: (state, { payload }) => ({ ...state, viewingSaved: payload }),
     returnPlanned: (state, { payload }) => ({ ...state, returnTo: payload }),
-    editInterrupted: (state, { payload }) => ({ ...state, interrupted: payload }),
+    editInterrupted: (state, { payload }) => ({ ...state, interrupted: [...state.interrupted, payload] }),
+    editResumed: (state) => ({ ...state, interrupted: state.interrupted.slice(1) }),
   },
 });
 
@@ -41,4 +43,5 @@ export const {
   savedPlansViewed,
   returnPlanned,
   editInterrupted,
+  editResumed,
 } = sessionSlice.actions;
