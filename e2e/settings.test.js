@@ -47,7 +47,7 @@ test("the language starts as the device's, and a chosen one is kept", async (t) 
 
 test('a chosen avatar shows on Today', async (t) => {
   const { page } = await openApp(t);
-  const panda = page.locator('img[src*=panda]');
+  const panda = page.locator('[style*=panda]');
   assert.equal(await panda.count(), 0);
   await openSettings(page, 'Avatars');
   await radio(page.getByRole('radiogroup', { name: 'Avatar for Theo' }), 'Panda').click();

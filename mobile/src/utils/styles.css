@@ -81,6 +81,11 @@ body {
   }
 }
 
+.safe-area {
+  padding: env(safe-area-inset-top) env(safe-area-inset-right) env(safe-area-inset-bottom)
+    env(safe-area-inset-left);
+}
+
 .input-frame {
   flex: 1;
   min-width: 0;

@@ -18,6 +18,9 @@ import { selectRoutineAt } from '@/store/selectors';
 import { FormField, useCheck } from './FormField';
 import { IssueBanner } from './IssueBanner';
 
+// On a phone, every two children's chips take the place of a row.
+const rowsInViewFor = ({ children }) => Math.max(4, 7 - Math.ceil(children.length / 2));
+
 /** `marksOf(option)`: whether it is the current or usual plan, and whose when siblings differ. */
 function useMarks(slots) {
   const { t, wording } = useText();
@@ -67,6 +70,7 @@ export function ChoiceGroup({ family, scope, school, slots, choice, children }) 
           schoolId={school.id}
           chosen={option}
           issues={issues}
+          rowsInView={rowsInViewFor(family)}
         >
           {(needs.earlyTime || needs.carNumber) && (
             <Card className="gap-4">

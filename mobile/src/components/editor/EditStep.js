@@ -4,7 +4,7 @@ import { datesIn, namesIn } from '@school-pickup/core/wording/issues';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { ConnectionNotice } from '@/components/plans/Freshness';
-import { Button, Columns, Screen } from '@/components/ui';
+import { BelowTheFold, Button, Columns, Screen } from '@/components/ui';
 import { useFormShape } from '@/hooks/useEditorForm';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectMinute } from '@/store/selectors';
@@ -53,10 +53,12 @@ export function EditStep({ filled, onFilled, onReview }) {
         <FillNotice {...filled} />
         {form.kind === 'dismissal' && <DismissalFields form={form} family={family} slots={slots} />}
         {open.length > 0 && isRequestKind(form.kind) && <RequestFields kind={form.kind} slots={open} />}
-        {open.length > 0 && form.kind !== 'restore' && (
-          <NoteFields form={form} family={family} slots={open} />
-        )}
-        <PreviewStrip />
+        <BelowTheFold when={form.kind === 'dismissal' && !Object.keys(form.choices).length}>
+          {open.length > 0 && form.kind !== 'restore' && (
+            <NoteFields form={form} family={family} slots={open} />
+          )}
+          <PreviewStrip />
+        </BelowTheFold>
       </Columns>
     </Screen>
   );

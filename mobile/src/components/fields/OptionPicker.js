@@ -24,6 +24,7 @@ function availability(wording, option, slots) {
  * One school's `options` as a radio list that folds to the `chosen` one. `slots` are the days it must be
  * offered on, `issues` the errors to show, and `marksOf(option)` whose usual or current plan it is.
  * Children are the option's fields, brought into view on choosing. `onChoose` should keep its identity.
+ * `rowsInView` is how much of a long list shows on opening.
  */
 export function OptionPicker(props) {
   const {
@@ -37,6 +38,7 @@ export function OptionPicker(props) {
     onChoose,
     onDrop,
     focusRequest,
+    rowsInView = SHORT_LIST,
   } = props;
   const { t, wording } = useText();
   const lineId = useId();
@@ -88,7 +90,8 @@ export function OptionPicker(props) {
         ...(long ? [heading(name)] : []),
         ...members.map(row),
       ]);
-  const drawn = useFirstThenAll(rows, SHORT_LIST, (element) => element.props.checked);
+  const screenful = long && !chosen && !search ? rowsInView : SHORT_LIST;
+  const drawn = useFirstThenAll(rows, screenful, (element) => element.props.checked);
   const error = issues.map((issue) => describeIssue(wording, issue)).join('\n');
 
   return (

@@ -1,5 +1,6 @@
 export { Badge } from './Badge';
 export { Banner } from './Banner';
+export { BelowTheFold } from './BelowTheFold';
 export { Box, Card, Row, Wrap } from './Box';
 export { Button, IconButton } from './Button';
 export { Chip, ChipGroup } from './Chip';

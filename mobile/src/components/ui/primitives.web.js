@@ -37,13 +37,10 @@ export const PressablePrimitive = ({ className, onPress, ...props }) => (
   />
 );
 
+// A background, since React sets a new img's source twice, and each time is slow.
 export const Picture = ({ source, size, radius }) => (
-  <img
-    alt=""
-    src={source.uri}
-    width={size}
-    height={size}
-    draggable={false}
-    style={{ borderRadius: radius }}
+  <div
+    className="shrink-0 bg-cover"
+    style={{ width: size, height: size, borderRadius: radius, backgroundImage: `url("${source.uri}")` }}
   />
 );
