@@ -86,6 +86,12 @@ body {
     env(safe-area-inset-left);
 }
 
+/* A screen's sections each keep their paint, so a keystroke repaints only its own. */
+main > *,
+.gap-4 > * {
+  isolation: isolate;
+}
+
 .input-frame {
   flex: 1;
   min-width: 0;
