@@ -1,4 +1,3 @@
-import { inOneLine } from '@school-pickup/core/wording/describe';
 import { Banner, Button } from '@/components/ui';
 import { useRoutines } from '@/hooks/useRoutines';
 import { useText } from '@/hooks/useText';
@@ -6,12 +5,9 @@ import { useText } from '@/hooks/useText';
 /** Says what someone else has made of `weekdays` since the form was filled. */
 export function OvertakenNotice({ child, weekdays, disabled, onReplace }) {
   const { t, wording, explain } = useText();
-  const { routineOn, describe } = useRoutines(child);
+  const { lineOn } = useRoutines(child);
   const lines = weekdays.map((weekday) =>
-    t('routines.nowOn', {
-      weekday: wording.weekday(weekday),
-      plan: inOneLine(describe(routineOn(weekday), weekday).description),
-    }),
+    t('routines.nowOn', { weekday: wording.weekday(weekday), plan: lineOn(weekday) }),
   );
   return (
     <Banner

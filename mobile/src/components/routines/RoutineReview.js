@@ -1,7 +1,6 @@
 import { routineReach, weekOf } from '@school-pickup/core/editor/routine';
 import { groupBy } from '@school-pickup/core/lists';
 import { replacesUnseen } from '@school-pickup/core/platform/routines';
-import { inOneLine } from '@school-pickup/core/wording/describe';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -21,10 +20,10 @@ import { OvertakenNotice } from './OvertakenNotice';
 /** Old and new for each weekday; those that read the same are listed together. */
 function Changes({ child, weekdays, fields, saved }) {
   const { t, wording } = useText();
-  const { school, routineOn, describe } = useRoutines(child);
+  const { school, routineOn, lineOn, describe } = useRoutines(child);
   const rows = weekdays.map((weekday) => ({
     weekday,
-    before: !saved && inOneLine(describe(routineOn(weekday), weekday).description),
+    before: !saved && lineOn(weekday),
     after: describe(fields, weekday, !saved && routineOn(weekday)),
   }));
   return (
