@@ -1,12 +1,13 @@
 // An expired session closes the screens without asking. Their unsent forms wait in memory, and signing in
 // again reopens each at its `href`.
+import { addListener } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
 import { editInterrupted, editResumed } from '@/store/slices/sessionSlice';
-import { watch } from '@/store/watch';
 
 const selectAtSignIn = ({ session }) => session.status === 'expired' && !session.viewingSaved;
+const sentToSignIn = (_action, state, before) => selectAtSignIn(state) && !selectAtSignIn(before);
 
 /** `readUnsent()` gives the form as it stands, or nothing when there is nothing to lose. */
 export function useKeepOnExpiry(href, readUnsent) {
@@ -15,7 +16,7 @@ export function useKeepOnExpiry(href, readUnsent) {
     const form = readUnsent();
     if (form) store.dispatch(editInterrupted({ href, form }));
   });
-  useEffect(() => watch(store, selectAtSignIn, (atSignIn) => atSignIn && keep()), [store]);
+  useEffect(() => store.dispatch(addListener({ predicate: sentToSignIn, effect: () => keep() })), [store]);
 }
 
 /** The form that was kept for `href`, if this is the screen's first opening since signing in again. */

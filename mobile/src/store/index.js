@@ -1,4 +1,5 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { reportError } from '@/services/reporter.service';
 import { start } from './actions/session';
 import { EFFECTS } from './effects';
 import { draftsSlice } from './slices/draftsSlice';
@@ -8,6 +9,9 @@ import { profileSlice } from './slices/profileSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import { syncSlice } from './slices/syncSlice';
+
+const listeners = () =>
+  createListenerMiddleware({ onError: (error) => reportError(error, 'listener') }).middleware;
 
 export const createAppStore = () =>
   configureStore({
@@ -22,7 +26,9 @@ export const createAppStore = () =>
     ),
     // The development checks walk the whole state on every action, and it holds a year of plans.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: {} }, immutableCheck: false, serializableCheck: false }),
+      defaults({ thunk: { extraArgument: {} }, immutableCheck: false, serializableCheck: false }).prepend(
+        listeners(),
+      ),
     devTools: __DEV__,
   });
 

@@ -1,6 +1,7 @@
+import { addListener } from '@reduxjs/toolkit';
+import { changed } from '../changed';
 import { serverNow } from '../selectors';
 import { minuteChanged } from '../slices/syncSlice';
-import { watch } from '../watch';
 
 const MINUTE_MS = 60_000;
 
@@ -13,7 +14,9 @@ export function clock(store) {
   tick();
   // Each second rather than each minute: timers stop while a device sleeps, and its clock can be reset.
   const timer = setInterval(tick, 1000);
-  const stopWatching = watch(store, (state) => state.plans.clockOffset, tick);
+  const stopWatching = store.dispatch(
+    addListener({ predicate: changed((state) => state.plans.clockOffset), effect: tick }),
+  );
   return () => {
     clearInterval(timer);
     stopWatching();

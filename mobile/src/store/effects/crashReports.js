@@ -1,9 +1,13 @@
+import { addListener } from '@reduxjs/toolkit';
 import { pauseReports, reportUncaught } from '@/services/reporter.service';
-import { watch } from '../watch';
+import { changed } from '../changed';
+
+const selectIsSample = (state) => state.session.isSample;
 
 /** Reports uncaught errors, and keeps the sample family's errors on the device. */
-export function crashReports(store) {
+export function crashReports({ dispatch, getState }) {
   pauseReports(false);
-  const stops = [reportUncaught(), watch(store, (state) => state.session.isSample, pauseReports)];
+  const effect = () => pauseReports(selectIsSample(getState()));
+  const stops = [reportUncaught(), dispatch(addListener({ predicate: changed(selectIsSample), effect }))];
   return () => stops.forEach((stop) => stop());
 }

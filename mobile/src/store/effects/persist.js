@@ -1,25 +1,20 @@
+import { addListener } from '@reduxjs/toolkit';
 import { storeRecord } from '../actions/records';
-import { watch } from '../watch';
 
 // Presets are stored by their own action, which has to know that the save worked.
 const STORED_ON_CHANGE = ['drafts', 'profile', 'plans', 'settings'];
 
-export function persist(store) {
+// A record that changes along with the session was just read from the device, or is being removed from it.
+const sameSession = ({ session }, { session: before }) =>
+  session.accountId === before.accountId && session.status === before.status && session.status !== 'starting';
+
+export function persist({ dispatch, getState }) {
   const stops = STORED_ON_CHANGE.map((name) =>
-    watch(
-      store,
-      (state) => [state[name], state.session.accountId, state.session.status],
-      ([data, accountId, status], [before, accountBefore, statusBefore]) => {
-        // What changes along with the session was just read from the device, or is being removed from it.
-        if (
-          data !== before &&
-          accountId === accountBefore &&
-          status === statusBefore &&
-          status !== 'starting'
-        ) {
-          store.dispatch(storeRecord(name, data));
-        }
-      },
+    dispatch(
+      addListener({
+        predicate: (_action, state, before) => state[name] !== before[name] && sameSession(state, before),
+        effect: () => dispatch(storeRecord(name, getState()[name])),
+      }),
     ),
   );
   return () => stops.forEach((stop) => stop());

@@ -1,3 +1,4 @@
+import { addListener } from '@reduxjs/toolkit';
 import { upcomingReminders } from '@school-pickup/core/reminders';
 import { wordingFor } from '@school-pickup/core/wording/index';
 import { AppState } from 'react-native';
@@ -5,18 +6,18 @@ import { deviceUses12Hours, deviceZone } from '@/services/locale.service';
 import { sampleNotifier } from '@/services/memoryNotifier.service';
 import { reportError } from '@/services/reporter.service';
 import { checkPermission, notifierFor } from '../actions/reminders';
+import { changed } from '../changed';
 import { selectFamily, selectLanguage, selectPlanAt, selectToday, serverNow } from '../selectors';
-import { watch } from '../watch';
 
 const MINUTE_MS = 60_000;
 
-const selectCauses = (state) => [
-  state.session.status,
-  state.session.accountId,
-  state.plans.fetchedAt,
-  state.settings,
-  selectToday(state),
-];
+const causeChanged = changed(
+  (state) => state.session.status,
+  (state) => state.session.accountId,
+  (state) => state.plans.fetchedAt,
+  (state) => state.settings,
+  selectToday,
+);
 
 function remindersOnDeviceClock(state) {
   // The offset includes the last reply's travel time, which should not move a reminder.
@@ -60,7 +61,7 @@ export function reminders(store) {
       .catch((error) => reportError(error, 'reminders'));
   }
 
-  const stopWatching = watch(store, selectCauses, reschedule);
+  const stopWatching = store.dispatch(addListener({ predicate: causeChanged, effect: reschedule }));
   // Permission may have been given in the system's settings meanwhile.
   const appState = AppState.addEventListener('change', (state) => state === 'active' && reschedule());
   return () => {

@@ -1,16 +1,17 @@
+import { addListener } from '@reduxjs/toolkit';
 import { emptySummary } from '@school-pickup/core/summary/index';
 import { canSaveSummary, saveSummary } from '@/services/summary.service';
+import { changed } from '../changed';
 import { selectLanguage } from '../selectors';
 import { recordStored } from '../slices/syncSlice';
 import { SUMMARY_SOURCES, selectSummary } from '../summary';
-import { watch } from '../watch';
 
-const selectSources = (state) => [
-  state.session.status,
-  state.presets,
-  state.profile.widgetChildIds,
-  ...SUMMARY_SOURCES.map((select) => select(state)),
-];
+const sourceChanged = changed(
+  (state) => state.session.status,
+  (state) => state.presets,
+  (state) => state.profile.widgetChildIds,
+  ...SUMMARY_SOURCES,
+);
 
 function summaryToSave(state) {
   if (state.plans.family) {
@@ -34,12 +35,13 @@ export function summary(store) {
     );
     store.dispatch(recordStored({ name: 'summary', saved }));
   }
-  const stopWatching = watch(store, selectSources, () => {
+  function saveSoon() {
     clearTimeout(timer);
     // Plans wait for the screen to be drawn. Clearing waits for nothing.
     if (store.getState().plans.family) timer = setTimeout(save, 0);
     else save();
-  });
+  }
+  const stopWatching = store.dispatch(addListener({ predicate: sourceChanged, effect: saveSoon }));
   return () => {
     clearTimeout(timer);
     stopWatching();
