@@ -41,7 +41,11 @@ function hoursProblem({ startTime, dismissalTime, latestEarlyTime }) {
 
 function* schoolFaults(school, path) {
   yield* repeatedField(school.options, [...path, 'options'], 'id');
-  yield* repeatedField(school.specialDays, [...path, 'specialDays'], 'date');
+  yield* repeatedField(
+    school.specialDays?.map((day) => (day.grades ? null : day)),
+    [...path, 'specialDays'],
+    'date',
+  );
   yield* repeatedField(school.healthQuestions, [...path, 'healthQuestions'], 'id');
   if (school.lastDay < school.firstDay) yield fault([...path, 'lastDay'], 'is before firstDay');
   if (school.healthScreeningEnabled && !school.healthQuestions?.length) {
@@ -85,7 +89,7 @@ function* routineFaults(routine, school, path) {
 export function* crossCheck(file, { parsed }) {
   const listOf = (name) => (Array.isArray(file?.[name]) ? file[name] : []);
   const sound = (name, schema) =>
-    parsed ? file[name] : listOf(name).map((record) => schema.safeParse(record).data);
+    parsed ? listOf(name) : listOf(name).map((record) => schema.safeParse(record).data);
   const [schools, children, accounts] = [
     sound('schools', School),
     sound('children', Child),

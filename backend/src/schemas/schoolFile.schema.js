@@ -1,3 +1,4 @@
+import { addMinutes } from '@school-pickup/core/calendar/clock';
 import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
 import { OPTION_KINDS } from '@school-pickup/core/rules/option';
 import { checkNewPassword, normalEmail } from '@school-pickup/core/rules/password';
@@ -16,6 +17,22 @@ const Flag = z.boolean().default(false);
 const oneOf = (words) => Text.toLowerCase().pipe(z.enum(words));
 const blankAsAbsent = (schema) =>
   z.preprocess((value) => (value === '' || value === null ? undefined : value), schema.optional());
+const listOf = (schema, whenLeftOut) =>
+  blankAsAbsent(z.array(schema).min(1, `is empty; leave it out for ${whenLeftOut}`));
+
+// A grade or homeroom is text, but people write 3 as often as "3".
+const Grade = z.preprocess((value) => (Number.isInteger(value) ? String(value) : value), Id);
+
+// Nothing at a school happens at 02:00, so such a time is an afternoon on the 12-hour clock.
+const DayTime = TimeText.refine((time) => !/^0[1-5]:[0-5]\d$/.test(time), {
+  error: ({ input }) => `${input} is in the night; for the afternoon, write ${addMinutes(input, 12 * 60)}`,
+});
+const DAY_HOURS = Object.fromEntries(Object.keys(HOURS).map((name) => [name, DayTime.nullish()]));
+const WeekdayHours = blankAsAbsent(
+  z.strictObject(
+    Object.fromEntries(SCHOOL_WEEKDAYS.map((day) => [day, z.strictObject(DAY_HOURS).optional()])),
+  ),
+);
 
 const Zone = Text.refine(canonicalZone, {
   error: ({ input }) => `"${input}" is not a time zone; use a name like America/New_York`,
@@ -36,8 +53,24 @@ const Option = z.strictObject({
   requiresEarlyTime: z.boolean().optional(),
   requiresCarNumber: z.boolean().optional(),
   requiresNote: z.boolean().optional(),
-  weekdays: blankAsAbsent(z.array(Weekday).min(1, 'is empty; leave it out for every day')),
-  cutoffTime: blankAsAbsent(TimeText),
+  supportsCollectedBy: z.boolean().optional(),
+  requiresCollectedBy: z.boolean().optional(),
+  weekdays: listOf(Weekday, 'every day'),
+  grades: listOf(Grade, 'every grade'),
+  time: blankAsAbsent(DayTime),
+  cutoffTime: blankAsAbsent(DayTime),
+  noticeDays: blankAsAbsent(z.int().min(0).max(30)),
+});
+
+export const SpecialDay = z.strictObject({
+  date: DateText,
+  endDate: blankAsAbsent(DateText),
+  label: blankAsAbsent(Text),
+  closed: z.boolean().optional(),
+  ...DAY_HOURS,
+  grades: listOf(Grade, 'every grade'),
+  cancelledOptions: blankAsAbsent(z.array(Id)),
+  follows: blankAsAbsent(Weekday),
 });
 
 export const School = z.strictObject({
@@ -47,26 +80,21 @@ export const School = z.strictObject({
   address: blankAsAbsent(Text),
   busRouteUrl: blankAsAbsent(z.url({ protocol: /^https?$/, error: 'must be an http or https address' })),
   timezone: Zone,
-  ...HOURS,
-  cutoffTime: TimeText,
+  ...DAY_HOURS,
+  cutoffTime: DayTime,
+  lateCutoffTime: blankAsAbsent(DayTime),
   firstDay: blankAsAbsent(DateText),
   lastDay: blankAsAbsent(DateText),
   allowsRestoreUsual: Flag,
   healthScreeningEnabled: Flag,
   healthQuestions: blankAsAbsent(z.array(z.strictObject({ id: Id, text: Text, clearedAnswer: z.boolean() }))),
-  weekdayHours: blankAsAbsent(
-    z.strictObject(Object.fromEntries(SCHOOL_WEEKDAYS.map((day) => [day, z.strictObject(HOURS).optional()]))),
-  ),
-  specialDays: blankAsAbsent(
+  weekdayHours: WeekdayHours,
+  gradeHours: blankAsAbsent(
     z.array(
-      z.strictObject({
-        date: DateText,
-        label: blankAsAbsent(Text),
-        closed: z.boolean().optional(),
-        ...HOURS,
-      }),
+      z.strictObject({ grades: z.array(Grade).min(1, 'is empty'), ...DAY_HOURS, weekdayHours: WeekdayHours }),
     ),
   ),
+  specialDays: blankAsAbsent(z.array(SpecialDay)),
   options: z.array(Option),
 });
 
@@ -75,6 +103,10 @@ export const Child = z.strictObject({
   schoolId: Id,
   firstName: Text,
   lastName: blankAsAbsent(Text),
+  grade: blankAsAbsent(Grade),
+  homeroom: blankAsAbsent(Grade),
+  firstDay: blankAsAbsent(DateText),
+  lastDay: blankAsAbsent(DateText),
   routine: z
     .array(
       z.strictObject({
@@ -82,6 +114,7 @@ export const Child = z.strictObject({
         optionId: Id,
         earlyTime: z.string().nullish(),
         carNumber: z.string().nullish(),
+        collectedBy: z.string().nullish(),
         note: z.string().nullish(),
       }),
     )
@@ -106,7 +139,9 @@ export const Account = z
         .regex(/^\$2[aby]\$(0[4-9]|1[0-5])\$[./A-Za-z0-9]{53}$/, 'must be a bcrypt hash of cost 4 to 15'),
     ),
     role: oneOf(['parent', 'staff']),
+    name: blankAsAbsent(Text),
     childIds: z.array(Id),
+    officeSchoolIds: blankAsAbsent(z.array(Id)),
   })
   .refine(
     ({ password, passwordHash }) => !(password && passwordHash),
@@ -115,6 +150,6 @@ export const Account = z
 
 export const SchoolFile = z.strictObject({
   schools: z.array(School).min(1, 'is empty'),
-  children: z.array(Child),
-  accounts: z.array(Account),
+  children: z.array(Child).optional(),
+  accounts: z.array(Account).optional(),
 });

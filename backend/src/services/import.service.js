@@ -4,7 +4,6 @@ import { createAccountTable } from '../db/accounts.js';
 import { createRosterTable } from '../db/roster.js';
 import { createSqliteStore } from '../db/store.js';
 import { hashPassword, passwordMatches } from './password.service.js';
-import { SchoolFileError } from './schoolFile.service.js';
 
 async function hashFor({ password, passwordHash }, stored, bcryptCost) {
   if (!password || stored?.passwordChanged) return passwordHash;
@@ -16,12 +15,6 @@ async function hashFor({ password, passwordHash }, stored, bcryptCost) {
 /** The slow part, done before the database is locked. */
 function hashPasswords(file, accounts, { bcryptCost, onProgress }) {
   const stored = file.accounts.map(({ email }) => accounts.byEmail(email));
-  const faults = file.accounts.flatMap(({ password, passwordHash }, index) =>
-    password || passwordHash || stored[index]
-      ? []
-      : [{ path: ['accounts', index], message: 'a new account needs a password or a passwordHash' }],
-  );
-  if (faults.length) throw new SchoolFileError(file, faults);
   let done = 0;
   return Promise.all(
     file.accounts.map(async (account, index) => {
@@ -39,14 +32,20 @@ function hashPasswords(file, accounts, { bcryptCost, onProgress }) {
  */
 export async function importSchoolFile(db, file, { now = Date.now, ...options }) {
   const [store, roster, accounts] = [createSqliteStore(db), createRosterTable(db), createAccountTable(db)];
-  const hashes = await hashPasswords(file, accounts, options);
+  const hashes = file.accounts && (await hashPasswords(file, accounts, options));
   const schools = new Map(file.schools.map((school) => [school.id, school]));
   const schoolIds = [...schools.keys()];
 
   function saveAccount({ email, role, childIds }, passwordHash) {
     const stored = accounts.byEmail(email);
     const id = stored?.id ?? randomUUID();
-    roster.putAccount({ id, email, role, childIds, passwordHash: passwordHash ?? stored.passwordHash });
+    roster.putAccount({
+      id,
+      email,
+      role,
+      childIds,
+      passwordHash: passwordHash ?? stored?.passwordHash ?? '',
+    });
     if (stored && !stored.passwordChanged && passwordHash && passwordHash !== stored.passwordHash) {
       accounts.setPassword(id, passwordHash, { changed: false });
     }
@@ -55,16 +54,15 @@ export async function importSchoolFile(db, file, { now = Date.now, ...options })
   return store.transaction(() => {
     const context = { store, now: now() };
     for (const school of file.schools) roster.putSchool(school);
-    for (const { routine, ...child } of file.children) {
+    for (const { routine, ...child } of file.children ?? []) {
       roster.putChild(child);
       if (routine) importRoutine(context, { child, school: schools.get(child.schoolId) }, routine);
     }
+    const childIds = file.children?.map(({ id }) => id);
+    const withdrawn = childIds ? roster.withdrawChildrenExcept(schoolIds, childIds) : 0;
+    if (!file.accounts) return { withdrawn, closed: 0 };
     roster.revokeAccessAt(schoolIds);
     file.accounts.forEach((account, index) => saveAccount(account, hashes[index]));
-    const withdrawn = roster.withdrawChildrenExcept(
-      schoolIds,
-      file.children.map(({ id }) => id),
-    );
     const closed = roster.closeChildlessAccountsExcept(file.accounts.map(({ email }) => email));
     roster.endSessionsOfNonParents();
     return { withdrawn, closed };
