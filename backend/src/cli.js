@@ -9,13 +9,26 @@ import { oneLine } from './utils/plainText.js';
 
 const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
 
+/** The settings for one command. Every command but `serve` needs a local database. */
+function settingsFor(command) {
+  dotenv.config({ quiet: true });
+  const settings = readSettings(process.env);
+  if (command.name() === 'demo' || command.opts().demo) {
+    return { ...settings, dataDir: join(settings.dataDir, 'demo'), platformUrl: undefined };
+  }
+  if (settings.platformUrl && command.name() !== 'serve') {
+    throw new OperatorError(
+      `"${command.name()}" works on the local database, but PLATFORM_URL is set, so the data is at ${new URL(settings.platformUrl).host}. Use that platform's own tools.`,
+    );
+  }
+  return settings;
+}
+
 /** Loads a command only when it is run, so that `list` does not wait for Express. */
 const action =
   (name) =>
   async (...parameters) => {
-    dotenv.config({ quiet: true });
-    const settings = readSettings(process.env);
-    if (name === 'demo' || parameters.at(-1).opts().demo) settings.dataDir = join(settings.dataDir, 'demo');
+    const settings = settingsFor(parameters.at(-1));
     const { run } = await import(`./commands/${name}.command.js`);
     await run(settings, ...parameters);
   };
@@ -55,6 +68,11 @@ program
   .description('copy the database to a new file; safe while the server runs')
   .addOption(demoOption())
   .action(action('backup'));
+program
+  .command('restore <file>')
+  .description('check a backup and put it in place; stop the server first')
+  .addOption(demoOption())
+  .action(action('restore'));
 
 function explain(error) {
   if (error.code === 'EADDRINUSE') return `Port ${error.port} is already in use. Set PORT to another.`;
@@ -62,10 +80,15 @@ function explain(error) {
   return error instanceof OperatorError || error.syscall ? error.message : error.stack;
 }
 
-// A reader that leaves, as in `list | head`, is no error, and must not stop a server.
+// Failed output, as on a full log disk, must not stop a server, but a list cut short must not exit with 0.
 process.stdout.on('error', (error) => {
-  if (error.code !== 'EPIPE') throw error;
+  // A reader that leaves, as in `list | head`, is no error.
+  if (error.code === 'EPIPE' || process.exitCode) return;
+  console.error(`Output could not be written (${error.code}).`);
+  process.exitCode = 1;
 });
+// There is nowhere left to report a failure of stderr itself.
+process.stderr.on('error', () => {});
 
 try {
   await program.parseAsync();

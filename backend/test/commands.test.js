@@ -23,7 +23,7 @@ describe('the command', { concurrency: 3 }, () => {
     writeFileSync(join(folder, 'bad.json'), '{"schools": []}');
     await assert.rejects(runCli(folder, ['import', 'bad.json']), {
       code: 1,
-      stderr: /3 faults[^]*children: is missing/,
+      stderr: /1 fault[^]*schools: is empty/,
     });
     await assert.rejects(runCli(folder, ['import', 'absent.json']), {
       code: 1,
@@ -70,6 +70,8 @@ describe('the command', { concurrency: 3 }, () => {
 
   it('demo keeps to a folder of its own, which serve and import refuse', async (t) => {
     const folder = folderFor(t);
+    writeFileSync(join(folder, 'school.json'), JSON.stringify(districtFile({ children: 1, perFamily: 1 })));
+    await runCli(folder, ['import', 'school.json']);
     const [demo, real] = [
       await startProcess(['demo'], { DATA_DIR: folder }),
       await startProcess(['serve'], { DATA_DIR: folder }),
@@ -82,7 +84,7 @@ describe('the command', { concurrency: 3 }, () => {
       stderr: /already in use/,
     });
     assert.deepEqual([await demo.stop('SIGINT'), await real.stop('SIGTERM')], [0, 0]);
-    assert.deepEqual(readdirSync(folder), ['demo', 'school-pickup.db']);
+    assert.deepEqual(readdirSync(folder), ['demo', 'school-pickup.db', 'school.json']);
 
     assert.match((await runCli(folder, ['list', TODAY, '--demo'])).stdout, /Maple Street/);
     for (const args of [['serve'], ['import', EXAMPLE_PATH]]) {

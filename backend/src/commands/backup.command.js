@@ -1,4 +1,5 @@
-import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { writeBackup } from '../db/backups.js';
 import { withDatabase } from '../db/database.js';
 import { OperatorError } from '../utils/OperatorError.js';
 
@@ -6,15 +7,8 @@ export const run = ({ dataDir }, path) =>
   withDatabase(dataDir, {}, (db) => {
     if (existsSync(path))
       throw new OperatorError(`${path} already exists. A backup never overwrites a file.`);
-    // Under another name until it is whole, so that a backup cut short is not taken for a good one.
-    const partial = `${path}.${process.pid}.partial`;
-    writeFileSync(partial, '', { flag: 'wx', mode: 0o600 });
-    try {
-      // One snapshot, while the server goes on writing. SQLite's backup API would restart at each write.
-      db.prepare('VACUUM INTO ?').run(partial);
-      renameSync(partial, path);
-    } finally {
-      rmSync(partial, { force: true });
-    }
+    // Finish the copy despite a stop signal, which would otherwise leave a partial file behind.
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+    writeBackup(db, path);
     console.log(`Backed up to ${path}`);
   });
