@@ -66,6 +66,7 @@ export function readSettings(env) {
     platformUrl: data.PLATFORM_URL,
     platformTimeoutMs: data.PLATFORM_TIMEOUT_MS,
     smtpUrl: data.SMTP_URL,
+    smtpNeedsTls: Boolean(data.SMTP_URL) && !isLoopback(new URL(data.SMTP_URL).hostname),
     mailFrom: data.MAIL_FROM,
     corsOrigins: data.CORS_ORIGINS,
     trustProxy: data.TRUST_PROXY,

@@ -1,6 +1,9 @@
 import { LANGUAGES } from '@school-pickup/core/wording/index';
 
-export const health = (_request, response) => response.json({ status: 'ok' });
+export const health = (platform) => async (_request, response) => {
+  await platform.checkHealth?.();
+  response.json({ status: 'ok' });
+};
 
 /** Hands one call to the platform, built in or remote, and sends its reply. */
 export const answerCall = (platform, name) => async (request, response) => {

@@ -21,12 +21,12 @@ export function apiRoutes({ platform, corsOrigins, log }) {
   router.use(requestLog(log), neverCached, compression());
   if (corsOrigins.length) router.use(cors({ origin: corsOrigins }));
 
-  router.get('/health', health);
+  router.get('/health', health(platform));
   for (const [name, { method, path }] of Object.entries(CALLS)) {
     router[method.toLowerCase()](
       path,
       name === 'signIn' ? [] : authenticate(platform),
-      readInput(name),
+      readInput(name, platform),
       guessLimits[name] ?? [],
       answerCall(platform, name),
     );

@@ -4,17 +4,20 @@ import { openDatabase } from '../db/database.js';
 import { createGroupCommit } from '../db/groupCommit.js';
 import { createSqliteStore } from '../db/store.js';
 import { writesNothing } from '../schemas/calls.schema.js';
+import { confirmationLetter } from './mailLetters.service.js';
 import { createMailer } from './mail.service.js';
 import { createSessions } from './session.service.js';
+import { createWriteCheck } from './writeCheck.service.js';
 
 /** Core's platform on the database in `dataDir`, with its own sign-in and email confirmations. */
-export function openBuiltInPlatform({ dataDir, bcryptCost, smtpUrl, mailFrom, now, log }) {
-  const db = openDatabase(dataDir, { create: true });
+export function openBuiltInPlatform(settings) {
+  const { dataDir, bcryptCost, now, log } = settings;
+  const db = openDatabase(dataDir);
   const write = createGroupCommit(db);
   // One snapshot per call, so that an import in another process is seen whole or not at all.
   const read = db.transaction((work) => work());
-  const sessions = createSessions({ db, write, now, bcryptCost });
-  const mailer = smtpUrl ? createMailer({ smtpUrl, mailFrom, log }) : null;
+  const mailer = createMailer(settings);
+  const sessions = createSessions({ db, write, now, bcryptCost, mailer });
   const toMail = [];
   const platform = createPlatform({
     store: createSqliteStore(db),
@@ -37,13 +40,14 @@ export function openBuiltInPlatform({ dataDir, bcryptCost, smtpUrl, mailFrom, no
         saved = toMail.splice(0);
       }
     });
-    if (saved.length) mailer.confirm(saved[0].email, saved, language);
+    if (saved.length) mailer.sendSoon(confirmationLetter(saved[0].email, saved, language));
     return reply;
   }
 
   return {
     authenticate: sessions.authenticate,
     call,
+    checkHealth: createWriteCheck({ db, write, now, log }),
     async close() {
       await mailer?.close();
       db.close();

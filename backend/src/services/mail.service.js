@@ -1,65 +1,77 @@
-import { schoolDay } from '@school-pickup/core/calendar/schoolDays';
-import { offeredOption } from '@school-pickup/core/platform/family';
-import { describePlan, describeRequest, inOneLine } from '@school-pickup/core/wording/describe';
-import { wordingFor } from '@school-pickup/core/wording/index';
+import { setTimeout as sleep } from 'node:timers/promises';
 import nodemailer from 'nodemailer';
+import { oneLine } from '../utils/plainText.js';
 
-const PATIENCE_MS = 10_000;
+export const MAIL_PATIENCE_MS = 10_000;
+const TRIES_IN_MEMORY = 6;
 
-// Subjects show on lock screens, so they name no child.
-const LETTERS = {
-  en: {
-    subject: 'School plan change confirmed',
-    opening: 'The school has saved the following.',
-    closing: "If this wasn't you, contact the school and change your password.",
-  },
-  es: {
-    subject: 'Cambio de plan escolar confirmado',
-    opening: 'La escuela guardó lo siguiente.',
-    closing: 'Si no fuiste tú, comunícate con la escuela y cambia tu contraseña.',
-  },
-};
+/** The wait after a letter's nth failure: half a minute, doubling up to half an hour. */
+export const retryDelay = (failures) => Math.min(30_000 * 2 ** (failures - 1), 30 * 60_000);
 
-function paragraph(wording, { child, school, result: { date, plan, request } }) {
-  const saved = request
-    ? describeRequest(wording, request)
-    : describePlan(wording, {
-        plan,
-        option: offeredOption(school, plan.optionId),
-        day: schoolDay(school, date),
-      });
-  return `${child.firstName}, ${school.name}\n${wording.date(date, 'full')}\n${inOneLine(saved)}`;
-}
+/** Whether the mail server has refused this letter for good, as for a mailbox that does not exist. */
+export const isRefusedForGood = (error) =>
+  error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command);
 
-/** Sends confirmations in the background. A failure is logged and goes no further. */
-export function createMailer({ smtpUrl, mailFrom, log }) {
+/** A log line that leaves out the server's own words, which can quote an address. */
+export const describeFailure = (error, willRetry) =>
+  `An email was not sent (${[error.code ?? error.name, error.responseCode].filter(Boolean).join(' ')}), and will ${willRetry ? '' : 'not '}be tried again.`;
+
+// Only a letter's own structure starts a line, so a note or a name cannot forge a paragraph.
+const textOf = (paragraphs) => paragraphs.map((lines) => [lines].flat().map(oneLine).join('\n')).join('\n\n');
+
+/**
+ * Sends plain-text mail and stores nothing; null without `smtpUrl`. A letter is `{to, subject, paragraphs}`,
+ * and a paragraph is a line or a list of lines.
+ */
+export function createMailer({ smtpUrl, smtpNeedsTls, mailFrom, log }) {
+  if (!smtpUrl) return null;
   const transport = nodemailer.createTransport({
     url: smtpUrl,
+    requireTLS: smtpNeedsTls,
     pool: true,
-    connectionTimeout: PATIENCE_MS,
-    greetingTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
+    connectionTimeout: MAIL_PATIENCE_MS,
+    greetingTimeout: MAIL_PATIENCE_MS,
+    socketTimeout: MAIL_PATIENCE_MS,
   });
   const sending = new Set();
+  let closed = false;
 
-  async function send(address, saved, language) {
-    const { subject, opening, closing } = LETTERS[language];
-    const text = [opening, ...saved.map((item) => paragraph(wordingFor(language), item)), closing].join(
-      '\n\n',
-    );
-    await transport.sendMail({ from: mailFrom, to: { name: '', address }, subject, text });
+  function send({ to, subject, paragraphs }) {
+    const delivery = transport
+      .sendMail({
+        from: mailFrom,
+        to: { name: '', address: to },
+        subject: oneLine(subject),
+        text: textOf(paragraphs),
+        headers: { 'Auto-Submitted': 'auto-generated' },
+      })
+      .finally(() => sending.delete(delivery));
+    sending.add(delivery);
+    return delivery;
+  }
+
+  async function keepTrying(letter) {
+    for (let tries = 1; !closed; tries++) {
+      try {
+        return await send(letter);
+      } catch (error) {
+        const willRetry = !closed && tries < TRIES_IN_MEMORY && !isRefusedForGood(error);
+        log(describeFailure(error, willRetry));
+        if (!willRetry) return;
+        await sleep(retryDelay(tries), undefined, { ref: false });
+      }
+    }
   }
 
   return {
-    confirm(address, saved, language) {
-      const delivery = send(address, saved, language)
-        .catch((error) => log(`A confirmation email was not sent (${error.code ?? error.name}).`))
-        .finally(() => sending.delete(delivery));
-      sending.add(delivery);
-    },
+    /** Tries once, and rejects unless the mail server takes the letter. */
+    send,
+    /** Sends in the background, with retries that end with the process. For letters that hold a secret. */
+    sendSoon: (letter) => void keepTrying(letter),
     async close() {
-      const giveUp = setTimeout(() => transport.close(), PATIENCE_MS);
-      await Promise.all(sending);
+      closed = true;
+      const giveUp = setTimeout(() => transport.close(), MAIL_PATIENCE_MS);
+      await Promise.allSettled(sending);
       clearTimeout(giveUp);
       transport.close();
     },

@@ -109,7 +109,10 @@ export default {
     range_invalid: 'Indica from y to como AAAA-MM-DD, con from primero.',
     range_too_long: 'Un intervalo puede abarcar como máximo {{max}} días.',
     too_many_items: 'Una llamada puede llevar como máximo {{max}} elementos.',
-    body_too_large: 'Una solicitud puede ocupar como máximo 2 MB.',
+    body_too_large: 'Es demasiado para enviarlo de una vez.',
+    too_many_changes:
+      'Esta cuenta envió demasiados cambios. Inténtalo más tarde o comunícate con la escuela.',
+    storage_unavailable: 'El servidor no puede guardar cambios en este momento.',
     not_found: 'No hay nada en esta dirección.',
     platform_unavailable: 'La plataforma de la escuela no responde. Inténtalo en un momento.',
     outcome_unknown:
