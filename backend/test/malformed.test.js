@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import { CALLS, LIMITS } from '@school-pickup/core/api/calls';
+import { CALLS } from '@school-pickup/core/api/calls';
 import fc from 'fast-check';
+import { bodyLimit } from '../src/middleware/readInput.js';
 import { inputPlace } from '../src/schemas/calls.schema.js';
 import { PARENT, validInputs } from './support/items.js';
 import { SERVERS } from './support/platforms.js';
@@ -81,10 +82,16 @@ for (const [serverName, start] of Object.entries(SERVERS)) {
         ]) {
           assertRefused(await send(name, { body: valid, headers }));
         }
-        assertRefused(await send(name, { body: `{"items":${'['.repeat(50_000)}${']'.repeat(50_000)}}` }));
-        const flood = JSON.stringify({ [Object.keys(validInputs()[name]).at(-1)]: Array(100_000).fill(0) });
+        assertRefused(
+          await send(name, {
+            body: `{"items":${'['.repeat(bodyLimit(name) / 4)}${']'.repeat(bodyLimit(name) / 4)}}`,
+          }),
+        );
+        const flood = JSON.stringify({
+          [Object.keys(validInputs()[name]).at(-1)]: Array(bodyLimit(name) / 4).fill(0),
+        });
         assert.equal((await send(name, { body: flood })).code, 'too_many_items');
-        assert.equal((await send(name, { body: valid.padEnd(LIMITS.bodyBytes + 1) })).code, 'body_too_large');
+        assert.equal((await send(name, { body: valid.padEnd(bodyLimit(name) + 1) })).code, 'body_too_large');
       });
 
       it(`${name}: junk in one field is never a 5xx`, () =>

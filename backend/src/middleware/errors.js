@@ -7,7 +7,11 @@ export function notFound() {
 
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
-  if (error.status === 413) return new Refusal(413, 'body_too_large');
+  if (error.status === 413) {
+    const refusal = new Refusal(413, 'body_too_large', { maxBytes: error.limit });
+    refusal.message += ` This call takes at most ${error.limit} bytes.`;
+    return refusal;
+  }
   // Express marks what is the client's fault: broken JSON, an unknown charset, a bad escape in the path.
   if (error.status >= 400 && error.status < 500) return new Refusal(error.status, 'request_invalid');
   return null;
@@ -23,6 +27,7 @@ export const answerErrors = (log) => (error, request, response, _next) => {
         : new Refusal(500, 'server_error');
   }
   if (response.headersSent) return request.socket.destroy();
+  if (refusal.retryAfter) response.set('Retry-After', String(refusal.retryAfter));
   // A file that failed to send may have left its own headers behind.
   response.removeHeader('Content-Encoding');
   response.status(refusal.status).type('json').set('Cache-Control', 'no-store').json(refusal);

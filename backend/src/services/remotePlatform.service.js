@@ -118,5 +118,10 @@ export function openRemotePlatform({ log, ...settings }) {
     });
   }
 
-  return { authenticate: (token) => ({ token }), call, close() {} };
+  return {
+    authenticate: (token) => ({ token }),
+    checkToken: (caller) => call('family', {}, caller),
+    call,
+    close() {},
+  };
 }
