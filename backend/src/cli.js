@@ -41,7 +41,7 @@ const program = new Command('school-pickup')
   .addHelpText(
     'after',
     '\nSettings come from the environment or ./.env: PORT (3000), HOST (127.0.0.1), DATA_DIR (./data),\n' +
-      'PLATFORM_URL, SMTP_URL and those in docs/backend.md.',
+      'PLATFORM_URL, PUBLIC_URL, SMTP_URL and those in docs/backend.md.',
   );
 
 program.command('demo').description('serve fictional schools, dated around today').action(action('demo'));
@@ -58,6 +58,12 @@ program
   .option('--school <id>', 'only this school')
   .addOption(demoOption())
   .action(action('list'));
+program
+  .command('invite [emails...]')
+  .description('email a set-password link to each account that has no password, or to those named')
+  .option('--print <file>', 'write letters to a new HTML file instead')
+  .addOption(demoOption())
+  .action(action('invite'));
 program
   .command('reset-password <email>')
   .description('give an account a new random password and end its sessions')

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
 import { createApp } from './app.js';
 import { openBuiltInPlatform } from './services/builtInPlatform.service.js';
+import { withGuessLimits } from './services/guessLimits.service.js';
 import { openRemotePlatform } from './services/remotePlatform.service.js';
 import { logToStdout } from './utils/log.js';
 
@@ -33,7 +34,8 @@ async function drain(server) {
  */
 export async function startServer(settings) {
   const options = { now: Date.now, log: logToStdout, ...settings };
-  const platform = options.platformUrl ? openRemotePlatform(options) : openBuiltInPlatform(options);
+  const openPlatform = options.platformUrl ? openRemotePlatform : openBuiltInPlatform;
+  const platform = withGuessLimits(openPlatform(options), options.now);
   const server = createServer(HTTP_OPTIONS, createApp({ ...options, platform }));
   try {
     await once(server.listen(options.port, options.host), 'listening');

@@ -14,19 +14,21 @@ const wholeNumber = (min, max) => {
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 };
 
-const platformUrl = z
-  .url({
-    protocol: /^https?$/,
-    error: 'must be an address like https://platform.example.org/api',
-    abort: true,
-  })
-  .transform((text) => new URL(text))
-  .refine(
-    (url) => url.protocol === 'https:' || isLoopback(url.hostname),
-    'must use https unless it is on this machine, because passwords pass through it',
-  )
-  .refine((url) => !url.username && !url.search && !url.hash, 'must have no user name, query or fragment')
-  .transform((url) => url.href);
+const secureAddress = (example) =>
+  z
+    .url({ protocol: /^https?$/, error: `must be an address like ${example}`, abort: true })
+    .transform((text) => new URL(text))
+    .refine(
+      (url) => url.protocol === 'https:' || isLoopback(url.hostname),
+      'must use https unless it is on this machine, because passwords pass through it',
+    )
+    .refine((url) => !url.username && !url.search && !url.hash, 'must have no user name, query or fragment');
+
+const platformUrl = secureAddress('https://platform.example.org/api').transform((url) => url.href);
+
+const publicUrl = secureAddress('https://pickup.example.org')
+  .refine((url) => url.pathname === '/', 'must have no path, because the app is served at the root')
+  .transform((url) => url.origin);
 
 const origins = z
   .string()
@@ -43,12 +45,13 @@ const Environment = z.object({
   WEB_DIR: z.string().default(BUILT_APP),
   PLATFORM_URL: platformUrl.optional(),
   PLATFORM_TIMEOUT_MS: wholeNumber(1, 120_000).default(10_000),
+  PUBLIC_URL: publicUrl.optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be an address like smtps://user:password@host' })
     .optional(),
   MAIL_FROM: z.string().default('School Pickup <no-reply@localhost>'),
   CORS_ORIGINS: origins.default([]),
-  TRUST_PROXY: wholeNumber(0, 9).default(0),
+  TRUST_PROXY: wholeNumber(0, 9).optional(),
   BCRYPT_COST: wholeNumber(4, 15).default(10),
 });
 
@@ -65,11 +68,13 @@ export function readSettings(env) {
     webDir: resolve(data.WEB_DIR),
     platformUrl: data.PLATFORM_URL,
     platformTimeoutMs: data.PLATFORM_TIMEOUT_MS,
+    publicUrl: data.PUBLIC_URL,
     smtpUrl: data.SMTP_URL,
     smtpNeedsTls: Boolean(data.SMTP_URL) && !isLoopback(new URL(data.SMTP_URL).hostname),
     mailFrom: data.MAIL_FROM,
     corsOrigins: data.CORS_ORIGINS,
-    trustProxy: data.TRUST_PROXY,
+    // By default only a proxy on this machine is believed about a client's address.
+    trustProxy: data.TRUST_PROXY ?? 'loopback',
     bcryptCost: data.BCRYPT_COST,
   };
 }

@@ -74,4 +74,25 @@ export const MIGRATIONS = [
     PRIMARY KEY (childId, date)
   ) STRICT, WITHOUT ROWID;
   `,
+  `
+  CREATE TABLE offices (
+    accountId TEXT NOT NULL REFERENCES accounts,
+    schoolId TEXT NOT NULL REFERENCES schools,
+    PRIMARY KEY (accountId, schoolId)
+  ) STRICT, WITHOUT ROWID;
+
+  -- A session lasts 90 days, so the latest expiry tells when its account last signed in.
+  ALTER TABLE accounts ADD COLUMN lastSignInAt INTEGER;
+  UPDATE accounts
+    SET lastSignInAt = (SELECT max(expiresAt) - 90 * 86400000 FROM sessions WHERE accountId = accounts.id);
+  ALTER TABLE sessions ADD COLUMN office INTEGER NOT NULL DEFAULT 0;
+
+  CREATE TABLE passwordLinks (
+    codeHash TEXT PRIMARY KEY,
+    accountId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    email TEXT NOT NULL,
+    expiresAt INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID;
+  CREATE INDEX passwordLinksByAccount ON passwordLinks (accountId);
+  `,
 ];

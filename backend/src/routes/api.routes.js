@@ -1,11 +1,10 @@
-import { CALLS } from '@school-pickup/core/api/calls';
+import { ALL_CALLS } from '@school-pickup/core/api/calls';
 import compression from 'compression';
 import cors from 'cors';
 import { Router } from 'express';
 import { answerCall, health } from '../controllers/api.controller.js';
 import { authenticate } from '../middleware/authenticate.js';
 import { notFound } from '../middleware/errors.js';
-import { createGuessLimits } from '../middleware/guessLimits.js';
 import { readInput } from '../middleware/readInput.js';
 import { requestLog } from '../middleware/requestLog.js';
 
@@ -16,18 +15,16 @@ function neverCached(_request, response, next) {
 
 export function apiRoutes({ platform, corsOrigins, log }) {
   const router = Router();
-  const guessLimits = createGuessLimits();
 
   router.use(requestLog(log), neverCached, compression());
   if (corsOrigins.length) router.use(cors({ origin: corsOrigins }));
 
   router.get('/health', health(platform));
-  for (const [name, { method, path }] of Object.entries(CALLS)) {
+  for (const [name, { method, path }] of Object.entries(ALL_CALLS)) {
     router[method.toLowerCase()](
       path,
-      name === 'signIn' ? [] : authenticate(platform),
+      authenticate(platform, name),
       readInput(name, platform),
-      guessLimits[name] ?? [],
       answerCall(platform, name),
     );
   }

@@ -1,4 +1,4 @@
-import { CALLS } from '@school-pickup/core/api/calls';
+import { ALL_CALLS } from '@school-pickup/core/api/calls';
 import { z } from 'zod';
 import {
   Child,
@@ -12,6 +12,7 @@ import {
   School,
   Screening,
 } from './records.schema.js';
+import { SESSION_SCHEMAS } from './session.schema.js';
 import { Preview, PreviewBody, Summary, SummaryQuery } from './summary.schema.js';
 import { DateText, Weekday } from './values.schema.js';
 
@@ -33,27 +34,7 @@ const RoutineEntry = z.object({
  * is given, requests are held only to that, and core's rules judge the rest with a more exact answer.
  */
 export const CALL_SCHEMAS = {
-  signIn: {
-    summary: 'Sign in',
-    input: z.object({ email: z.string().max(1000), password: z.string().max(1000) }),
-    reply: z.looseObject({
-      accountId: z.string().min(1),
-      token: z.string().min(1),
-      expiresAt: z.iso.datetime({ offset: true }),
-    }),
-    refusals: { 401: 'wrong_credentials', 403: 'no_parent_account', 429: 'too_many_attempts' },
-  },
-  signOut: { summary: 'End this session', input: Nothing, reply: Nothing },
-  changePassword: {
-    summary: "Change the password, and end the account's other sessions",
-    input: z.object({ currentPassword: z.string().max(1000), newPassword: z.string() }),
-    reply: Nothing,
-    refusals: {
-      403: 'wrong_password',
-      422: 'password_too_short, password_too_long',
-      429: 'too_many_attempts',
-    },
-  },
+  ...SESSION_SCHEMAS,
   family: {
     summary: "The account's children, their schools and the schools' options",
     input: Nothing,
@@ -157,9 +138,9 @@ export const CALL_SCHEMAS = {
 };
 
 /** The part of an Express request that holds a call's input. */
-export const inputPlace = (name) => ({ GET: 'query', DELETE: 'params' })[CALLS[name].method] ?? 'body';
+export const inputPlace = (name) => ({ GET: 'query', DELETE: 'params' })[ALL_CALLS[name].method] ?? 'body';
 
-export const writesNothing = (name) => CALLS[name].method === 'GET' || name === 'previewChanges';
+export const writesNothing = (name) => ALL_CALLS[name].method === 'GET' || name === 'previewChanges';
 
 /** The code for a platform's silence: a write may still have happened. */
 export const silenceCode = (name) =>

@@ -1,4 +1,4 @@
-import { CALLS, LIMITS } from '@school-pickup/core/api/calls';
+import { ALL_CALLS, LIMITS, isOfficeCall } from '@school-pickup/core/api/calls';
 import { z } from 'zod';
 import { CALL_SCHEMAS, inputPlace, silenceCode } from './calls.schema.js';
 import { Problem } from './records.schema.js';
@@ -30,11 +30,12 @@ function operation(name, json) {
   const { summary, reply, refusals } = CALL_SCHEMAS[name];
   const codes = {
     400: 'request_invalid',
-    401: 'session_expired',
+    ...(!ALL_CALLS[name].noToken && { 401: 'session_expired' }),
     ...(inputPlace(name) === 'body' && { 413: 'body_too_large' }),
-    ...(name !== 'submitChanges' && {
-      502: silenceCode(name),
-    }),
+    ...(name !== 'submitChanges' &&
+      !isOfficeCall(name) && {
+        502: silenceCode(name),
+      }),
     ...refusals,
   };
   const errors = Object.entries(codes).map(([status, description]) => [
@@ -44,7 +45,7 @@ function operation(name, json) {
   return {
     operationId: name,
     summary,
-    ...(name === 'signIn' && { security: [] }),
+    ...(ALL_CALLS[name].noToken && { security: [] }),
     ...inputOf(name, json),
     responses: { 200: { description: 'OK', content: json(reply) }, ...Object.fromEntries(errors) },
   };
@@ -55,7 +56,7 @@ export function openApiDocument() {
   const json = (schema) => ({ 'application/json': { schema: describe(schema, schemas) } });
   const health = { operationId: 'health', summary: 'Whether the backend is up', security: [] };
   const paths = { '/health': { get: { ...health, responses: { 200: { description: 'OK' } } } } };
-  for (const [name, { method, path }] of Object.entries(CALLS)) {
+  for (const [name, { method, path }] of Object.entries(ALL_CALLS)) {
     (paths[path.replace(':id', '{id}')] ??= {})[method.toLowerCase()] = operation(name, json);
   }
   return {
@@ -64,7 +65,7 @@ export function openApiDocument() {
       title: 'School Pickup API',
       version: '1',
       description:
-        'What the app calls, and what a platform behind PLATFORM_URL has to answer. ' +
+        'What the app calls, and, but for /office, what a platform behind PLATFORM_URL has to answer. ' +
         `Limits: ${LIMITS.itemsPerCall} items a call, ${LIMITS.bodyBytes} bytes a body, ${LIMITS.daysPerRange} days a range.`,
     },
     servers: [{ url: '/api' }],

@@ -6,6 +6,8 @@ import { createSqliteStore } from '../db/store.js';
 import { writesNothing } from '../schemas/calls.schema.js';
 import { confirmationLetter } from './mailLetters.service.js';
 import { createMailer } from './mail.service.js';
+import { passwordChecksAtOnce } from './password.service.js';
+import { createPasswordLinks } from './passwordLink.service.js';
 import { createSessions } from './session.service.js';
 import { createWriteCheck } from './writeCheck.service.js';
 
@@ -17,7 +19,9 @@ export function openBuiltInPlatform(settings) {
   // One snapshot per call, so that an import in another process is seen whole or not at all.
   const read = db.transaction((work) => work());
   const mailer = createMailer(settings);
-  const sessions = createSessions({ db, write, now, bcryptCost, mailer });
+  const sessions = createSessions({ db, write, now, bcryptCost });
+  const passwordLinks = createPasswordLinks({ ...settings, db, write, mailer });
+  const accountCalls = { ...sessions.calls, ...passwordLinks.calls };
   const toMail = [];
   const platform = createPlatform({
     store: createSqliteStore(db),
@@ -30,7 +34,7 @@ export function openBuiltInPlatform(settings) {
   });
 
   async function call(name, input, { session, language }) {
-    if (sessions.calls[name]) return sessions.calls[name](input, session);
+    if (accountCalls[name]) return accountCalls[name](input, session);
     let saved;
     const reply = await (writesNothing(name) ? read : write)(() => {
       try {
@@ -47,8 +51,12 @@ export function openBuiltInPlatform(settings) {
   return {
     authenticate: sessions.authenticate,
     call,
+    hasOffice: true,
+    passwordVersion: sessions.passwordVersion,
+    passwordChecksAtOnce: passwordChecksAtOnce(bcryptCost),
     checkHealth: createWriteCheck({ db, write, now, log }),
     async close() {
+      await passwordLinks.close();
       await mailer?.close();
       db.close();
     },

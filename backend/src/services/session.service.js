@@ -1,17 +1,18 @@
-import { createHash, createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
 import { Refusal } from '@school-pickup/core/api/Refusal';
 import { checkNewPassword, normalEmail } from '@school-pickup/core/rules/password';
 import jwt from 'jsonwebtoken';
 import { createAccountTable } from '../db/accounts.js';
 import { keepMeta } from '../db/database.js';
+import { digest } from '../utils/digest.js';
 import { decoyHash, hashPassword, passwordMatches } from './password.service.js';
 
 const SESSION_SECONDS = 90 * 86_400;
 
-// Only this digest is stored, so a copy of the database is not enough to make a token.
-const digest = (sessionId) => createHash('sha256').update(sessionId).digest('base64url');
-
-/** Sign-in for the built-in platform. A token is a signed JWT that names a row in `sessions`. */
+/**
+ * Sign-in for the built-in platform. A token is a signed JWT that names a row in `sessions`. The row holds
+ * only a digest of that name, so a copy of the database is not enough to make a token.
+ */
 export function createSessions({ db, write, now, bcryptCost }) {
   const accounts = createAccountTable(db);
   const secret = createSecretKey(keepMeta(db, 'signingSecret', randomBytes(32).toString('hex')), 'hex');
@@ -31,22 +32,26 @@ export function createSessions({ db, write, now, bcryptCost }) {
     }
   }
 
-  function open({ id: accountId }) {
+  function open({ id: accountId }, office) {
     const claims = { jti: randomUUID(), iat: seconds(), exp: seconds() + SESSION_SECONDS };
     const expiresAt = claims.exp * 1000;
-    accounts.addSession({ idHash: digest(claims.jti), accountId, expiresAt }, now());
+    accounts.addSession({ idHash: digest(claims.jti), accountId, expiresAt, office: Number(office) }, now());
     return { accountId, token: jwt.sign(claims, secret), expiresAt: new Date(expiresAt).toISOString() };
   }
 
-  async function signIn({ email, password }) {
-    const checkedHash = accounts.byEmail(normalEmail(email))?.passwordHash ?? decoyHash(bcryptCost);
+  // An account that has not set a password yet has an empty hash, and is treated like an unknown one.
+  const hashOf = (email) => accounts.byEmail(normalEmail(email))?.passwordHash || decoyHash(bcryptCost);
+
+  async function signIn({ email, password }, office) {
+    const checkedHash = hashOf(email);
     if (!(await passwordMatches(password, checkedHash))) throw new Refusal(401, 'wrong_credentials');
     return write(() => {
       // A reset or an import may have landed while the password was being checked.
       const account = accounts.byEmail(normalEmail(email));
-      if (account.passwordHash !== checkedHash) throw new Refusal(401, 'wrong_credentials');
-      if (account.role !== 'parent') throw new Refusal(403, 'no_parent_account');
-      return open(account);
+      if (account?.passwordHash !== checkedHash) throw new Refusal(401, 'wrong_credentials');
+      if (office && !account.isOffice) throw new Refusal(403, 'no_office_account');
+      if (!office && !account.isParent) throw new Refusal(403, 'no_parent_account');
+      return open(account, office);
     });
   }
 
@@ -58,7 +63,7 @@ export function createSessions({ db, write, now, bcryptCost }) {
   async function changePassword({ currentPassword, newPassword }, { accountId, idHash }) {
     const known = await passwordMatches(currentPassword, accounts.byId(accountId).passwordHash);
     if (!known) throw new Refusal(403, 'wrong_password');
-    const problem = checkNewPassword(newPassword);
+    const problem = checkNewPassword(newPassword, currentPassword);
     if (problem) throw Refusal.of(422, problem);
     const passwordHash = await hashPassword(newPassword, bcryptCost);
     await write(() => {
@@ -71,6 +76,14 @@ export function createSessions({ db, write, now, bcryptCost }) {
   return {
     authenticate: (token) => liveSession(digest(claimsOf(token).jti)),
     liveSession,
-    calls: { signIn, signOut, changePassword },
+    /** Changes whenever the password for `email` does. */
+    passwordVersion: (email) => digest(hashOf(email)),
+    calls: {
+      signIn: (input) => signIn(input, false),
+      officeSignIn: (input) => signIn(input, true),
+      signOut,
+      officeSignOut: signOut,
+      changePassword,
+    },
   };
 }

@@ -36,6 +36,8 @@ function attempts({ send, neighbour, keys, requestId }) {
     submitScreening: refused('404 child_unknown'),
     changePassword: refused('403 wrong_password', { ...validInputs().changePassword, email: PARENT }),
     signIn: refused('401 wrong_credentials', { email: PARENT, password: 'example-parent-3' }),
+    forgotPassword: refused('409 email_unavailable'),
+    resetPassword: refused('403 link_invalid', { ...validInputs().resetPassword, email: PARENT }),
     async previewChanges(name) {
       const { data } = await ask(name);
       assert.deepEqual(data, (await ask(name, { items: [dismissal({ childId: 'nobody' })] })).data);

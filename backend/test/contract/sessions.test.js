@@ -6,7 +6,7 @@ import { onEveryPlatform } from '../support/platforms.js';
 const PASSWORD = 'example-parent-1';
 
 async function assertEveryCallRefuses(send, token) {
-  for (const name of Object.keys(CALLS).filter((call) => call !== 'signIn')) {
+  for (const name of Object.keys(CALLS).filter((call) => !CALLS[call].noToken)) {
     assert.equal(refusalOf(await send(name, validInputs()[name], token)), '401 session_expired', name);
   }
 }
@@ -62,6 +62,7 @@ onEveryPlatform("a new password ends that account's other sessions", async ({ se
   assert.equal(refusalOf(await change('not-the-password', 'a new password')), '403 wrong_password');
   assert.equal(refusalOf(await change(PASSWORD, 'short')), '422 password_too_short');
   assert.equal(refusalOf(await change(PASSWORD, 'ñ'.repeat(37))), '422 password_too_long');
+  assert.equal(refusalOf(await change(PASSWORD, PASSWORD)), '422 password_unchanged');
   assert.ok((await watch('family')).children);
 
   const longest = 'x'.repeat(72);

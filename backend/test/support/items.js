@@ -38,6 +38,8 @@ export const validInputs = () => ({
   signIn: { email: PARENT, password: 'example-parent-1' },
   signOut: undefined,
   changePassword: { currentPassword: 'example-parent-1', newPassword: 'example-parent-1' },
+  forgotPassword: { email: PARENT },
+  resetPassword: { code: 'abcd-efgh-jkmn-pqrs-tuvw', newPassword: 'a new password' },
   family: undefined,
   plans: { from: TODAY, to: TOMORROW },
   submitChanges: {

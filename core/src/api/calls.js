@@ -1,8 +1,10 @@
-/** Every call of the HTTP API, under `/api`. A platform has a method of the same name for each. */
+/** The parents' calls of the HTTP API, under `/api`. A platform has a method of the same name for each. */
 export const CALLS = {
-  signIn: { method: 'POST', path: '/session' },
+  signIn: { method: 'POST', path: '/session', noToken: true },
   signOut: { method: 'DELETE', path: '/session' },
   changePassword: { method: 'POST', path: '/session/password' },
+  forgotPassword: { method: 'POST', path: '/session/forgot', noToken: true },
+  resetPassword: { method: 'POST', path: '/session/reset', noToken: true },
   family: { method: 'GET', path: '/family' },
   plans: { method: 'GET', path: '/plans' },
   submitChanges: { method: 'POST', path: '/changes' },
@@ -20,6 +22,16 @@ export const CALLS = {
   savePreferences: { method: 'PUT', path: '/preferences' },
 };
 
+/** The office's calls. They take only the office's token, and only the built-in platform answers them. */
+export const OFFICE_CALLS = {
+  officeSignIn: { method: 'POST', path: '/office/session', noToken: true },
+  officeSignOut: { method: 'DELETE', path: '/office/session' },
+};
+
+export const ALL_CALLS = { ...CALLS, ...OFFICE_CALLS };
+
+export const isOfficeCall = (name) => Object.hasOwn(OFFICE_CALLS, name);
+
 export const LIMITS = {
   itemsPerCall: 500,
   bodyBytes: 2 * 1024 * 1024,
@@ -31,7 +43,7 @@ export const LIMITS = {
 
 /** The axios request for one call. */
 export function requestFor(name, input) {
-  const { method, path } = CALLS[name];
+  const { method, path } = ALL_CALLS[name];
   if (path.endsWith(':id')) return { method, url: path.replace(':id', () => encodeURIComponent(input.id)) };
   return { method, url: path, [method === 'GET' ? 'params' : 'data']: input };
 }

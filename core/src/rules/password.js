@@ -4,9 +4,16 @@ const MAX_BYTES = 72;
 
 export const normalEmail = (email) => email.trim().toLowerCase();
 
-export function checkNewPassword(password) {
+export const isWholeEmail = (email) => /^[^@\s]+@[^@\s]+$/.test(email.trim());
+
+/** A set-password code without the case, spaces and dashes that typing it from a letter brings. */
+export const normalCode = (code) => code.toLowerCase().replace(/[^a-z0-9]/g, '');
+
+/** `currentPassword` is given when a password is being changed. */
+export function checkNewPassword(password, currentPassword) {
   if ([...password].length < MIN_LENGTH) return { code: 'password_too_short', min: MIN_LENGTH };
   if (new TextEncoder().encode(password).length > MAX_BYTES)
     return { code: 'password_too_long', max: MAX_BYTES };
+  if (password === currentPassword) return { code: 'password_unchanged' };
   return null;
 }

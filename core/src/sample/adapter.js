@@ -26,6 +26,13 @@ function createSessions(accounts, newId, now) {
       sessions.set(token, { accountId: account.id, expiresAt });
       return { accountId: account.id, token, expiresAt: new Date(expiresAt).toISOString() };
     },
+    // The sample sends no email, so it has no links.
+    forgotPassword() {
+      throw new Refusal(409, 'email_unavailable');
+    },
+    resetPassword() {
+      throw new Refusal(403, 'link_invalid');
+    },
     signOut(_accountId, _input, token) {
       sessions.delete(token);
       return {};
@@ -34,7 +41,7 @@ function createSessions(accounts, newId, now) {
       requireText(currentPassword, newPassword);
       const account = accounts.find(({ id }) => id === accountId);
       if (account.password !== currentPassword) throw new Refusal(403, 'wrong_password');
-      const problem = checkNewPassword(newPassword);
+      const problem = checkNewPassword(newPassword, currentPassword);
       if (problem) throw Refusal.of(422, problem);
       account.password = newPassword;
       for (const [other, session] of sessions) {
@@ -74,7 +81,7 @@ export function createSampleAdapter(file, { newId, now = Date.now, emailAvailabl
 
   function answer(config) {
     const { name, input } = route(config);
-    if (name === 'signIn') return sessions.signIn(input);
+    if (CALLS[name].noToken) return sessions[name](input);
     const token = config.headers.Authorization?.replace('Bearer ', '');
     return (sessions[name] ?? platform[name])(sessions.accountOf(token), input, token);
   }

@@ -102,8 +102,18 @@ export default {
     wrong_password: 'Esa no es tu contraseña actual.',
     password_too_short: 'Usa al menos {{min}} caracteres.',
     password_too_long: 'Usa como máximo {{max}} caracteres; las letras con acento cuentan doble.',
+    password_unchanged: 'Esta es tu contraseña actual. Elige una distinta.',
+    link_invalid: 'Este enlace o código no sirve. Puede estar mal escrito, usado o vencido.',
+    no_office_account: 'No hay una cuenta de oficina con estos datos.',
+    office_unavailable: 'La lista está en la plataforma de salidas de tu escuela. Ábrela allí.',
+    public_url_missing:
+      'Los enlaces necesitan la dirección que abren las familias. Define PUBLIC_URL en el servidor.',
+    email_not_sent: 'El servidor de correo no aceptó el mensaje. Reintenta o imprime una carta.',
     session_expired: 'Tu sesión terminó. Inicia sesión de nuevo.',
     too_many_attempts: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
+    too_many_attempts_one: 'Demasiados intentos. Inténtalo de nuevo en 1 minuto.',
+    too_many_attempts_other: 'Demasiados intentos. Inténtalo de nuevo en {{minutes}} minutos.',
+    server_busy: 'Muchas personas están iniciando sesión. Inténtalo de nuevo en unos segundos.',
 
     request_invalid: 'La solicitud no es válida.',
     range_invalid: 'Indica from y to como AAAA-MM-DD, con from primero.',
