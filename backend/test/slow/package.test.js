@@ -87,3 +87,13 @@ test('npm installs it from the tarball', REAL_INSTALLS, async (t) => {
 test('npm installs the last commit from a git URL', REAL_INSTALLS, (t) =>
   assertInstalls(folderFor(t), `git+${pathToFileURL(ROOT)}`),
 );
+
+test('a global install from a git URL names the way that works', REAL_INSTALLS, async (t) => {
+  const folder = folderFor(t);
+  const install = (source) => run(folder, 'npm', 'install', '--global', '--prefix', folder, source);
+  const { stderr } = await install(`git+${pathToFileURL(ROOT)}`).then(assert.fail, (error) => error);
+  const [, gitUrl, tarball] = /Run: npm pack "(.+)" && npm install --global (\S+)/.exec(stderr);
+  await run(folder, 'npm', 'pack', gitUrl);
+  await install(tarball);
+  await assertDemoWorks(join(folder, 'bin/school-pickup'), folder);
+});
