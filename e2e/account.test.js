@@ -69,15 +69,10 @@ test('Settings works in the sample family, which stores and sends nothing', asyn
   context.on('request', (request) => request.url().includes('/api') && calls.push(request.url()));
   await button(page, 'Try sample family').click();
   await openSettings(page);
-  for (const [entry, name] of [
-    [/^Reminders/, /^Remind me/],
-    ['Email confirmations', /^Email me/],
-  ]) {
-    await button(page, entry).click();
-    await toggle(page, name).click();
-    await isOn(page, 'switch', name);
-    await button(page, 'Back').click();
-  }
+  await button(page, 'Email confirmations').click();
+  await toggle(page, /^Email me/).click();
+  await isOn(page, 'switch', /^Email me/);
+  await button(page, 'Back').click();
   await button(page, 'Avatars').click();
   await radio(page, 'Panda').first().click();
   await button(page, 'Back').click();

@@ -39,13 +39,13 @@ test('with one value of every record damaged, only the cached plans are lost', a
 });
 
 test('settings with impossible values fall back to the defaults', async (t) => {
-  const { page } = await openApp(t, { path: '/parent/settings/reminders' });
-  await radio(page, '60 min').click();
+  const { page } = await openApp(t, { path: '/parent/settings/language' });
+  await radio(page, 'English').click();
   const data = { language: 'xx', rolloverTime: 17, leadMinutes: 'soon', remindersEnabled: true };
   await overwrite(page, /^pickup\/settings/, JSON.stringify({ format: 1, data }));
   await page.goto('/parent/settings');
   await sees(page, 'Today moves on at 5:00 PM');
-  await sees(page, '30 min before changes close');
+  await sees(page, 'Same as the device');
 });
 
 test("when the session's record is lost, drafts wait for their account and the plans go", async (t) => {
@@ -64,14 +64,14 @@ test("when the session's record is lost, drafts wait for their account and the p
 
 test('a full store gives up the plans first, and then shows that a save failed', async (t) => {
   const { page } = await openWithSavedWork(t);
-  await openSettings(page, /^Reminders/);
+  await openSettings(page, 'Avatars');
   await fillStorage(page);
-  await radio(page, '60 min').click();
+  await radio(page, 'Panda').first().click();
   assert.ok(!(await storedNames(page)).includes('plans'));
   assert.equal(await text(page, FAILED_SAVE).count(), 0);
 
   await fillStorage(page);
-  await radio(page, '120 min').click();
+  await radio(page, 'Panda').last().click();
   await sees(page, FAILED_SAVE);
 
   await page.goto('/');

@@ -15,8 +15,6 @@ export default {
       openSettings: 'Open system settings',
       leaveOff: 'Leave reminders off',
       caveat: 'Reminders depend on loaded plans and on your notification settings. They can arrive late.',
-      browser:
-        "A browser can't deliver reminders. These choices are kept here, but not shared with your phone.",
       sample: 'The sample family sends no notifications.',
     },
     emails: {
@@ -42,8 +40,6 @@ export default {
       leaveOff: 'Dejarlos desactivados',
       caveat:
         'Los recordatorios dependen de los planes cargados y de tus ajustes de notificaciones. Pueden llegar tarde.',
-      browser:
-        'Un navegador no puede enviar recordatorios. Tus opciones se guardan aquí, pero no pasan a tu teléfono.',
       sample: 'La familia de ejemplo no envía notificaciones.',
     },
     emails: {

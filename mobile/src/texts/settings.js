@@ -37,7 +37,6 @@ export default {
       choose: 'Children shown in widgets',
       explanation: 'Widgets show saved plans, which may be out of date. Open the app to refresh them.',
       none: 'No child is chosen, so widgets show no plans.',
-      browser: 'A browser has no widgets. This choice is kept here, but not shared with your phone.',
       sample: 'The sample family never appears in your widgets.',
     },
   },
@@ -80,7 +79,6 @@ export default {
       explanation:
         'Los widgets muestran planes guardados, que pueden estar desactualizados. Abre la app para actualizarlos.',
       none: 'No elegiste a nadie, así que los widgets no muestran planes.',
-      browser: 'Un navegador no tiene widgets. Tu elección se guarda aquí, pero no pasa a tu teléfono.',
       sample: 'La familia de ejemplo nunca aparece en tus widgets.',
     },
   },

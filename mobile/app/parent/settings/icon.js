@@ -1,12 +1,12 @@
+import { PhoneSettingScreen } from '@/components/settings/Gates';
 import { IconChoice } from '@/components/settings/IconChoice';
-import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { useText } from '@/hooks/useText';
 
 export default function AppIcon() {
   const { t } = useText();
   return (
-    <SettingsScreen title={t('appIcon.title')}>
+    <PhoneSettingScreen title={t('appIcon.title')}>
       <IconChoice />
-    </SettingsScreen>
+    </PhoneSettingScreen>
   );
 }

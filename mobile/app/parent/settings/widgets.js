@@ -1,17 +1,16 @@
 import { FamilyGate } from '@/components/plans/FamilyGate';
-import { PhoneOnlyNote } from '@/components/settings/Gates';
-import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { PhoneSettingScreen, SampleNote } from '@/components/settings/Gates';
 import { WidgetChildren } from '@/components/settings/WidgetChildren';
 import { useText } from '@/hooks/useText';
 
 export default function Widgets() {
   const { t } = useText();
   return (
-    <SettingsScreen title={t('widgetChildren.title')}>
-      <PhoneOnlyNote browser={t('widgetChildren.browser')} sample={t('widgetChildren.sample')} />
+    <PhoneSettingScreen title={t('widgetChildren.title')}>
+      <SampleNote message={t('widgetChildren.sample')} />
       <FamilyGate>
         <WidgetChildren />
       </FamilyGate>
-    </SettingsScreen>
+    </PhoneSettingScreen>
   );
 }

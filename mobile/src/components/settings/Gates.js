@@ -1,17 +1,24 @@
+import { Redirect } from 'expo-router';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { WriteNotice } from '@/components/plans/WriteNotice';
 import { Banner } from '@/components/ui';
 import { selectReadOnly } from '@/store/selectors';
+import { SettingsScreen } from './SettingsScreen';
 
 /** For a setting that the platform keeps, which an expired session cannot reach. */
 export function SessionGate({ children }) {
   return useSelector(selectReadOnly) ? <WriteNotice /> : children;
 }
 
-/** For a choice that takes effect only for a real family on a phone: says why it does not here. */
-export function PhoneOnlyNote({ browser, sample }) {
-  const isSample = useSelector((state) => state.session.isSample);
-  const message = isSample ? sample : Platform.OS === 'web' && browser;
-  return message ? <Banner message={message} /> : null;
+/** A browser has no reminders, widgets or second icon. */
+export const HAS_PHONE_SETTINGS = Platform.OS !== 'web';
+
+/** The screen of a setting that only a phone has. In a browser, its address leads to Settings. */
+export const PhoneSettingScreen = (props) =>
+  HAS_PHONE_SETTINGS ? <SettingsScreen {...props} /> : <Redirect href="/parent/settings" />;
+
+/** For a choice that takes effect only for a real family: says so in the sample. */
+export function SampleNote({ message }) {
+  return useSelector((state) => state.session.isSample) ? <Banner message={message} /> : null;
 }

@@ -4,6 +4,7 @@ import { Card, ListRow, Section } from '@/components/ui';
 import { useReminderSwitch } from '@/hooks/useReminderSwitch';
 import { useSettings } from '@/hooks/useSettings';
 import { useText } from '@/hooks/useText';
+import { HAS_PHONE_SETTINGS } from './Gates';
 import { SignOutRows } from './SignOutRows';
 
 const Group = ({ children, ...heading }) => (
@@ -28,7 +29,7 @@ export function SettingsMenu() {
   return (
     <>
       <Group title={t('settings.groups.alerts')}>
-        <RemindersEntry minutes={leadMinutes} />
+        {HAS_PHONE_SETTINGS && <RemindersEntry minutes={leadMinutes} />}
         <Entry to="email" icon="mail-outline" title={t('emails.title')} />
       </Group>
       <Group title={t('settings.groups.display')}>
@@ -45,8 +46,12 @@ export function SettingsMenu() {
           subtitle={t(`language.${language ?? 'device'}`)}
         />
         <Entry to="avatars" icon="happy-outline" title={t('avatars.title')} />
-        <Entry to="icon" icon="color-palette-outline" title={t('appIcon.title')} />
-        <Entry to="widgets" icon="grid-outline" title={t('widgetChildren.title')} />
+        {HAS_PHONE_SETTINGS && (
+          <>
+            <Entry to="icon" icon="color-palette-outline" title={t('appIcon.title')} />
+            <Entry to="widgets" icon="grid-outline" title={t('widgetChildren.title')} />
+          </>
+        )}
       </Group>
       <Group title={t('settings.groups.help')}>
         <Entry to="help" icon="help-circle-outline" title={t('help.title')} />
