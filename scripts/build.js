@@ -40,7 +40,11 @@ if (!(upToDate && process.argv.includes('--if-changed'))) {
   });
   const page = join(outDir, 'index.html');
   const fonts = await writeWebFonts(outDir);
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${fonts}</head>`));
+  const build = `<meta name="build" content="${hash.slice(0, 16)}">`;
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${build}${fonts}</head>`));
+  // Workbox is slow to load, so a start that has nothing to build does without it.
+  const { writeServiceWorker } = await import('./lib/serviceWorker.js');
+  await writeServiceWorker(outDir);
   await Promise.all(
     filesIn(outDir)
       .filter((path) => /\.(js|html|css)$/.test(path))

@@ -1,4 +1,4 @@
-// Redraws mobile/assets/icons.
+// Redraws the phones' icons in mobile/assets/icons, and the installed browser app's in mobile/public/icons.
 import { join } from 'node:path';
 import { launchChromium } from '../e2e/support/chromium.js';
 import { ROOT } from './lib/run.js';
@@ -45,12 +45,22 @@ const ICONS = {
   favicon: [48, tile(original, 22)],
 };
 
+const BROWSER_ICONS = {
+  192: [192, tile(original, 22)],
+  512: [512, tile(original, 22)],
+  // A launcher may cut a maskable icon down to a circle of 80% of its width.
+  maskable: [512, tile(`<g transform="translate(10 10) scale(.8)">${original}</g>`)],
+  'apple-touch': [180, tile(original)],
+};
+
 const browser = await launchChromium();
-for (const [name, [size, art]] of Object.entries(ICONS)) {
-  const page = await browser.newPage({ viewport: { width: size, height: size } });
-  await page.setContent(
-    `<body style="margin:0"><svg style="display:block" viewBox="0 0 100 100">${art}</svg>`,
-  );
-  await page.screenshot({ path: join(ROOT, `mobile/assets/icons/${name}.png`), omitBackground: true });
+for (const [folder, icons] of Object.entries({ assets: ICONS, public: BROWSER_ICONS })) {
+  for (const [name, [size, art]] of Object.entries(icons)) {
+    const page = await browser.newPage({ viewport: { width: size, height: size } });
+    await page.setContent(
+      `<body style="margin:0"><svg style="display:block" viewBox="0 0 100 100">${art}</svg>`,
+    );
+    await page.screenshot({ path: join(ROOT, `mobile/${folder}/icons/${name}.png`), omitBackground: true });
+  }
 }
 await browser.close();

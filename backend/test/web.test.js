@@ -5,7 +5,7 @@ import { after, before, test } from 'node:test';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { startBackend, tempDir } from './support/backend.js';
 
-const FILES = { 'index.html': '<p>The app</p>', '_expo/app-1a2b.js': 'start()' };
+const FILES = { 'index.html': '<p>The app</p>', '_expo/app-1a2b.js': 'start()', 'sw.js': 'save()' };
 const folder = tempDir();
 // npx and version managers install under dot folders.
 const webDir = join(folder, '.npm', 'dist');
@@ -35,6 +35,12 @@ test("every screen's address gets the page, which is never cached blindly", asyn
     assert.deepEqual([body, header('Cache-Control')], [FILES['index.html'], 'no-cache']);
     assert.match(header('Content-Type'), /^text\/html/);
   }
+});
+
+test('the service worker is never cached blindly, so an upgrade is noticed', async () => {
+  const { body, header } = await get('/sw.js');
+  assert.deepEqual([body, header('Cache-Control')], ['save()', 'no-cache']);
+  assert.match(header('Content-Type'), /javascript/);
 });
 
 test('hashed files are immutable and come precompressed', async () => {

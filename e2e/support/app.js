@@ -16,7 +16,7 @@ after(async () => (await launching)?.close());
  * with the server's unless `deviceNow` is given. With `email: null` nobody signs in.
  */
 export async function openApp(t, options = {}) {
-  const { now = NOW, deviceNow = now, email = PARENT, path, ...rest } = options;
+  const { now = NOW, deviceNow = now, email = PARENT, path, serviceWorkers = 'block', ...rest } = options;
   const { width = 390, locale = 'en-US', timezoneId = 'America/New_York', ...backendOptions } = rest;
   const backend = await startBackend({ now, ...backendOptions });
   const browser = await (launching ??= launchChromium());
@@ -25,6 +25,8 @@ export async function openApp(t, options = {}) {
     viewport: { width, height: 844 },
     locale,
     timezoneId,
+    // A worker would answer requests before a test's routes see them.
+    serviceWorkers,
   });
   context.setDefaultTimeout(15_000);
   await context.clock.install({ time: new Date(deviceNow) });

@@ -11,6 +11,8 @@ export const securityHeaders = () =>
       directives: {
         defaultSrc: [NONE],
         scriptSrc: [SELF],
+        workerSrc: [SELF],
+        manifestSrc: [SELF],
         // react-native-web and expo-font write style elements at run time, and take no nonce.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'data:'],

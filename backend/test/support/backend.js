@@ -73,6 +73,8 @@ export async function startBackend({
   // No connection is kept, so that none outlives a restart.
   const send = apiClient({ baseURL: `${server.url}/api`, headers: { Connection: 'close' } });
   const passwordOf = (email) => file.accounts.find((account) => account.email === email)?.password;
+  let stopping;
+  const stop = () => (stopping ??= server.close());
   return {
     url: server.url,
     dataDir,
@@ -80,13 +82,15 @@ export async function startBackend({
     importFile,
     send,
     signIn: (email, password = passwordOf(email)) => signInWith(send, email, password),
+    stop,
     async restart() {
-      await server.close();
+      await stop();
       server = await startServer({ ...settings, port: server.port });
+      stopping = null;
     },
     cli: async (...args) => (await runCli(dataDir, args)).stdout,
     async close() {
-      await server.close();
+      await stop();
       rmSync(dataDir, { recursive: true });
     },
   };

@@ -1,0 +1,2 @@
+/** A phone's app is upgraded by its store. */
+export function upgrade() {}
