@@ -1,4 +1,6 @@
 // Look-ups in the reply of `GET /family`: `{children, schools, options}`.
+import { groupBy, unique } from './lists.js';
+import { foldText } from './rules/text.js';
 
 export const findChild = (family, childId) => family.children.find((child) => child.id === childId);
 
@@ -12,6 +14,27 @@ export const findOption = (family, schoolId, optionId) =>
   family.options.find((option) => option.id === optionId && option.schoolId === schoolId);
 
 /** Names one child's one date. The date has a fixed length, so no child id can collide. */
-export const slotId = ({ childId, date }) => `${date}/${childId}`;
+export const dayId = ({ childId, date }) => `${date}/${childId}`;
 
 export const STALE_AFTER_MS = 30 * 60_000;
+
+export const fullName = ({ firstName, lastName }) => (lastName ? `${firstName} ${lastName}` : firstName);
+
+/** Gives each child the `name` to show: the first name, and for children who share one, what tells them apart. */
+export function withNames(family) {
+  const noting = (factOf) => (child) =>
+    factOf(child) ? `${child.firstName} (${factOf(child)})` : child.firstName;
+  const ways = [
+    (child) => child.firstName,
+    fullName,
+    noting((child) => schoolOf(family, child)?.name),
+    ...['homeroom', 'grade', 'id'].map((fact) => noting((child) => child[fact])),
+  ];
+  const namesakes = groupBy(family.children, ({ firstName }) => foldText(firstName));
+  function nameOf(child) {
+    const same = namesakes.get(foldText(child.firstName));
+    const tellsApart = (way) => unique(same.map(way).map(foldText)).length === same.length;
+    return (ways.find(tellsApart) ?? ways.at(-1))(child);
+  }
+  return { ...family, children: family.children.map((child) => ({ ...child, name: nameOf(child) })) };
+}

@@ -1,6 +1,7 @@
 import { instantAt } from './calendar/clock.js';
 import { datesFrom } from './calendar/dates.js';
-import { familyToday, schoolDay } from './calendar/schoolDays.js';
+import { hoursOn } from './calendar/hours.js';
+import { familyToday } from './calendar/schoolDays.js';
 import { groupBy } from './lists.js';
 import { closingText } from './summary/days.js';
 
@@ -14,20 +15,25 @@ const DAYS_AHEAD = 366;
 /** Each school's deadline on `date`, with the children whose plans for that day are loaded. */
 function deadlinesOn(date, { family, planAt, leadMinutes }) {
   return family.schools.flatMap((school) => {
-    const day = schoolDay(school, date);
-    if (!day.open || !day.cutoffTime) return [];
+    const hours = hoursOn(school, date);
+    if (!hours.open || !hours.cutoffTime) return [];
     const children = family.children.filter(
       ({ id, schoolId }) => schoolId === school.id && planAt({ childId: id, date }),
     );
     if (!children.length) return [];
-    return { school, day, children, fireAt: instantAt(school, date, day.cutoffTime) - leadMinutes * 60_000 };
+    return {
+      school,
+      hours,
+      children,
+      fireAt: instantAt(school, date, hours.cutoffTime) - leadMinutes * 60_000,
+    };
   });
 }
 
 // It gives the closing time, because phones deliver late, and no plan, which could be outdated by then.
 const detailLine = ({ wording, timezone }, deadline) =>
   wording.t('reminder.detail', {
-    names: wording.list(deadline.children.map(({ firstName }) => firstName)),
+    names: wording.list(deadline.children.map(({ name }) => name)),
     deadline: closingText({ wording, timezone, now: deadline.fireAt }, deadline),
   });
 

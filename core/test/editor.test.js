@@ -8,7 +8,7 @@ import { optionSections, searchOptions } from '../src/editor/optionList.js';
 import { matchOutcomes } from '../src/rules/outcome.js';
 import { describeItem, describePlan, inOneLine } from '../src/wording/describe.js';
 import { wordingFor } from '../src/wording/index.js';
-import { describeIssue } from '../src/wording/issues.js';
+import { describeFormError } from '../src/wording/formErrors.js';
 import { fixture, openSchool } from './support/school.js';
 
 const wording = wordingFor('en');
@@ -16,9 +16,9 @@ const [TUESDAY, WEDNESDAY, THURSDAY] = ['2027-03-09', '2027-03-10', '2027-03-11'
 const { family, context, choose, formFor, review } = openSchool();
 const filling = { ...context, wording, presets: [] };
 
-const sentences = (form) => review(form).issues.map((issue) => describeIssue(wording, issue));
+const sentences = (form) => review(form).errors.map((error) => describeFormError(wording, error));
 const brief = (form) =>
-  review(form).rows.map(({ item }) =>
+  review(form).changes.map(({ item }) =>
     [item.childId, item.date.slice(8), item.optionId, item.earlyTime, item.carNumber, item.note]
       .filter(Boolean)
       .join(' '),
@@ -36,7 +36,7 @@ test('a date that does not fit is named, and dropping it keeps it for a child wh
   assert.deepEqual(sentences(form), [
     'Ana, Wednesday, March 10: The time must be before dismissal at 2:00 PM.',
   ]);
-  form = leaveOut(form, review(form).issues[0].slots);
+  form = leaveOut(form, review(form).errors[0].days);
   assert.deepEqual(brief(form), ['c1 09 o2 14:30', 'c3 09 o1 14:30', 'c3 10 o1 14:30']);
 });
 
@@ -75,7 +75,7 @@ test('a note is kept across modes and never cut', () => {
 test('with no hours only the form of a time is checked, and an unreadable zone is closed', () => {
   const verdict = (school, earlyTime) => {
     const form = school.choose(formFor(['c1'], ['2027-03-12']), 'c1', 'o2', { earlyTime });
-    return school.review(form).issues[0]?.problem.code;
+    return school.review(form).errors[0]?.problem.code;
   };
   const noHours = mapleWith({ startTime: undefined, dismissalTime: undefined });
   assert.equal(verdict(noHours, '6 PM'), undefined);
@@ -96,7 +96,7 @@ test('the cutoff is never later than dismissal', () => {
 });
 
 test('Today moves on after rollover, never before the last dismissal, and skips closed days', () => {
-  const shown = (now, rollover) => shownDate(family.schools, Date.parse(now), rollover);
+  const shown = (now, rollover) => shownDate(family, Date.parse(now), rollover);
   assert.equal(shown('2027-03-09T22:59:00Z'), TUESDAY);
   assert.equal(shown('2027-03-09T23:00:00Z'), WEDNESDAY);
   assert.equal(shown('2027-03-09T21:29:00Z', '12:00'), TUESDAY);
@@ -117,7 +117,7 @@ test('a preset fills what fits, and flags the rest', () => {
   });
   assert.deepEqual(brief(form), ['c1 11 o2 007', 'c3 11']);
   assert.deepEqual(
-    skipped.map(({ issue }) => issue.problem.code),
+    skipped.map(({ error }) => error.problem.code),
     ['time_after_latest', 'option_other_school'],
   );
 });
@@ -132,7 +132,7 @@ test('a preset applied before any child or date is chosen waits, unless its opti
   const { form } = apply({ optionId: 'o2', earlyTime: '13:30' });
   assert.deepEqual(brief({ ...form, childIds: ['c2', 'c3'], dates: [TUESDAY] }), ['c2 09 o2 13:30', 'c3 09']);
   const altered = apply({ optionId: 'o2', optionVersion: 'older' });
-  assert.deepEqual([altered.form.choices, altered.skipped[0].issue.problem.code], [{}, 'option_changed']);
+  assert.deepEqual([altered.form.choices, altered.skipped[0].error.problem.code], [{}, 'option_changed']);
 });
 
 test('a link never guesses which school its option is from', () => {
@@ -140,7 +140,7 @@ test('a link never guesses which school its option is from', () => {
   assert.deepEqual(brief(link({ child: 'c3' }).form), ['c3 09 o1']);
   assert.deepEqual(brief(link({ child: ['c1', 'c3'] }).form), ['c1 09', 'c3 09']);
   assert.deepEqual(brief(link({ child: ['c1', 'c3'], school: 'maple' }).form), ['c1 09 o1', 'c3 09']);
-  assert.deepEqual(link({ child: 'c4', date: '2027-02-30', kind: 'x', extra: '1' }).faults, [
+  assert.deepEqual(link({ child: 'c4', date: '2027-02-30', kind: 'x', extra: '1' }).problems, [
     'link_child',
     'link_date',
     'link_kind',
@@ -171,8 +171,8 @@ test('options are searched loosely and listed once, recent first', () => {
 });
 
 test('what is unknown or cleared is said', () => {
-  const day = { open: true, dismissalTime: '15:00' };
-  const title = (plan) => describePlan(wording, { plan, day }).title;
+  const hours = { open: true, dismissalTime: '15:00' };
+  const title = (plan) => describePlan(wording, { plan, hours }).title;
   assert.deepEqual([undefined, { optionId: null }, { optionId: 'gone' }].map(title), [
     'Plan not loaded yet',
     'No plan on file',
@@ -181,7 +181,7 @@ test('what is unknown or cleared is said', () => {
   const change = {
     item: { kind: 'dismissal', optionId: 'o1' },
     option: family.options[0],
-    day,
+    hours,
     before: { earlyTime: '14:30', carNumber: '7' },
   };
   assert.equal(

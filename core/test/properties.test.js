@@ -11,7 +11,7 @@ import { matchOutcomes } from '../src/rules/outcome.js';
 import { allowedRange, checkEarlyTime } from '../src/rules/timeOfDay.js';
 import { readTypedTime } from '../src/rules/typedTime.js';
 import { wordingFor } from '../src/wording/index.js';
-import { describeIssue } from '../src/wording/issues.js';
+import { describeFormError } from '../src/wording/formErrors.js';
 import { openSchool } from './support/school.js';
 
 const check = (numRuns, ...property) => fc.assert(fc.property(...property), { seed: 2027, numRuns });
@@ -20,7 +20,7 @@ const timeBetween = (min, max) =>
   fc.integer({ min: min * 60, max: max * 60 - 1 }).map((m) => toTime(Math.floor(m / 60), m % 60));
 const anyTime = timeBetween(0, 24);
 const anyWording = fc.tuple(fc.constantFrom('en', 'es'), fc.boolean()).map((form) => wordingFor(...form));
-const anyDay = fc.record({
+const anyHours = fc.record({
   startTime: timeBetween(6, 10),
   dismissalTime: timeBetween(11, 22),
   latestEarlyTime: fc.option(timeBetween(10, 22)),
@@ -28,22 +28,23 @@ const anyDay = fc.record({
 const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[0-9:. apmh]{0,8}$/));
 
 test('a formatted time reads back as itself, in both languages and clock forms, whatever the hours', () => {
-  check(3000, anyTime, anyWording, fc.oneof(anyDay, fc.constant({})), (time, wording, day) => {
-    assert.equal(readTypedTime(timeText(wording, time, [{ day }]), [day]).value, time);
-    if (wording.hour12) assert.equal(readTypedTime(wording.time(time), [day]).value, time);
+  check(3000, anyTime, anyWording, fc.oneof(anyHours, fc.constant({})), (time, wording, hours) => {
+    assert.equal(readTypedTime(timeText(wording, time, [{ hours }]), [hours]).value, time);
+    if (wording.hour12) assert.equal(readTypedTime(wording.time(time), [hours]).value, time);
   });
 });
 
 test('the range that is shown is exactly the times that are accepted', () => {
-  const anySlot = fc.record({
-    day: anyDay.map((day) => ({ ...day, date: 'today' })),
+  const anyDay = fc.record({
+    school: fc.constant({}),
+    hours: anyHours.map((hours) => ({ ...hours, date: 'today' })),
     clock: fc.record({ date: fc.constantFrom('today', 'before'), time: timeBetween(5, 14) }),
   });
-  check(3000, anyTime, fc.array(anySlot, { minLength: 1, maxLength: 3 }), (time, slots) => {
-    const { from, to } = allowedRange(slots, { early: true });
+  check(3000, anyTime, fc.array(anyDay, { minLength: 1, maxLength: 3 }), (time, days) => {
+    const { from, to } = allowedRange(days, { early: true });
     assert.equal(
       time >= from && time <= to,
-      slots.every(({ day, clock }) => !checkEarlyTime(time, day, clock)),
+      days.every((day) => !checkEarlyTime(time, day)),
     );
   });
 });
@@ -53,11 +54,11 @@ test('no text throws, and every problem has a sentence of its own', () => {
     3000,
     fc.constantFrom('earlyTime', 'arriveTime', 'carNumber', 'note'),
     anyText,
-    anyDay,
+    anyHours,
     anyWording,
-    (field, text, day, wording) => {
-      for (const issue of readTypedField(field, text, [{ day }], 'required').issues) {
-        assert.notEqual(describeIssue(wording, issue), wording.problem({ code: 'refused' }));
+    (field, text, hours, wording) => {
+      for (const error of readTypedField(field, text, [{ hours }], 'required').errors) {
+        assert.notEqual(describeFormError(wording, error), wording.problem({ code: 'refused' }));
       }
     },
   );
@@ -119,19 +120,19 @@ test('the editor and the platform agree on every change', () => {
   check(600, change, ({ now, target: [childId, optionId], date, earlyTime, carNumber }) => {
     const { family, choose, formFor, review, submit } = openSchool(now);
     const typed = { earlyTime: earlyTime && wordingFor('en').time(earlyTime), carNumber };
-    const { rows, issues } = review(choose(formFor([childId], [date]), childId, optionId, typed));
+    const { changes, errors } = review(choose(formFor([childId], [date]), childId, optionId, typed));
     const option = family.options.find(
-      ({ id, schoolId }) => id === optionId && schoolId === rows[0].school.id,
+      ({ id, schoolId }) => id === optionId && schoolId === changes[0].school.id,
     );
     const raw = {
       ...(option.supportsEarlyTime && { earlyTime }),
       ...(option.supportsCarNumber && { carNumber }),
     };
     const [result] = submit([{ childId, date, kind: 'dismissal', optionId, ...raw }]);
-    assert.equal(result.code, issues[0]?.problem.code);
-    if (!issues.length)
+    assert.equal(result.code, errors[0]?.problem.code);
+    if (!errors.length)
       assert.equal(
-        matchOutcomes([{ ...rows[0].item, key: result.key }], { results: [result] })[0].status,
+        matchOutcomes([{ ...changes[0].item, key: result.key }], { results: [result] })[0].status,
         'confirmed',
       );
     seen.add(result.code);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { withNames } from '../src/family.js';
 import { LEAD_MINUTES, MOST_REMINDERS, upcomingReminders } from '../src/reminders.js';
 import { wordingFor } from '../src/wording/index.js';
 import { exampleParent } from './support/examplePlatform.js';
@@ -7,8 +8,8 @@ import { exampleParent } from './support/examplePlatform.js';
 /** The example family's reminders at 10:00 on Tuesday 9 March 2027 in New York. */
 function remindersFor({ time = '2027-03-09T15:00Z', edit, ...choices } = {}) {
   return upcomingReminders({
-    family: exampleParent({ edit }).family(),
-    planAt: (slot) => slot,
+    family: withNames(exampleParent({ edit }).family()),
+    planAt: (day) => day,
     now: Date.parse(time),
     leadMinutes: 30,
     privateText: true,
@@ -51,7 +52,7 @@ test('a reminder whose moment has come is left out, though changes are still ope
 });
 
 test('only days with loaded plans have one', () => {
-  const planAt = (slot) => (slot.date === '2027-03-12' ? slot : undefined);
+  const planAt = (day) => (day.date === '2027-03-12' ? day : undefined);
   assert.deepEqual(moments(remindersFor({ planAt })), ['03-12T18:30']);
 });
 

@@ -11,7 +11,7 @@ test("a school's or parent's words stay text, whatever they look like", () => {
 });
 
 test('a text is filled afresh each time, and a missing value leaves its blank', () => {
-  assert.equal(t('plan.car', { number: 'AB12' }), 'Car AB12');
-  assert.equal(t('plan.car', { number: 0 }), 'Car 0');
-  assert.equal(t('plan.car', {}), 'Car {{number}}');
+  assert.equal(t('field.carNumber.shown', { value: 'AB12' }), 'Car AB12');
+  assert.equal(t('field.carNumber.shown', { value: 0 }), 'Car 0');
+  assert.equal(t('field.carNumber.shown', {}), 'Car {{value}}');
 });

@@ -35,40 +35,68 @@ function schoolReader(db) {
   };
 }
 
+/** `(child, ...values)`: the child's records at its present school that meet a further `condition`. */
+function ofChild(records, condition = '') {
+  const select = records.all(`childId = ? AND schoolId = ? ${condition}`);
+  return (child, ...values) => select(child.id, child.schoolId, ...values);
+}
+
+function accountReader(db) {
+  const select = db.prepare(
+    'SELECT id, email, name, language, emailConfirmations, emailNotices FROM accounts WHERE id = ?',
+  );
+  const childIds = db.prepare('SELECT childId FROM access WHERE accountId = ? ORDER BY position').pluck();
+  const officeSchoolIds = db.prepare('SELECT schoolId FROM offices WHERE accountId = ?').pluck();
+  return (id) => {
+    const row = select.get(id);
+    return (
+      row && {
+        ...row,
+        emailConfirmations: row.emailConfirmations === 1,
+        emailNotices: row.emailNotices === 1,
+        childIds: childIds.all(id),
+        officeSchoolIds: officeSchoolIds.all(id),
+      }
+    );
+  };
+}
+
 /** The store that core's platform runs on (see its `memoryStore.js`), in SQLite. */
 export function createSqliteStore(db) {
-  const routines = recordsIn(db, 'routines', ['childId', 'weekday', 'fromDate']);
-  const changes = recordsIn(db, 'changes', ['childId', 'date']);
-  const requests = recordsIn(db, 'requests', ['id', 'childId', 'date']);
-  const outcomes = recordsIn(db, 'outcomes', ['accountId', 'key']);
-  const screenings = recordsIn(db, 'screenings', ['childId', 'date']);
-  const account = db.prepare('SELECT id, email, emailConfirmations FROM accounts WHERE id = ?');
-  const childIds = db.prepare('SELECT childId FROM access WHERE accountId = ? ORDER BY position').pluck();
-  const setEmailConfirmations = db.prepare('UPDATE accounts SET emailConfirmations = ? WHERE id = ?');
-  const onDate = 'childId = ? AND date = ?';
-  const inRange = 'childId = ? AND date BETWEEN ? AND ?';
+  const routines = recordsIn(db, 'routines', ['childId', 'schoolId', 'weekday', 'fromDate']);
+  const days = recordsIn(db, 'days', ['childId', 'schoolId', 'date']);
+  const requests = recordsIn(db, 'requests', ['id', 'childId', 'schoolId', 'date']);
+  const screenings = recordsIn(db, 'screenings', ['childId', 'schoolId', 'date']);
+  const history = recordsIn(db, 'history', ['childId', 'schoolId']);
+  const outcomes = recordsIn(db, 'outcomes', ['accountId', 'key', 'savedAt']);
+  const putPreferences = db.prepare(
+    'UPDATE accounts SET emailConfirmations = ?, emailNotices = ? WHERE id = ?',
+  );
+  const rosterRevision = db.prepare("SELECT value FROM meta WHERE name = 'rosterRevision'").pluck();
+  const lastWrite = db.prepare('SELECT max(id) FROM history WHERE childId = ?').pluck();
+  const inRange = 'AND date BETWEEN ? AND ?';
 
   return {
     transaction: db.transaction((work) => work()).immediate,
-    account(id) {
-      const row = account.get(id);
-      return row && { ...row, emailConfirmations: row.emailConfirmations === 1, childIds: childIds.all(id) };
-    },
-    setEmailConfirmations: (id, wanted) => setEmailConfirmations.run(Number(wanted), id),
-    child: recordsIn(db, 'children', ['id']).one('id = ?'),
+    revision: (childIds) => [rosterRevision.get(), ...childIds.map((id) => lastWrite.get(id))],
+    account: accountReader(db),
+    putPreferences: ({ id, emailConfirmations, emailNotices }) =>
+      putPreferences.run(Number(emailConfirmations), Number(emailNotices), id),
+    child: recordsIn(db, 'children', ['id']).one('id = ? AND enrolled'),
     school: schoolReader(db),
-    routines: routines.all('childId = ?'),
+    routines: ofChild(routines),
     putRoutine: routines.put,
-    changes: changes.all(inRange),
-    putChange: changes.put,
-    deleteChange: changes.remove(onDate),
-    requests: requests.all(inRange),
+    days: ofChild(days, inRange),
+    putDay: days.put,
+    requests: ofChild(requests, inRange),
     request: requests.one('id = ?'),
     putRequest: requests.put,
     deleteRequest: requests.remove('id = ?'),
-    outcome: outcomes.one('accountId = ? AND key = ?'),
-    putOutcome: (accountId, key, result) => outcomes.put(result, { accountId, key }),
-    screening: screenings.one(onDate),
+    screenings: ofChild(screenings, inRange),
     putScreening: screenings.put,
+    history: ofChild(history, 'ORDER BY id DESC LIMIT ?'),
+    addHistory: history.put,
+    outcome: outcomes.one('accountId = ? AND key = ?'),
+    putOutcome: (keys, result) => outcomes.put(result, keys),
   };
 }

@@ -1,4 +1,5 @@
 import { ALL_CALLS } from '@school-pickup/core/api/calls';
+import { PLAN_FIELDS } from '@school-pickup/core/rules/fields';
 import { z } from 'zod';
 import {
   Child,
@@ -11,6 +12,7 @@ import {
   SavedRequest,
   School,
   Screening,
+  shapeOf,
 } from './records.schema.js';
 import { SESSION_SCHEMAS } from './session.schema.js';
 import { Preview, PreviewBody, Summary, SummaryQuery } from './summary.schema.js';
@@ -19,7 +21,17 @@ import { DateText, Weekday } from './values.schema.js';
 const Nothing = z.object({});
 const listOf = (name, schema) => z.looseObject({ [name]: z.array(schema) });
 const text = z.string().nullish();
-const PlanValues = z.object({ optionId: text, earlyTime: text, carNumber: text, note: text });
+const PlanValues = z.object(shapeOf(['optionId', ...PLAN_FIELDS], () => text));
+const Family = z.looseObject({
+  children: z.array(Child),
+  schools: z.array(School),
+  options: z.array(Option),
+});
+const Plans = z.looseObject({
+  plans: z.array(Plan),
+  onClosedDays: z.array(Plan).optional().describe('What was saved for days that have since closed.'),
+});
+const serverTime = z.iso.datetime({ offset: true });
 const SEEN = 'The routine as the parent saw it. If it has changed since, nothing is saved.';
 const RoutineEntry = z.object({
   childId: z.string(),
@@ -35,21 +47,32 @@ const RoutineEntry = z.object({
  */
 export const CALL_SCHEMAS = {
   ...SESSION_SCHEMAS,
+  snapshot: {
+    summary: "All of a family's data in one reply, or only the time when `revision` is current",
+    input: z.object({ from: DateText, to: DateText, revision: z.string().optional() }),
+    accepts: z.object({ from: text, to: text, revision: text }),
+    reply: z.looseObject({
+      revision: z.string(),
+      serverTime,
+      ...Plans.extend({
+        family: Family,
+        requests: z.array(SavedRequest),
+        routines: z.array(Routine),
+        screenings: z.array(Screening.pick({ childId: true, date: true, status: true })),
+      }).partial().shape,
+    }),
+    refusals: { 400: 'request_invalid, range_invalid, range_too_long' },
+  },
   family: {
     summary: "The account's children, their schools and the schools' options",
     input: Nothing,
-    reply: z.looseObject({
-      children: z.array(Child),
-      schools: z.array(School),
-      options: z.array(Option),
-      serverTime: z.iso.datetime({ offset: true }),
-    }),
+    reply: Family.extend({ serverTime }),
   },
   plans: {
     summary: 'A plan for each child and school day in a range',
     input: z.object({ from: DateText, to: DateText }),
     accepts: z.object({ from: text, to: text }),
-    reply: listOf('plans', Plan),
+    reply: Plans,
     refusals: { 400: 'request_invalid, range_invalid, range_too_long' },
   },
   submitChanges: {
@@ -128,10 +151,10 @@ export const CALL_SCHEMAS = {
     reply: Screening,
     refusals: { 404: 'child_unknown', 409: 'screening_disabled, screening_outdated', 422: 'answers_missing' },
   },
-  preferences: { summary: 'Whether email confirmations are on', input: Nothing, reply: Preferences },
+  preferences: { summary: 'Which emails the account gets', input: Nothing, reply: Preferences },
   savePreferences: {
-    summary: 'Turn email confirmations on or off',
-    input: z.object({ emailConfirmations: z.boolean() }),
+    summary: "Turn confirmations, or notices of others' changes, on or off",
+    input: z.object({ emailConfirmations: z.boolean(), emailNotices: z.boolean() }).partial(),
     reply: Preferences,
     refusals: { 409: 'email_unavailable' },
   },

@@ -1,20 +1,46 @@
 // What the API sends. A relay holds a platform's replies to these, and passes on any further fields.
 import { LIMITS } from '@school-pickup/core/api/calls';
-import { CHANGE_KINDS } from '@school-pickup/core/rules/item';
+import {
+  FIELDS,
+  FIELD_NAMES,
+  OPTION_FLAGS,
+  PLAN_FIELDS,
+  isTimeField,
+} from '@school-pickup/core/rules/fields';
+import { ITEM_KINDS, REQUEST_KINDS } from '@school-pickup/core/rules/item';
 import { OPTION_KINDS } from '@school-pickup/core/rules/option';
-import { NOTE_LIMIT } from '@school-pickup/core/rules/text';
 import { z } from 'zod';
 import { DateText, HOURS, TimeText, Weekday } from './values.schema.js';
 
 const record = (id, shape, description) => z.looseObject(shape).meta({ id, description });
 const text = z.string().nullish();
 const flag = z.boolean().nullish();
-const slot = { childId: z.string().max(200), date: DateText };
+const day = { childId: z.string().max(200), date: DateText };
+const texts = z.array(z.string());
+const weekdayHours = z.record(z.string(), z.looseObject(HOURS)).nullish();
+
+export const shapeOf = (names, schemaOf) => Object.fromEntries(names.map((name) => [name, schemaOf(name)]));
+
+const savedField = (field) => (isTimeField(field) ? TimeText.nullish() : text);
+const sentField = (field) =>
+  text.describe(
+    `For ${Object.keys(FIELDS[field].kinds).join(', ')}${isTimeField(field) ? ', as HH:mm' : ''}.`,
+  );
+
 const planValues = {
   optionId: z.string().nullable(),
-  earlyTime: TimeText.nullish(),
-  carNumber: text,
-  note: text,
+  optionLabel: text.describe("The option's label when this was saved."),
+  ...shapeOf(PLAN_FIELDS, savedField),
+};
+const SavedValues = record('PlanValues', planValues);
+
+const alerts = z
+  .array(record('Alert', { code: z.string(), requestId: text }, 'Something saved that no longer fits.'))
+  .nullish();
+
+const author = {
+  changedBy: record('Author', { who: z.enum(['you', 'parent', 'office']), name: text }).nullish(),
+  changedAt: z.iso.datetime({ offset: true }).nullish(),
 };
 
 export const Problem = record(
@@ -28,6 +54,10 @@ export const Child = record('Child', {
   schoolId: z.string(),
   firstName: z.string(),
   lastName: text,
+  grade: text,
+  homeroom: text,
+  firstDay: DateText.nullish(),
+  lastDay: DateText.nullish(),
 });
 
 export const School = record(
@@ -44,8 +74,22 @@ export const School = record(
     lastDay: DateText.nullish(),
     allowsRestoreUsual: flag,
     healthScreeningEnabled: flag,
-    weekdayHours: z.record(z.string(), z.looseObject(HOURS)).nullish(),
-    specialDays: z.array(z.looseObject({ date: DateText, label: text, closed: flag, ...HOURS })).nullish(),
+    weekdayHours,
+    gradeHours: z.array(z.looseObject({ grades: texts, ...HOURS, weekdayHours })).nullish(),
+    specialDays: z
+      .array(
+        z.looseObject({
+          date: DateText,
+          endDate: DateText.nullish(),
+          label: text,
+          closed: flag,
+          grades: texts.nullish(),
+          cancelledOptions: texts.nullish(),
+          follows: Weekday.nullish(),
+          ...HOURS,
+        }),
+      )
+      .nullish(),
   },
   "`weekdayHours` overrides the school's hours, and `specialDays` overrides both.",
 );
@@ -58,32 +102,41 @@ export const Option = record(
     label: z.string(),
     kind: z.enum(OPTION_KINDS),
     hint: text,
-    supportsEarlyTime: flag,
-    supportsCarNumber: flag,
-    requiresEarlyTime: flag,
-    requiresCarNumber: flag,
-    requiresNote: flag,
+    ...shapeOf(OPTION_FLAGS, () => flag),
     weekdays: z.array(Weekday).nullish(),
+    grades: texts.nullish(),
+    time: TimeText.nullish(),
     cutoffTime: TimeText.nullish(),
+    noticeDays: z.int().min(0).max(LIMITS.daysPerRange).nullish(),
+    version: text.describe('Opaque. It differs once the school alters what a parent sees of the option.'),
   },
   'Identified by `schoolId` and `id` together.',
 );
 
 export const Plan = record(
   'DayPlan',
-  { ...slot, ...planValues, isUsual: z.boolean(), version: text },
-  '`optionId` is null when no plan is on file. `version` is opaque, and differs whenever the plan does; without it, two parents can overwrite each other.',
+  {
+    ...day,
+    ...planValues,
+    isUsual: z.boolean(),
+    version: text,
+    usual: SavedValues.nullish(),
+    was: SavedValues.nullish(),
+    alerts,
+    ...author,
+  },
+  '`optionId` is null when no plan is on file. `version` is opaque, and is new after every write to the day; without it, two parents can overwrite each other. `usual` is what the routine gives on this date, and `was` the old routine on the first day of a new one.',
 );
 
 export const SavedRequest = record('SavedRequest', {
   id: z.string(),
-  ...slot,
-  kind: z.enum(['late', 'leaveReturn']),
-  arriveTime: TimeText.nullish(),
-  reason: text,
-  leaveTime: TimeText.nullish(),
-  returnTime: TimeText.nullish(),
-  note: text,
+  ...day,
+  kind: z.enum(REQUEST_KINDS),
+  ...shapeOf(
+    FIELD_NAMES.filter((field) => REQUEST_KINDS.some((kind) => FIELDS[field].kinds[kind])),
+    savedField,
+  ),
+  ...author,
 });
 
 export const Routine = record('Routine', {
@@ -91,10 +144,12 @@ export const Routine = record('Routine', {
   weekday: Weekday,
   ...planValues,
   confirmed: z.boolean(),
+  alerts,
+  ...author,
 });
 
 export const Screening = record('Screening', {
-  ...slot,
+  ...day,
   questions: z.array(z.looseObject({ id: z.string(), text: z.string() })),
   answers: z.record(z.string(), z.boolean()),
   status: z.enum(['pending', 'cleared', 'notCleared']),
@@ -102,26 +157,20 @@ export const Screening = record('Screening', {
 
 export const Preferences = record('Preferences', {
   emailConfirmations: z.boolean(),
+  emailNotices: flag,
   emailAvailable: z.boolean(),
 });
 
 export const Item = z
   .object({
     key: z.string().describe(`Up to ${LIMITS.keyLength} printable ASCII characters, with no space or comma.`),
-    ...slot,
-    kind: z.enum(CHANGE_KINDS),
-    baseVersion: text.describe('The `version` of the plan that the parent saw.'),
-    optionId: text.describe('For `dismissal`.'),
-    optionVersion: text.describe(
-      'A fingerprint of the option as the parent saw it. A platform may ignore it.',
-    ),
-    earlyTime: text.describe('For `dismissal`, as HH:mm.'),
-    carNumber: text.describe('For `dismissal`: 1 to 10 ASCII letters and digits, saved in upper case.'),
-    arriveTime: text.describe('For `late`, as HH:mm.'),
-    reason: text.describe('For `late`.'),
-    leaveTime: text.describe('For `leaveReturn`, as HH:mm.'),
-    returnTime: text.describe('For `leaveReturn`, as HH:mm.'),
-    note: text.describe(`Up to ${NOTE_LIMIT} characters.`),
+    ...day,
+    kind: z.enum(ITEM_KINDS),
+    baseVersion: text.describe("The `version` of the day's plan that the parent saw, whatever the kind."),
+    requestId: text.describe('For remove.'),
+    optionId: text.describe('For dismissal.'),
+    optionVersion: text.describe('The `version` of the option that the parent saw.'),
+    ...shapeOf(FIELD_NAMES, sentField),
   })
   .meta({ id: 'Item', description: 'One change for one child on one date.' });
 
@@ -134,9 +183,10 @@ export const Result = record(
     status: z.enum(['confirmed', 'failed', 'unknown']),
     plan: Plan.nullish(),
     request: SavedRequest.nullish(),
+    requests: z.array(SavedRequest).nullish(),
     code: text,
     reason: text,
     details: z.looseObject({}).nullish(),
   },
-  'Confirmed: with the saved `plan` or `request`. Failed: with `code`, `reason` and perhaps the `plan` that stands.',
+  'Confirmed: with the saved `plan` or `request`. Failed: with `code` and `reason`. `plan` and `requests` are the day as it then stood.',
 );

@@ -1,6 +1,6 @@
 // What a schema cannot see in a school file: repeats, references and hours that contradict each other.
 import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
-import { schoolDay, weekdayHours } from '@school-pickup/core/calendar/schoolDays';
+import { hoursOn, weekdayHours } from '@school-pickup/core/calendar/hours';
 import { offeredOption } from '@school-pickup/core/platform/family';
 import { checkRoutine } from '@school-pickup/core/rules/routine';
 import { wordingFor } from '@school-pickup/core/wording/index';
@@ -59,13 +59,14 @@ function* schoolFaults(school, path) {
     ]),
     ...(school.specialDays ?? []).map(({ date }, index) => [
       [...path, 'specialDays', index],
-      schoolDay(school, date),
+      hoursOn(school, date),
     ]),
   ];
   for (const [place, day] of hours) if (hoursProblem(day)) yield fault(place, hoursProblem(day));
 }
 
-function* routineFaults(routine, school, path) {
+function* routineFaults(child, school, path) {
+  const routine = child.routine ?? [];
   yield* repeatedField(routine, path, 'weekday');
   for (const [index, entry] of routine.entries()) {
     const option = offeredOption(school, entry.optionId);
@@ -76,7 +77,7 @@ function* routineFaults(routine, school, path) {
       );
       continue;
     }
-    for (const problem of checkRoutine(entry, school, option).problems) {
+    for (const problem of checkRoutine(entry, option, { child, school }).problems) {
       yield fault([...path, index, problem.field], wordingFor('en', false).problem(problem));
     }
   }
@@ -110,7 +111,7 @@ export function* crossCheck(file, { parsed }) {
   for (const [index, child] of children.entries()) {
     if (!child) continue;
     const school = schoolsById.get(child.schoolId);
-    if (school) yield* routineFaults(child.routine ?? [], school, ['children', index, 'routine']);
+    if (school) yield* routineFaults(child, school, ['children', index, 'routine']);
     else if (!schoolsById.has(child.schoolId)) {
       yield fault(['children', index, 'schoolId'], `unknown school "${child.schoolId}"`);
     }

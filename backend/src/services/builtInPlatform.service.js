@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createContext } from '@school-pickup/core/platform/context';
+import { readDay } from '@school-pickup/core/platform/source';
 import { createPlatform } from '@school-pickup/core/platform/index';
+import { TEXT_CALLS } from '@school-pickup/core/summary/calls';
 import { openDatabase } from '../db/database.js';
 import { createGroupCommit } from '../db/groupCommit.js';
 import { createSqliteStore } from '../db/store.js';
@@ -23,13 +26,18 @@ export function openBuiltInPlatform(settings) {
   const passwordLinks = createPasswordLinks({ ...settings, db, write, mailer });
   const accountCalls = { ...sessions.calls, ...passwordLinks.calls };
   const toMail = [];
+  const store = createSqliteStore(db);
   const platform = createPlatform({
-    store: createSqliteStore(db),
+    store,
+    furtherReads: TEXT_CALLS,
     newId: randomUUID,
     now,
     emailAvailable: Boolean(mailer),
-    onSaved(account, saved) {
-      if (mailer && account.emailConfirmations) toMail.push({ ...saved, email: account.email });
+    onWrite({ childId, date, kind, by }) {
+      const account = mailer && date && kind !== 'screening' && store.account(by.accountId);
+      if (!account?.emailConfirmations) return;
+      const day = readDay(createContext({ store, now: now() }), store.child(childId), date);
+      toMail.push({ ...day, email: account.email });
     },
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { importRoutine } from '@school-pickup/core/platform/routines';
+import { createContext } from '@school-pickup/core/platform/context';
+import { importRoutine } from '@school-pickup/core/platform/importRoutine';
 import { createAccountTable } from '../db/accounts.js';
 import { createRosterTable } from '../db/roster.js';
 import { createSqliteStore } from '../db/store.js';
@@ -52,7 +53,7 @@ export async function importSchoolFile(db, file, { now = Date.now, ...options })
   }
 
   return store.transaction(() => {
-    const context = { store, now: now() };
+    const context = createContext({ store, now: now(), newId: randomUUID });
     for (const school of file.schools) roster.putSchool(school);
     for (const { routine, ...child } of file.children ?? []) {
       roster.putChild(child);

@@ -1,6 +1,4 @@
-import { schoolDay } from '@school-pickup/core/calendar/schoolDays';
-import { offeredOption } from '@school-pickup/core/platform/family';
-import { describePlan, describeRequest, inOneLine } from '@school-pickup/core/wording/describe';
+import { describeDay, inOneLine } from '@school-pickup/core/wording/describe';
 import { wordingFor } from '@school-pickup/core/wording/index';
 
 // Subjects show on lock screens, so they name no child.
@@ -17,15 +15,13 @@ const LETTERS = {
   },
 };
 
-function paragraph(wording, { child, school, result: { date, plan, request } }) {
-  const saved = request
-    ? describeRequest(wording, request)
-    : describePlan(wording, {
-        plan,
-        option: offeredOption(school, plan.optionId),
-        day: schoolDay(school, date),
-      });
-  return [`${child.firstName}, ${school.name}`, wording.date(date, 'full'), inOneLine(saved)];
+function paragraph(wording, day) {
+  const { plan, requests } = describeDay(wording, day);
+  return [
+    `${day.child.firstName}, ${day.school.name}`,
+    wording.date(day.date, 'full'),
+    ...[plan, ...requests].map(inOneLine),
+  ];
 }
 
 export function confirmationLetter(to, saved, language) {

@@ -1,5 +1,6 @@
 import { Refusal } from '@school-pickup/core/api/Refusal';
 import { checkItemCount, failure, keyProblem } from '@school-pickup/core/platform/changes';
+import { optionVersion } from '@school-pickup/core/platform/optionVersion';
 import { checkRange } from '@school-pickup/core/platform/plans';
 import { matchOutcomes, recordMatches } from '@school-pickup/core/rules/outcome';
 import { wordingFor } from '@school-pickup/core/wording/index';
@@ -7,8 +8,10 @@ import { CALL_SCHEMAS, silenceCode } from '../schemas/calls.schema.js';
 import { Item, Result } from '../schemas/records.schema.js';
 import { canonicalZone } from '../utils/zones.js';
 import { NoAnswer, createRemoteClient } from './remoteClient.service.js';
+import { composeSnapshot } from './remoteSnapshot.service.js';
 
 const LIMIT_CHECKS = {
+  snapshot: checkRange,
   plans: checkRange,
   lookUpChanges: ({ keys }) => checkItemCount(keys.split(',')),
 };
@@ -58,8 +61,9 @@ const withReason = (result) =>
     ? { ...result, reason: wordingFor('en').problem({ code: result.code }) }
     : result;
 
-const withCanonicalZones = (family) => ({
+const withZonesAndVersions = (family) => ({
   ...family,
+  options: family.options.map((option) => ({ ...option, version: option.version ?? optionVersion(option) })),
   schools: family.schools.map((school) => ({
     ...school,
     timezone: canonicalZone(school.timezone) ?? school.timezone,
@@ -75,7 +79,7 @@ const withoutBareConfirmations = ({ results }) => ({
   ),
 });
 
-const TIDIED = { family: withCanonicalZones, lookUpChanges: withoutBareConfirmations };
+const TIDIED = { family: withZonesAndVersions, lookUpChanges: withoutBareConfirmations };
 
 /** Relays every call to `platformUrl`. The token is the platform's own, and nothing is stored. */
 export function openRemotePlatform({ log, ...settings }) {
@@ -111,6 +115,7 @@ export function openRemotePlatform({ log, ...settings }) {
 
   async function call(name, input, caller) {
     LIMIT_CHECKS[name]?.(input);
+    if (name === 'snapshot') return composeSnapshot((part, query) => call(part, query, caller), input);
     if (name === 'submitChanges') return submitChanges(input, caller);
     return relay(name, input, caller).catch((error) => {
       noteSilence(name, error);

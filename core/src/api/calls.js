@@ -5,6 +5,7 @@ export const CALLS = {
   changePassword: { method: 'POST', path: '/session/password' },
   forgotPassword: { method: 'POST', path: '/session/forgot', noToken: true },
   resetPassword: { method: 'POST', path: '/session/reset', noToken: true },
+  snapshot: { method: 'GET', path: '/snapshot' },
   family: { method: 'GET', path: '/family' },
   plans: { method: 'GET', path: '/plans' },
   submitChanges: { method: 'POST', path: '/changes' },

@@ -1,65 +1,64 @@
-import { perKey, perObject } from '../memo.js';
+// Finding dates: today at a school, the next school day, and the day that Today shows.
+import { schoolOf } from '../family.js';
 import { earliest, latest, schoolClock } from './clock.js';
-import { addDays, utcDate, weekdayOf } from './dates.js';
+import { addDays, daysBetween, utcDate, weekdayOf } from './dates.js';
+import { hoursOn } from './hours.js';
 
 export const DEFAULT_ROLLOVER = '17:00';
 const LONGEST_BREAK_DAYS = 366;
 
-/** The hours of an ordinary day of the week, or of a special day when one is given. */
-export function weekdayHours(school, weekday, special) {
-  const pick = (name) => special?.[name] ?? school.weekdayHours?.[weekday]?.[name] ?? school[name] ?? null;
-  const dismissalTime = pick('dismissalTime');
-  return {
-    startTime: pick('startTime'),
-    dismissalTime,
-    cutoffTime: earliest([pick('cutoffTime'), dismissalTime]),
-    latestEarlyTime: pick('latestEarlyTime'),
-  };
-}
-
-const daysOf = perObject((school) => {
-  const specialDays = new Map((school.specialDays ?? []).map((day) => [day.date, day]));
-  return perKey((date) => {
-    const weekday = weekdayOf(date);
-    const special = specialDays.get(date);
-    const inYear = date >= (school.firstDay ?? date) && date <= (school.lastDay ?? date);
-    return Object.freeze({
-      date,
-      weekday,
-      open: weekday <= 5 && inYear && !special?.closed,
-      label: special?.label ?? null,
-      ...weekdayHours(school, weekday, special),
-    });
-  });
-});
-
-/** One date at one school: whether it is `open`, the school's `label` for it, and its hours. */
-export const schoolDay = (school, date) => daysOf(school)(date);
-
 /** The first school day on or after `date`, or null once the year is over. */
-export function schoolDayFrom(school, date) {
+export function schoolDayFrom(school, date, child) {
   const first = latest([date, school.firstDay]);
   const last = earliest([addDays(first, LONGEST_BREAK_DAYS), school.lastDay]);
   for (let candidate = first; candidate <= last; candidate = addDays(candidate, 1)) {
-    if (schoolDay(school, candidate).open) return candidate;
+    if (hoursOn(school, candidate, child).open) return candidate;
   }
   return null;
 }
 
+/** A child's first school day on or after `from` that takes the routine of `weekday`, or null. */
+export function weekdayFrom({ child, school }, weekday, from) {
+  let date = schoolDayFrom(school, from, child);
+  while (date && hoursOn(school, date, child).weekday !== weekday) {
+    date =
+      daysBetween(from, date) < LONGEST_BREAK_DAYS ? schoolDayFrom(school, addDays(date, 1), child) : null;
+  }
+  return date;
+}
+
+/** The date `count` school days earlier. Before the year starts, every weekday counts. */
+export function schoolDaysBefore(school, date, count) {
+  let candidate = date;
+  for (let left = count; left > 0;) {
+    candidate = addDays(candidate, -1);
+    const beforeYear = candidate < (school.firstDay ?? addDays(date, -LONGEST_BREAK_DAYS));
+    if (beforeYear ? weekdayOf(candidate) <= 5 : hoursOn(school, candidate).open) left--;
+  }
+  return candidate;
+}
+
 export const schoolToday = (school, now) => schoolClock(school, now)?.date ?? utcDate(now);
 
-/** A child is still at school until dismissal, so the day never turns over before it. */
-export const rolloverAt = (day, rolloverTime) => latest([rolloverTime, day.dismissalTime]);
+/** A school year goes by the calendar year in which it starts. */
+export const schoolYearOf = (school) => school.firstDay?.slice(0, 4) ?? null;
 
-function dayInView(school, now, rolloverTime) {
+/** A child is still at school until dismissal, so the day never turns over before it. */
+export const rolloverAt = (hours, rolloverTime) => latest([rolloverTime, hours.dismissalTime]);
+
+/** The school day that a child's family is looking at: today until the rollover, and then the next. */
+export function dateInView({ school, child }, now, rolloverTime = DEFAULT_ROLLOVER) {
   const today = schoolToday(school, now);
-  const rolledOver = schoolClock(school, now)?.time >= rolloverAt(schoolDay(school, today), rolloverTime);
-  return schoolDayFrom(school, rolledOver ? addDays(today, 1) : today);
+  const rolledOver =
+    schoolClock(school, now)?.time >= rolloverAt(hoursOn(school, today, child), rolloverTime);
+  return schoolDayFrom(school, rolledOver ? addDays(today, 1) : today, child);
 }
 
 export const familyToday = (schools, now) =>
   earliest(schools.map((school) => schoolToday(school, now))) ?? utcDate(now);
 
-/** The date that Today shows: it moves on only when every school's day has. */
-export const shownDate = (schools, now, rolloverTime = DEFAULT_ROLLOVER) =>
-  earliest(schools.map((school) => dayInView(school, now, rolloverTime))) ?? familyToday(schools, now);
+/** The date that Today shows: it moves on only when every child's day has. */
+export const shownDate = (family, now, rolloverTime) =>
+  earliest(
+    family.children.map((child) => dateInView({ child, school: schoolOf(family, child) }, now, rolloverTime)),
+  ) ?? familyToday(family.schools, now);

@@ -1,34 +1,35 @@
 // What the editor's typed fields mean. The live field and Review both read through here.
-import { TEXT_READERS, TIME_CHECKS, missingValue } from '../rules/item.js';
+import { FIELDS } from '../rules/fields.js';
+import { missingValue } from '../rules/item.js';
 import { readTypedTime } from '../rules/typedTime.js';
 import { wordingFor } from '../wording/index.js';
-import { findProblems } from './slots.js';
+import { findProblems } from './days.js';
 
-const daysOf = (slots) => slots.map(({ day }) => day);
+const hoursOf = (days) => days.map(({ hours }) => hours);
 
 /**
- * Reads what was typed into `field` for the slots it applies to, each a `{day, clock}` at least.
- * Gives the `value`, any `issues`, and `settled` when more typing at the end could not mend them.
+ * Reads what was typed into `field` for the days it applies to.
+ * Gives the `value`, any `errors`, and `settled` when more typing at the end could not mend them.
  */
-export function readTypedField(field, text, slots, need) {
-  const checkTime = TIME_CHECKS[field];
-  const reading = checkTime ? readTypedTime(text, daysOf(slots)) : TEXT_READERS[field](text);
+export function readTypedField(field, text, days, need) {
+  const checkTime = FIELDS[field].check;
+  const reading = checkTime ? readTypedTime(text, hoursOf(days)) : FIELDS[field].read(text);
   const { value = null, neither, repair } = reading;
   const problem = reading.problem ?? (value === null && need === 'required' ? missingValue(field) : null);
   if (problem) {
-    return { value, repair, issues: [{ problem, slots }], settled: !checkTime && Boolean(reading.problem) };
+    return { value, repair, errors: [{ problem, days }], settled: !checkTime && Boolean(reading.problem) };
   }
-  if (!checkTime || value === null) return { value, issues: [] };
-  const issues = findProblems(slots, ({ day, clock }) => {
-    const found = checkTime(value, day, clock);
+  if (!checkTime || value === null) return { value, errors: [] };
+  const errors = findProblems(days, (day) => {
+    const found = checkTime(value, day);
     return found && neither ? { ...found, neither } : found;
   });
-  return { value, issues, settled: reading.complete };
+  return { value, errors, settled: reading.complete };
 }
 
 /** A known time as field text: in the parent's own form, unless that could be read as another time. */
-export function timeText(wording, time, slots) {
+export function timeText(wording, time, days) {
   const text = wording.time(time);
-  const reading = readTypedTime(text, daysOf(slots));
+  const reading = readTypedTime(text, hoursOf(days));
   return reading.value === time && !reading.neither ? text : wordingFor(wording.language, true).time(time);
 }

@@ -1,77 +1,77 @@
 // Filling the form from a preset, a link or a draft. Filling never sends anything.
 import { findChild, findOption } from '../family.js';
-import { TIME_CHECKS, fieldsOf } from '../rules/item.js';
+import { OPTION_FIELDS, fieldsOf, isTimeField } from '../rules/fields.js';
 import { checkOptionSeen } from '../rules/option.js';
 import { readTypedField, timeText } from './fields.js';
 import {
-  DISMISSAL_TEXTS,
   EVERYONE,
   choiceGroups,
   chooseOption,
-  clearScope,
+  clearGroup,
   emptyForm,
   fieldId,
   keepOnly,
-  schoolScope,
+  schoolGroupId,
   setText,
 } from './form.js';
-import { optionIssues } from './review.js';
-import { openSlotsOf, slotsOf } from './slots.js';
+import { optionErrors } from './review.js';
+import { openDaysOf, daysOf } from './days.js';
 
 /**
  * Puts `{kind, schoolId, fields}` into the form for its chosen children and dates, and lists what was
- * `skipped` as `{field, issue}`. With `onlyWhatFits`, a value that breaks a rule is left empty; without,
+ * `skipped` as `{field, error}`. With `onlyWhatFits`, a value that breaks a rule is left empty; without,
  * it is entered and the editor shows its error. With `typed`, times are text as a person would type it.
  */
-export function fillForm(start, { kind, schoolId, fields }, { family, now, wording, onlyWhatFits, typed }) {
+export function fillForm(start, { kind, schoolId, fields }, context) {
+  const { family, wording, onlyWhatFits, typed } = context;
   let form = { ...start, kind };
   const skipped = [];
-  const skip = (field, code, slots, partial) =>
-    skipped.push({ field, issue: { problem: { code }, slots, partial } });
-  const allSlots = slotsOf(form, family, now);
+  const skip = (field, code, days, partial) =>
+    skipped.push({ field, error: { problem: { code }, days, partial } });
+  const allDays = daysOf(form, context);
 
-  function fillText(field, scope, slots, need) {
+  function fillText(field, groupId, days, need) {
     const value = fields[field] ?? '';
-    let text = value && TIME_CHECKS[field] && !typed ? timeText(wording, value, slots) : value;
-    if (text && !need) skip(field, 'field_unsupported', slots);
-    const [issue] = text && need && onlyWhatFits ? readTypedField(field, text, slots, need).issues : [];
-    if (issue) skipped.push({ field, issue });
-    if (issue || !need) text = '';
-    form = setText(form, fieldId(field, scope), text);
+    let text = value && isTimeField(field) && !typed ? timeText(wording, value, days) : value;
+    if (text && !need) skip(field, 'field_unsupported', days);
+    const [error] = text && need && onlyWhatFits ? readTypedField(field, text, days, need).errors : [];
+    if (error) skipped.push({ field, error });
+    if (error || !need) text = '';
+    form = setText(form, fieldId(field, groupId), text);
   }
 
-  function fillGroup({ scope, school, children }) {
-    const slots = openSlotsOf(allSlots, children);
+  function fillGroup({ groupId, school, children }) {
+    const days = openDaysOf(allDays, children);
     // An option and a car number mean something only at their own school.
-    if (school.id !== schoolId) return skip('optionId', 'option_other_school', slots, slots.length > 0);
+    if (school.id !== schoolId) return skip('optionId', 'option_other_school', days, days.length > 0);
     const option = findOption(family, schoolId, fields.optionId);
     const gone = checkOptionSeen(option, fields);
-    const [issue] = gone ? [{ problem: gone, slots }] : optionIssues(family, school, fields, slots);
-    if (!option || (issue && onlyWhatFits)) {
-      skipped.push({ field: 'optionId', issue });
-      form = clearScope(form, scope);
+    const [error] = gone ? [{ problem: gone, days }] : optionErrors(family, school, fields, days);
+    if (!option || (error && onlyWhatFits)) {
+      skipped.push({ field: 'optionId', error });
+      form = clearGroup(form, groupId);
       return;
     }
     // With the version that was seen, an option that has changed since must be chosen again.
-    form = chooseOption(form, scope, option, fields.optionVersion);
-    for (const field of DISMISSAL_TEXTS) fillText(field, scope, slots, fieldsOf(kind, option)[field]);
+    form = chooseOption(form, groupId, option, fields.optionVersion);
+    for (const field of OPTION_FIELDS) fillText(field, groupId, days, fieldsOf(kind, option)[field]);
   }
 
   if (kind === 'dismissal') {
     const groups = choiceGroups(form, family);
     const school = family.schools.find(({ id }) => id === schoolId);
     // Until a child is chosen, the choice waits at its school.
-    if (!groups.length && school) groups.push({ scope: schoolScope(schoolId), school, children: [] });
+    if (!groups.length && school) groups.push({ groupId: schoolGroupId(schoolId), school, children: [] });
     if (fields.optionId) groups.forEach(fillGroup);
     else if (typed) {
       // The texts wait, hidden, for the parent to choose an option that takes them.
-      for (const { scope } of groups.filter((group) => group.school === school)) {
-        for (const field of DISMISSAL_TEXTS) fillText(field, scope, [], 'optional');
+      for (const { groupId } of groups.filter((group) => group.school === school)) {
+        for (const field of OPTION_FIELDS) fillText(field, groupId, [], 'optional');
       }
     }
   } else {
     const needs = Object.entries(fieldsOf(kind)).filter(([field]) => field !== 'note');
-    for (const [field, need] of needs) fillText(field, EVERYONE, openSlotsOf(allSlots), need);
+    for (const [field, need] of needs) fillText(field, EVERYONE, openDaysOf(allDays), need);
   }
   if (fields.note) form = setText({ ...form, noteMode: 'shared' }, fieldId('note', EVERYONE), fields.note);
   return { form, skipped };

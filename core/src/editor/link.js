@@ -2,25 +2,24 @@ import { LIMITS } from '../api/calls.js';
 import { isDate } from '../calendar/dates.js';
 import { findChild } from '../family.js';
 import { unique } from '../lists.js';
-import { CHANGE_KINDS, TEXT_READERS, TIME_CHECKS } from '../rules/item.js';
+import { FIELD_NAMES } from '../rules/fields.js';
+import { CHANGE_KINDS } from '../rules/item.js';
 import { fillForm } from './fill.js';
 import { chosenChildren, emptyForm } from './form.js';
-
-const TEXT_PARAMS = [...Object.keys(TIME_CHECKS), ...Object.keys(TEXT_READERS)];
 
 export const allOf = (param) => unique([param ?? []].flat().filter(Boolean));
 export const firstOf = (param) => allOf(param)[0];
 
 /**
- * The form that a link's parameters ask for. `faults` are codes for what could not be used; unknown
+ * The form that a link's parameters ask for. `problems` are codes for what could not be used; unknown
  * parameters are ignored. `context` is fillForm's, with the device's `presets`.
  */
 export function formForLink(params, context) {
   const { family, presets } = context;
-  const faults = [];
-  const usable = (values, isUsable, fault) => {
+  const problems = [];
+  const usable = (values, isUsable, code) => {
     const good = values.filter(isUsable);
-    if (good.length < values.length) faults.push(fault);
+    if (good.length < values.length) problems.push(code);
     return good;
   };
 
@@ -31,15 +30,17 @@ export function formForLink(params, context) {
   const dates = usable(allOf(params.date), isUsableDate, 'link_date').sort();
   const [kind = 'dismissal'] = usable(allOf(params.kind), (name) => CHANGE_KINDS.includes(name), 'link_kind');
   const form = emptyForm({ childIds, dates });
+  // A link that names only other children is another family's, and so are its car number and note.
+  if (asked.length && !childIds.length) return { form, skipped: [], problems };
 
   const presetId = firstOf(params.preset);
   const preset = presets.find(({ id }) => id === presetId);
-  if (preset) return { ...fillForm(form, preset, { ...context, onlyWhatFits: true }), faults };
-  if (presetId) faults.push('link_preset');
+  if (preset) return { ...fillForm(form, preset, { ...context, onlyWhatFits: true }), problems };
+  if (presetId) problems.push('link_preset');
 
   const schoolIds = unique(chosenChildren(form, family).map((child) => child.schoolId));
   const schoolId = firstOf(params.school) ?? (schoolIds.length === 1 ? schoolIds[0] : null);
-  const fields = Object.fromEntries(TEXT_PARAMS.map((name) => [name, firstOf(params[name])]));
+  const fields = Object.fromEntries(FIELD_NAMES.map((name) => [name, firstOf(params[name])]));
   fields.optionId = firstOf(params.option);
-  return { ...fillForm(form, { kind, schoolId, fields }, { ...context, typed: true }), faults };
+  return { ...fillForm(form, { kind, schoolId, fields }, { ...context, typed: true }), problems };
 }

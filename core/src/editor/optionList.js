@@ -1,11 +1,9 @@
 import { groupBy } from '../lists.js';
 import { OPTION_KINDS } from '../rules/option.js';
-import { foldText } from '../rules/text.js';
+import { foldText, wordsOf } from '../rules/text.js';
 
 /** Up to this many options fit a glance; more get headings and a search field. */
 export const SHORT_LIST = 8;
-
-const wordsOf = (text) => foldText(text).match(/\d+|[^\d\s.,#()/-]+/g) ?? [];
 
 const kindOf = ({ kind }) => (OPTION_KINDS.includes(kind) ? kind : 'other');
 

@@ -1,20 +1,17 @@
 import { earliest, latest } from '../calendar/clock.js';
 import { SCHOOL_WEEKDAYS } from '../calendar/dates.js';
-import { foldText, trimUnseen } from '../rules/text.js';
+import { foldText, readWithin } from '../rules/text.js';
 import { fillForm } from './fill.js';
 import { EVERYONE, emptyForm, fieldId } from './form.js';
-import { readUndated, subjectOf, weekdaySlots } from './undated.js';
+import { readUndated, subjectOf, routineDays } from './undated.js';
 
 export const PRESET_NAME_LIMIT = 40;
 const NAME_ID = fieldId('name', EVERYONE);
 
 /** Reads a name into `{value}` or `{problem}`. Voice finds a preset by name, so no two may sound the same. */
 export function readPresetName(text, otherPresets) {
-  const value = trimUnseen(text);
-  const length = [...value].length;
-  if (!length) return { problem: { code: 'preset_name_required' } };
-  if (length > PRESET_NAME_LIMIT)
-    return { problem: { code: 'text_too_long', length, max: PRESET_NAME_LIMIT } };
+  const { value, problem } = readWithin(text, PRESET_NAME_LIMIT);
+  if (!value) return { problem: problem ?? { code: 'preset_name_required' } };
   const taken = otherPresets.some(({ name }) => foldText(name) === foldText(value));
   return taken ? { problem: { code: 'preset_name_taken' } } : { value };
 }
@@ -25,12 +22,12 @@ export const atSchool = (form, family, schoolId) => ({
   childIds: [(family.children.find((child) => child.schoolId === schoolId) ?? family.children[0]).id],
 });
 
-/** One slot with the school week's widest hours: whether a time suits a date is judged on applying. */
-export function presetSlots(form, family) {
+/** One day with the school week's widest hours: whether a time suits a date is judged on applying. */
+export function presetDays(form, family) {
   const { child, school, option } = subjectOf(form, family);
-  const slots = weekdaySlots(child, school, option?.weekdays?.length ? option.weekdays : SCHOOL_WEEKDAYS);
+  const days = routineDays(child, school, option?.weekdays?.length ? option.weekdays : SCHOOL_WEEKDAYS);
   const widest = (name, pick) => {
-    const times = slots.map(({ day }) => day[name]);
+    const times = days.map(({ hours }) => hours[name]);
     return times.every(Boolean) ? pick(times) : null;
   };
   const hours = {
@@ -38,7 +35,7 @@ export function presetSlots(form, family) {
     dismissalTime: widest('dismissalTime', latest),
     latestEarlyTime: widest('latestEarlyTime', latest),
   };
-  return [{ ...slots[0], day: { ...slots[0].day, ...hours } }];
+  return [{ ...days[0], hours: { ...days[0].hours, ...hours } }];
 }
 
 /** The form for a saved preset, or an empty one. `context` is fillForm's. */
@@ -52,12 +49,12 @@ export function formForPreset(preset, context) {
   return fillForm(empty, preset, context);
 }
 
-/** The preset's `values` that the form holds, and the ids of the `faulty` fields. */
+/** The preset's `values` that the form holds, and the `invalidIds` of those in error. */
 export function readPreset(form, family, otherPresets) {
   const { value: name } = readPresetName(form.texts[NAME_ID], otherPresets);
-  const { fields, faulty } = readUndated(form, family, presetSlots(form, family));
+  const { fields, invalidIds } = readUndated(form, family, presetDays(form, family));
   return {
     values: { name, kind: form.kind, schoolId: subjectOf(form, family).school.id, fields },
-    faulty: name ? faulty : [NAME_ID, ...faulty],
+    invalidIds: name ? invalidIds : [NAME_ID, ...invalidIds],
   };
 }

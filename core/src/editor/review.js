@@ -1,10 +1,12 @@
-import { findOption, optionsAt } from '../family.js';
+import { isOutdated } from '../day/items.js';
+import { dayId, findOption, optionsAt } from '../family.js';
 import { groupBy } from '../lists.js';
-import { checkReturn, checkSlot, fieldsOf, isRequestKind } from '../rules/item.js';
+import { fieldsOf } from '../rules/fields.js';
+import { checkDay, checkReturn } from '../rules/item.js';
 import { checkOption, checkOptionSeen } from '../rules/option.js';
 import { readTypedField } from './fields.js';
-import { EVERYONE, choiceScope, fieldId, scopeOf, textOf, unknownChildIds } from './form.js';
-import { findProblems, slotsOf } from './slots.js';
+import { EVERYONE, choiceGroupId, fieldId, groupIdOf, textOf, unknownChildIds } from './form.js';
+import { findProblems, daysOf } from './days.js';
 
 /** The option that a choice stands for, unless the school has since removed or altered it. */
 export function chosenOption(family, schoolId, choice) {
@@ -12,70 +14,78 @@ export function chosenOption(family, schoolId, choice) {
   return option && !checkOptionSeen(option, choice) ? option : undefined;
 }
 
-/** What is wrong with one group's choice of option, over that group's open slots. */
-export function optionIssues(family, school, choice = {}, slots) {
-  if (!optionsAt(family, school.id).length) return [{ problem: { code: 'options_none' }, slots }];
+/** What is wrong with one group's choice of option, over that group's open days. */
+export function optionErrors(family, school, choice = {}, days) {
+  if (!optionsAt(family, school.id).length) return [{ problem: { code: 'options_none' }, days }];
   const option = findOption(family, school.id, choice.optionId);
-  return findProblems(slots, ({ day, clock }) => checkOption(option, choice, day, clock));
+  return findProblems(days, (day) => checkOption(option, choice, day));
 }
 
-/** Why a slot cannot be changed whatever is typed. `planAt` gives undefined for a day not loaded. */
-export const slotProblem = (kind, slot, planAt) =>
-  checkSlot(kind, slot) ?? (planAt(slot) ? null : { code: 'plan_not_loaded' });
+/** Why a day cannot be changed whatever is typed. */
+export const dayProblem = (kind, day) =>
+  checkDay(kind, day) ?? (day.plan ? null : { code: 'plan_not_loaded' });
 
-function selectionIssues(form, family, slots) {
-  const issue = (code, id) => ({ problem: { code }, slots: [], fieldId: id });
-  if (unknownChildIds(form, family).length) return [issue('child_unknown', 'children')];
-  if (!form.childIds.length) return [issue('children_required', 'children')];
-  return slots.length ? [] : [issue('dates_required', 'dates')];
+function selectionErrors(form, family, days) {
+  const error = (code, id) => ({ problem: { code }, days: [], fieldId: id });
+  if (unknownChildIds(form, family).length) return [error('child_unknown', 'children')];
+  if (!form.childIds.length) return [error('children_required', 'children')];
+  return days.length ? [] : [error('dates_required', 'dates')];
 }
 
-function startRow(form, family, slot, planAt) {
-  const before = planAt(slot);
-  const item = { childId: slot.childId, date: slot.date, kind: form.kind };
-  if (!isRequestKind(form.kind) && before?.version) item.baseVersion = before.version;
-  const choice = form.kind === 'dismissal' ? form.choices[choiceScope(form, slot.child)] : undefined;
-  const option = chosenOption(family, slot.school.id, choice);
-  if (option) Object.assign(item, choice);
-  return { ...slot, before, option, item, needs: fieldsOf(form.kind, option) };
+function startChange(form, family, day) {
+  const item = { childId: day.childId, date: day.date, kind: form.kind };
+  const baseVersion = form.seenVersions[dayId(day)] ?? day.plan?.version;
+  if (baseVersion) item.baseVersion = baseVersion;
+  const choice = form.kind === 'dismissal' ? form.choices[choiceGroupId(form, day.child)] : undefined;
+  const chosen = chosenOption(family, day.school.id, choice);
+  if (chosen) Object.assign(item, choice);
+  return { ...day, chosen, item, needs: fieldsOf(form.kind, chosen) };
 }
 
 /**
- * Turns the form into one row per child and date, each with the `item` to send and the plan `before` it,
- * and the `issues` that stop it, each with the `fieldId` that leads back to its field.
+ * Turns the form into `changes`: each is a day with the `item` to send for it and the `chosen` option.
+ * `errors` stop it, each with the `fieldId` that leads back to its field. `conflicts` are the changes whose
+ * day someone has altered since the parent began editing.
  */
-export function reviewForm(form, { family, planAt, now }) {
-  const rows = slotsOf(form, family, now).map((slot) => startRow(form, family, slot, planAt));
-  const issues = selectionIssues(form, family, rows);
-  const report = (id, found) => issues.push(...found.map((issue) => ({ ...issue, fieldId: id })));
+export function reviewForm(form, source) {
+  const { family } = source;
+  const changes = daysOf(form, source).map((day) => startChange(form, family, day));
+  const errors = selectionErrors(form, family, changes);
+  const report = (id, found) => errors.push(...found.map((error) => ({ ...error, fieldId: id })));
 
-  const blocks = findProblems(rows, (row) => slotProblem(form.kind, row, planAt));
+  const blocks = findProblems(changes, (change) => dayProblem(form.kind, change));
   report('dates', blocks);
-  const blockedRows = new Set(blocks.flatMap(({ slots }) => slots));
-  const open = rows.filter((row) => !blockedRows.has(row));
+  const blockedRows = new Set(blocks.flatMap(({ days }) => days));
+  const open = changes.filter((change) => !blockedRows.has(change));
 
   if (form.kind === 'dismissal') {
-    for (const [scope, group] of groupBy(open, ({ child }) => choiceScope(form, child))) {
-      report(fieldId('optionId', scope), optionIssues(family, group[0].school, form.choices[scope], group));
+    for (const [groupId, group] of groupBy(open, ({ child }) => choiceGroupId(form, child))) {
+      report(
+        fieldId('optionId', groupId),
+        optionErrors(family, group[0].school, form.choices[groupId], group),
+      );
     }
   }
 
   // Only the fields that a row's option takes are read, so text left in a hidden field is never sent.
-  const uses = open.flatMap((row) =>
-    Object.entries(row.needs)
-      .filter(([, need]) => need)
-      .map(([field, need]) => ({ row, field, need, scope: scopeOf(form, field, row) })),
+  const uses = open.flatMap((change) =>
+    Object.entries(change.needs).map(([field, need]) => ({
+      change,
+      field,
+      need,
+      groupId: groupIdOf(form, field, change),
+    })),
   );
-  for (const [id, group] of groupBy(uses, ({ field, scope }) => fieldId(field, scope))) {
-    const { field, scope } = group[0];
-    const slots = group.map(({ row }) => row);
+  for (const [id, group] of groupBy(uses, ({ field, groupId }) => fieldId(field, groupId))) {
+    const { field, groupId } = group[0];
+    const days = group.map(({ change }) => change);
     const need = group.some((use) => use.need === 'required') ? 'required' : 'optional';
-    const { value, issues: found } = readTypedField(field, textOf(form, field, scope), slots, need);
+    const { value, errors: found } = readTypedField(field, textOf(form, field, groupId), days, need);
     report(id, found);
-    if (value !== null) for (const row of slots) row.item[field] = value;
+    if (value !== null) for (const change of days) change.item[field] = value;
   }
 
   const outOfOrder = open.length > 0 && checkReturn(open[0].item);
-  if (outOfOrder) report(fieldId('returnTime', EVERYONE), [{ problem: outOfOrder, slots: open }]);
-  return { rows, issues };
+  if (outOfOrder) report(fieldId('returnTime', EVERYONE), [{ problem: outOfOrder, days: open }]);
+  return { changes, errors, conflicts: open.filter((change) => isOutdated(change.item, change)) };
 }

@@ -1,14 +1,14 @@
 import { earliest } from '../calendar/clock.js';
-import { SCHOOL_WEEKDAYS, addDays, weekdayOf } from '../calendar/dates.js';
-import { schoolDayFrom, schoolToday } from '../calendar/schoolDays.js';
-import { optionsAt } from '../family.js';
-import { planValues, samePlan } from '../platform/plans.js';
-import { routineStart } from '../platform/routines.js';
+import { SCHOOL_WEEKDAYS } from '../calendar/dates.js';
+import { schoolToday, weekdayFrom } from '../calendar/schoolDays.js';
+import { findOption, schoolOf } from '../family.js';
+import { PLAN_FIELDS, planValues, sameValues } from '../rules/fields.js';
+import { routineStart } from '../rules/routine.js';
 import { fillForm } from './fill.js';
 import { emptyForm } from './form.js';
 import { allOf, firstOf } from './link.js';
 
-const LINK_PARAMS = { optionId: 'option', earlyTime: 'earlyTime', carNumber: 'carNumber', note: 'note' };
+const LINK_PARAMS = { optionId: 'option', ...Object.fromEntries(PLAN_FIELDS.map((field) => [field, field])) };
 
 export const weekOf = (routineOn) =>
   Object.fromEntries(SCHOOL_WEEKDAYS.map((weekday) => [weekday, planValues(routineOn(weekday))]));
@@ -29,7 +29,7 @@ export function formForRoutine(params, child, routineOn, context) {
   const [first, ...others] = weekdays.map(routineOn);
   // A time or car number that was saved with one option is never carried over to another.
   const keepsUsual =
-    others.every((other) => samePlan(first, other)) &&
+    others.every((other) => sameValues(first, other)) &&
     (!given.optionId || given.optionId === first?.optionId);
   const fields = { ...(keepsUsual && planValues(first)), ...given };
 
@@ -41,16 +41,12 @@ export function formForRoutine(params, child, routineOn, context) {
   return { ...filled, prefilled: Object.keys(given).length > 0 };
 }
 
-function nextOpen(school, weekday, from) {
-  let date = schoolDayFrom(school, from);
-  while (date && weekdayOf(date) !== weekday) date = schoolDayFrom(school, addDays(date, 1));
-  return date;
-}
-
 /** The first school day that new `fields` for `weekdays` reach, and whether they come too late for today. */
-export function routineReach(family, school, { weekdays, fields }, now) {
-  const start = routineStart({ ...school, options: optionsAt(family, school.id) }, fields, now);
-  const firstFrom = (from) => earliest(weekdays.map((weekday) => nextOpen(school, weekday, from)));
+export function routineReach(family, child, { weekdays, fields }, now) {
+  const school = schoolOf(family, child);
+  const start = routineStart(fields, findOption(family, school.id, fields.optionId), { child, school }, now);
+  const firstFrom = (from) =>
+    earliest(weekdays.map((weekday) => weekdayFrom({ child, school }, weekday, from)));
   const today = schoolToday(school, now);
   return { from: firstFrom(start) ?? start, missesToday: start > today && firstFrom(today) === today };
 }

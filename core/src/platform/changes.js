@@ -1,13 +1,14 @@
 import { LIMITS } from '../api/calls.js';
 import { Refusal } from '../api/Refusal.js';
-import { schoolClock } from '../calendar/clock.js';
 import { isDate } from '../calendar/dates.js';
-import { schoolDay } from '../calendar/schoolDays.js';
-import { CHANGE_KINDS, checkItem, isRequestKind } from '../rules/item.js';
-import { isReplacedBy } from '../rules/requests.js';
+import { childDay } from '../day/childDay.js';
+import { isOutdated } from '../day/items.js';
+import { dayId, findOption } from '../family.js';
+import { ITEM_KINDS, checkItem } from '../rules/item.js';
 import { wordingFor } from '../wording/index.js';
-import { offeredOption, pupilOf } from './family.js';
-import { planOn } from './plans.js';
+import { enrolmentOf } from './family.js';
+import { saveItem } from './saveItem.js';
+import { readDay, shownPlan, sourceFor } from './source.js';
 
 const isKey = (key) => typeof key === 'string' && /^[!-+--~]+$/.test(key) && key.length <= LIMITS.keyLength;
 
@@ -15,73 +16,57 @@ export const keyProblem = (item) => (isKey(item?.key) ? null : { code: 'item_inv
 
 const echo = (value) => (typeof value === 'string' && value.length <= 200 ? value : null);
 
-export function failure(item, { code, ...details }, plan) {
+const shownDay = (day) => ({ plan: shownPlan(day), requests: day.requests });
+
+export function failure(item, { code, ...details }, day) {
   const reason = wordingFor('en').problem({ ...details, code });
   const about = { key: echo(item?.key), childId: echo(item?.childId), date: echo(item?.date) };
-  return { ...about, status: 'failed', code, reason, details, ...(plan && { plan }) };
+  return { ...about, status: 'failed', code, reason, details, ...(day?.hours.open && shownDay(day)) };
 }
 
-/** Judges one item without saving it: `{problem, plan}`, or the `pupil`, `day` and clean `values`. */
-function judgeItem(context, item) {
-  const malformed = !isDate(item?.date) ? 'date' : !CHANGE_KINDS.includes(item.kind) ? 'kind' : null;
-  if (malformed) return { problem: { code: 'item_invalid', name: malformed } };
-  const pupil = pupilOf(context, item.childId);
-  if (!pupil) return { problem: { code: 'child_unknown' } };
-
-  const { school } = pupil;
-  const day = schoolDay(school, item.date);
-  const option = offeredOption(school, item.optionId);
-  const plan = day.open ? planOn(context.store, pupil, day) : undefined;
-  const { values, problems } = checkItem(item, {
-    school,
-    option,
-    day,
-    clock: schoolClock(school, context.now),
-  });
-  const outdated = !isRequestKind(item.kind) && (item.baseVersion ?? plan?.version) !== plan?.version;
-  const problem = problems[0] ?? (outdated ? { code: 'plan_changed' } : null);
-  return { pupil, day, plan, values, problem };
+function malformedPart(item) {
+  if (!isDate(item.date)) return 'date';
+  if (!ITEM_KINDS.includes(item.kind)) return 'kind';
+  return item.kind === 'remove' && typeof item.requestId !== 'string' ? 'requestId' : null;
 }
 
-function save({ store, newId }, item, { pupil, day, values }) {
-  const about = { childId: item.childId, date: item.date };
-  if (isRequestKind(item.kind)) {
-    const request = { id: newId(), ...about, kind: item.kind, ...values };
-    for (const older of store.requests(item.childId, item.date, item.date)) {
-      if (isReplacedBy(older, request)) store.deleteRequest(older.id);
-    }
-    store.putRequest(request);
-    return { request };
+/** `firstVersions` holds each day's version from before this call, so that items sent together do not conflict. */
+function judgeAndSave(context, item, firstVersions) {
+  if (malformedPart(item)) return failure(item, { code: 'item_invalid', name: malformedPart(item) });
+  const { key, childId, date, kind } = item;
+  const child = enrolmentOf(context, childId)?.child;
+  if (!child) return failure(item, { code: 'child_unknown' });
+
+  const source = sourceFor(context, [child]);
+  const day = childDay(source, child, date);
+  const option = findOption(source.family, child.schoolId, item.optionId);
+  const { values, problems } = checkItem(item, option, day);
+  if (problems.length) return failure(item, problems[0], day);
+
+  if (!firstVersions.has(dayId(day))) firstVersions.set(dayId(day), day.plan.version);
+  const clean = { kind, ...values, ...(kind === 'remove' && { requestId: item.requestId }) };
+  if (isOutdated({ ...clean, baseVersion: item.baseVersion }, day, firstVersions.get(dayId(day)))) {
+    return failure(item, { code: 'plan_changed' }, day);
   }
-  if (item.kind === 'restore') store.deleteChange(item.childId, item.date);
-  else store.putChange({ ...about, schoolId: pupil.school.id, ...values, version: newId() });
-  return { plan: planOn(store, pupil, day) };
+  const [request] =
+    saveItem(context, day, { ...clean, ...(option && { optionLabel: option.label }) }).requests ?? [];
+  const saved = shownDay(readDay(context, child, date));
+  return { key, childId, date, status: 'confirmed', ...saved, ...(request && { request }) };
 }
 
 // An outcome holds a plan, so it is kept from an account that has since lost the child.
 const visible = (context, result) =>
-  (result.plan || result.request) && !context.account.childIds.includes(result.childId)
+  (result.plan || result.request) && !enrolmentOf(context, result.childId)
     ? failure(result, { code: 'child_unknown' })
     : result;
 
-function submitItem(context, item) {
-  const { store, account } = context;
+function submitItem(context, item, firstVersions) {
+  const { store, account, now } = context;
   if (keyProblem(item)) return failure(item, keyProblem(item));
   const earlier = store.outcome(account.id, item.key);
   if (earlier) return visible(context, earlier);
-
-  const verdict = judgeItem(context, item);
-  const result = verdict.problem
-    ? failure(item, verdict.problem, verdict.plan)
-    : {
-        key: item.key,
-        childId: item.childId,
-        date: item.date,
-        status: 'confirmed',
-        ...save(context, item, verdict),
-      };
-  store.putOutcome(account.id, item.key, result);
-  if (!verdict.problem) context.onSaved?.(account, { ...verdict.pupil, result });
+  const result = judgeAndSave(context, item, firstVersions);
+  store.putOutcome({ accountId: account.id, key: item.key, savedAt: now }, result);
   return result;
 }
 
@@ -93,7 +78,8 @@ export function checkItemCount(items) {
 
 export function submitChanges(context, { items }) {
   checkItemCount(items);
-  return { results: items.map((item) => submitItem(context, item)) };
+  const firstVersions = new Map();
+  return { results: items.map((item) => submitItem(context, item, firstVersions)) };
 }
 
 export function lookUpChanges(context, { keys }) {

@@ -1,33 +1,59 @@
 import { Refusal } from '../api/Refusal.js';
 import { unique } from '../lists.js';
+import { perObject } from '../memo.js';
+import { optionVersion } from './optionVersion.js';
 
-/** The account's own child with its school, or null. Every call reaches children through here. */
-export function pupilOf({ store, account }, childId) {
-  if (!account.childIds.includes(childId)) return null;
-  const child = store.child(childId);
-  return { child, school: store.school(child.schoolId) };
+/** A school as its own office changes plans at it: with no cutoff, and free to restore. */
+export const officeView = perObject((school) => ({
+  ...school,
+  cutoffsWaived: true,
+  allowsRestoreUsual: true,
+}));
+
+const schoolFor = ({ store, office }, id) => (office ? officeView(store.school(id)) : store.school(id));
+
+/** A child that the caller may see, as `{child, school}`, or null. Every call reaches children through here. */
+export function enrolmentOf(context, childId) {
+  const { store, account, office } = context;
+  const child = typeof childId === 'string' && store.child(childId);
+  const allowed = office
+    ? account.officeSchoolIds.includes(child?.schoolId)
+    : account.childIds.includes(childId);
+  return child && allowed ? { child, school: schoolFor(context, child.schoolId) } : null;
 }
 
-export function requirePupil(context, childId) {
-  const pupil = pupilOf(context, childId);
-  if (!pupil) throw new Refusal(404, 'child_unknown');
-  return pupil;
+export function requireEnrolment(context, childId) {
+  const enrolment = enrolmentOf(context, childId);
+  if (!enrolment) throw new Refusal(404, 'child_unknown');
+  return enrolment;
 }
 
-export const pupilsOf = (context) => context.account.childIds.map((childId) => pupilOf(context, childId));
+export const enrolmentsOf = (context) =>
+  context.childIds.map((childId) => enrolmentOf(context, childId)).filter(Boolean);
+
+export const childrenOf = (context) => enrolmentsOf(context).map(({ child }) => child);
 
 export const offeredOption = (school, optionId) => school.options.find((option) => option.id === optionId);
 
-export function family(context) {
-  const children = pupilsOf(context).map(({ child }) => child);
-  const schools = unique(children.map((child) => child.schoolId)).map((id) => context.store.school(id));
+// The health questions hold the answers that clear a child, so they stay on the platform.
+const published = perObject(({ options, healthQuestions: _questions, ...school }) => ({
+  school,
+  options: options.map((option) => ({ ...option, schoolId: school.id, version: optionVersion(option) })),
+}));
+
+/** Some children with their schools and options, as the API gives a family. */
+export function familyOf(context, children) {
+  const schools = unique(children.map(({ schoolId }) => schoolId)).map((id) =>
+    published(schoolFor(context, id)),
+  );
   return {
     children,
-    // The questions hold the answers that clear a child, so they stay on the platform.
-    schools: schools.map(({ options: _options, healthQuestions: _questions, ...school }) => school),
-    options: schools.flatMap((school) =>
-      school.options.map((option) => ({ ...option, schoolId: school.id })),
-    ),
-    serverTime: new Date(context.now).toISOString(),
+    schools: schools.map(({ school }) => school),
+    options: [].concat(...schools.map(({ options }) => options)),
   };
 }
+
+export const family = (context) => ({
+  ...familyOf(context, childrenOf(context)),
+  serverTime: new Date(context.now).toISOString(),
+});

@@ -1,14 +1,15 @@
 import { lookUpChanges, submitChanges } from './changes.js';
+import { createContext } from './context.js';
 import { family } from './family.js';
 import { screenings, submitScreening } from './health.js';
 import { plans } from './plans.js';
 import { preferences, savePreferences } from './preferences.js';
-import { previewChanges } from './preview.js';
 import { removeRequest, requests } from './requests.js';
 import { confirmRoutines, routines, saveRoutines } from './routines.js';
-import { summary } from './summary.js';
+import { snapshot } from './snapshot.js';
 
 const READS = {
+  snapshot,
   family,
   plans,
   lookUpChanges,
@@ -16,8 +17,6 @@ const READS = {
   routines,
   screenings,
   preferences,
-  summary,
-  previewChanges,
 };
 const WRITES = {
   submitChanges,
@@ -31,16 +30,20 @@ const WRITES = {
 /**
  * A dismissal platform's behaviour over a store (`memoryStore.js` shows the interface). Each method is
  * `(accountId, input) => reply` for the call of that name in `api/calls.js`, and throws a Refusal.
- * `onSaved(account, {child, school, result})` hears of each newly confirmed item, inside the transaction.
+ * The office passes `{office: true, childIds}` as a third argument; see `context.js`.
+ * `onWrite(entry)` hears of each entry added to the history, inside the transaction.
  */
-export function createPlatform({ store, newId, now = Date.now, emailAvailable = false, onSaved }) {
-  const run = (call, accountId, input = {}) =>
-    call({ store, newId, now: now(), emailAvailable, onSaved, account: store.account(accountId) }, input);
+export function createPlatform({ now = Date.now, emailAvailable = false, furtherReads, ...settings }) {
+  const read =
+    (call) =>
+    (accountId, input = {}, caller = {}) =>
+      call(createContext({ ...settings, ...caller, accountId, emailAvailable, now: now() }), input);
+  const write =
+    (call) =>
+    (...args) =>
+      settings.store.transaction(() => read(call)(...args));
   return Object.fromEntries([
-    ...Object.entries(READS).map(([name, call]) => [name, (accountId, input) => run(call, accountId, input)]),
-    ...Object.entries(WRITES).map(([name, call]) => [
-      name,
-      (accountId, input) => store.transaction(() => run(call, accountId, input)),
-    ]),
+    ...Object.entries({ ...READS, ...furtherReads }).map(([name, call]) => [name, read(call)]),
+    ...Object.entries(WRITES).map(([name, call]) => [name, write(call)]),
   ]);
 }

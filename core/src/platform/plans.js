@@ -1,46 +1,11 @@
 import { LIMITS } from '../api/calls.js';
 import { Refusal } from '../api/Refusal.js';
 import { datesFrom, daysBetween, isDate } from '../calendar/dates.js';
-import { schoolDay } from '../calendar/schoolDays.js';
-import { fingerprint } from '../fingerprint.js';
-import { usualEarlyTime } from '../rules/routine.js';
-import { pupilsOf } from './family.js';
-
-/** The routine in force for a weekday on a date. What was saved at a former school never applies. */
-export function routineOn(rows, school, weekday, date) {
-  let found = null;
-  for (const row of rows) {
-    const applies = row.schoolId === school.id && row.weekday === weekday && row.fromDate <= date;
-    if (applies && (!found || row.fromDate > found.fromDate)) found = row;
-  }
-  return found;
-}
-
-export const planValues = (source) => ({
-  optionId: source?.optionId ?? null,
-  earlyTime: source?.earlyTime ?? null,
-  carNumber: source?.carNumber ?? null,
-  note: source?.note ?? null,
-});
-
-export const samePlan = (a, b) => JSON.stringify(planValues(a)) === JSON.stringify(planValues(b));
-
-/** A child's plan for a school day: its dated change if there is one, or else the routine. */
-function resolvePlan({ child, school }, day, change, routineRows) {
-  const about = { childId: child.id, date: day.date };
-  if (change?.schoolId === school.id) {
-    return { ...about, ...planValues(change), isUsual: false, version: change.version };
-  }
-  const usual = planValues(routineOn(routineRows, school, day.weekday, day.date));
-  usual.earlyTime = usualEarlyTime(usual, day);
-  return { ...about, ...usual, isUsual: true, version: `usual-${fingerprint([school.id, usual])}` };
-}
-
-export function planOn(store, pupil, day) {
-  const [change] = store.changes(pupil.child.id, day.date, day.date);
-  const needsRoutine = change?.schoolId !== pupil.school.id;
-  return resolvePlan(pupil, day, change, needsRoutine ? store.routines(pupil.child.id) : []);
-}
+import { hoursOn } from '../calendar/hours.js';
+import { childDay } from '../day/childDay.js';
+import { schoolOf } from '../family.js';
+import { childrenOf } from './family.js';
+import { shownPlan, sourceFor } from './source.js';
 
 export function checkRange({ from, to }) {
   if (!isDate(from) || !isDate(to) || to < from) throw new Refusal(400, 'range_invalid');
@@ -49,22 +14,19 @@ export function checkRange({ from, to }) {
   }
 }
 
+/** A plan for each child and school day, and apart from those, what was saved for days that have since closed. */
 export function plans(context, { from, to }) {
   checkRange({ from, to });
   const dates = datesFrom(from, daysBetween(from, to) + 1);
-  const openDays = new Map();
-  const daysAt = (school) => {
-    if (!openDays.has(school.id)) {
-      const days = dates.map((date) => schoolDay(school, date)).filter((day) => day.open);
-      openDays.set(school.id, days);
+  const source = sourceFor(context, childrenOf(context), { from, to });
+  const reply = { plans: [], onClosedDays: [] };
+  for (const child of source.family.children) {
+    const school = schoolOf(source.family, child);
+    const written = new Set(context.store.days(child, from, to).map(({ date }) => date));
+    for (const date of dates) {
+      const list = hoursOn(school, date, child).open ? reply.plans : written.has(date) && reply.onClosedDays;
+      if (list) list.push(shownPlan(childDay(source, child, date)));
     }
-    return openDays.get(school.id);
-  };
-  return {
-    plans: pupilsOf(context).flatMap((pupil) => {
-      const routineRows = context.store.routines(pupil.child.id);
-      const changes = new Map(context.store.changes(pupil.child.id, from, to).map((row) => [row.date, row]));
-      return daysAt(pupil.school).map((day) => resolvePlan(pupil, day, changes.get(day.date), routineRows));
-    }),
-  };
+  }
+  return reply;
 }

@@ -1,20 +1,23 @@
 import { Refusal } from '../api/Refusal.js';
 import { checkRemoval, requestOrder } from '../rules/requests.js';
-import { pupilOf } from './family.js';
+import { childrenOf, enrolmentOf } from './family.js';
+import { saveItem } from './saveItem.js';
+import { readDay, shownRequest } from './source.js';
 
 const ALL_DATES = ['0000-01-01', '9999-12-31'];
 
-export function requests({ store, account }) {
-  const saved = account.childIds.flatMap((childId) => store.requests(childId, ...ALL_DATES));
-  return { requests: saved.sort(requestOrder) };
+export function requests(context) {
+  const saved = childrenOf(context).flatMap((child) => context.store.requests(child, ...ALL_DATES));
+  return { requests: saved.map((request) => shownRequest(context, request)).sort(requestOrder) };
 }
 
 export function removeRequest(context, { id }) {
   const request = context.store.request(id);
-  const pupil = request && pupilOf(context, request.childId);
-  if (!pupil) throw new Refusal(404, 'request_unknown');
-  const closed = checkRemoval(request, pupil.school, context.now);
+  const child = request && enrolmentOf(context, request.childId)?.child;
+  if (!child || child.schoolId !== request.schoolId) throw new Refusal(404, 'request_unknown');
+  const day = readDay(context, child, request.date);
+  const closed = checkRemoval(request, day);
   if (closed) throw Refusal.of(409, closed);
-  context.store.deleteRequest(id);
+  saveItem(context, day, { kind: 'remove', requestId: id });
   return { id, status: 'removed' };
 }

@@ -1,12 +1,13 @@
 import { groupBy } from '../lists.js';
-import { TEXT_READERS, TIME_CHECKS, isRequestKind } from './item.js';
+import { FIELDS, FIELD_NAMES } from './fields.js';
+import { isRequestKind } from './item.js';
 
-export const COMPARED_FIELDS = ['optionId', ...Object.keys(TIME_CHECKS), ...Object.keys(TEXT_READERS)];
+export const COMPARED_FIELDS = ['optionId', ...FIELD_NAMES];
 
 function sentValue(item, field) {
   const raw = item[field] || null;
-  if (typeof raw !== 'string' || !TEXT_READERS[field]) return raw;
-  const { value, problem } = TEXT_READERS[field](raw);
+  if (typeof raw !== 'string' || !FIELDS[field]?.read) return raw;
+  const { value, problem } = FIELDS[field].read(raw);
   return problem ? raw : value;
 }
 
@@ -20,19 +21,31 @@ export function recordMatches(item, record) {
   return COMPARED_FIELDS.every((field) => sentValue(item, field) === (record[field] || null));
 }
 
+/** The day as a result tells of it: its `plan` and, where the platform sends them, all its `requests`. */
+function dayIn(item, { plan, requests }) {
+  if (!isAbout(item, plan)) return {};
+  const whole = Array.isArray(requests) && requests.every((request) => isAbout(item, request));
+  return whole ? { plan, requests } : { plan };
+}
+
+/** Whether a confirmed result shows the item as saved, or undefined when it shows nothing either way. */
+function showsSaved(item, { plan, request, requests }) {
+  if (item.kind === 'remove') return requests?.every(({ id }) => id !== item.requestId);
+  const record = isRequestKind(item.kind) ? request : plan;
+  return isAbout(item, record) ? recordMatches(item, record) : undefined;
+}
+
 function outcomeOf(item, result) {
   const about = { key: item.key, childId: item.childId, date: item.date };
   if (!isAbout(item, result)) return { ...about, status: 'unknown' };
-  const standing = isAbout(item, result.plan) ? { plan: result.plan } : {};
-  if (result.status === 'failed' && typeof result.code === 'string') {
-    const { code, reason, details } = result;
-    return { ...about, status: 'failed', code, reason, details, ...standing };
-  }
-  const recordName = isRequestKind(item.kind) ? 'request' : 'plan';
-  const record = result[recordName];
-  if (result.status !== 'confirmed' || !isAbout(item, record)) return { ...about, status: 'unknown' };
-  if (recordMatches(item, record)) return { ...about, status: 'confirmed', [recordName]: record };
-  return { ...about, status: 'failed', code: 'not_saved', ...standing };
+  const { status, code, reason, details, request } = result;
+  const day = dayIn(item, result);
+  if (status === 'failed' && typeof code === 'string')
+    return { ...about, status, code, reason, details, ...day };
+  const saved = status === 'confirmed' ? showsSaved(item, { ...day, request }) : undefined;
+  if (saved === undefined) return { ...about, status: 'unknown' };
+  if (!saved) return { ...about, status: 'failed', code: 'not_saved', ...day };
+  return { ...about, status, ...day, ...(isRequestKind(item.kind) && { request }) };
 }
 
 /**

@@ -1,5 +1,3 @@
-import { schoolClock } from '../calendar/clock.js';
-import { schoolDay } from '../calendar/schoolDays.js';
 import { checkDeadline } from './deadline.js';
 
 /** A child arrives once and cannot be out twice at the same time, so the newer request replaces the older. */
@@ -10,8 +8,16 @@ export const isReplacedBy = (request, item) =>
   (item.kind === 'late' || (request.leaveTime < item.returnTime && item.leaveTime < request.returnTime));
 
 /** Why a request can no longer be removed. A day that the school has since closed can still be tidied up. */
-export const checkRemoval = (request, school, now) =>
-  checkDeadline({ ...schoolDay(school, request.date), open: true }, schoolClock(school, now));
+export const checkRemoval = (request, { hours, clock }) =>
+  checkDeadline({ hours: { ...hours, open: true }, clock }, request.kind);
+
+const MOST_IN_A_DAY = 6;
+
+/** Why a day with these `requests` has no room for the item, or null when it has. */
+export const checkRoomFor = (item, requests) =>
+  requests.filter((request) => !isReplacedBy(request, item)).length < MOST_IN_A_DAY
+    ? null
+    : { code: 'too_many_requests', max: MOST_IN_A_DAY };
 
 const startOf = (request) => request.date + (request.arriveTime ?? request.leaveTime);
 

@@ -20,12 +20,21 @@ export const foldText = (text) =>
     .trim()
     .toLowerCase();
 
-export const NOTE_LIMIT = 500;
+/** The words and numbers of a label, folded for comparing. */
+export const wordsOf = (text) => foldText(text).match(/\d+|[^\d\s.,#()/-]+/g) ?? [];
 
-/** Reads a note or a reason into `{value}` (null when empty) or `{problem}`. It is never cut. */
-export function readNote(text) {
-  const value = trimUnseen(text.replace(/\r\n?/g, '\n'));
+export const NOTE_LIMIT = 500;
+export const NAME_LIMIT = 60;
+
+/** Text into `{value}` (null when empty), or `{problem}` when it is longer than `max`. It is never cut. */
+export function readWithin(text, max) {
+  const value = trimUnseen(text);
   const length = [...value].length;
-  if (length > NOTE_LIMIT) return { problem: { code: 'text_too_long', length, max: NOTE_LIMIT } };
-  return { value: value || null };
+  return length > max ? { problem: { code: 'text_too_long', length, max } } : { value: value || null };
 }
+
+/** Reads a note or a reason. */
+export const readNote = (text) => readWithin(text.replace(/\r\n?/g, '\n'), NOTE_LIMIT);
+
+/** Reads a person's name, which is kept on one line. */
+export const readName = (text) => readWithin(text.replace(/\s+/g, ' '), NAME_LIMIT);

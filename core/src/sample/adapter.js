@@ -3,6 +3,7 @@ import { Refusal } from '../api/Refusal.js';
 import { createPlatform } from '../platform/index.js';
 import { createMemoryStore } from '../platform/memoryStore.js';
 import { checkNewPassword, normalEmail } from '../rules/password.js';
+import { TEXT_CALLS } from '../summary/calls.js';
 
 const SESSION_MS = 365 * 86_400_000;
 
@@ -77,6 +78,7 @@ export function createSampleAdapter(file, { newId, now = Date.now, emailAvailabl
     newId,
     now,
     emailAvailable,
+    furtherReads: TEXT_CALLS,
   });
 
   function answer(config) {

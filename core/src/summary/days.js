@@ -1,23 +1,17 @@
 // What a summary says of one child's day, read once for both the eye and the ear.
 import { schoolClock } from '../calendar/clock.js';
-import { findOption } from '../family.js';
-import { describePlan, describeRequest } from '../wording/describe.js';
+import { describeDay } from '../wording/describe.js';
 
-export function describeDay({ wording, family, planAt, requestsAt, isUnsure }, slot) {
-  const plan = planAt(slot);
-  const option = plan && findOption(family, slot.school.id, plan.optionId);
-  return {
-    plan: describePlan(wording, { plan, option, day: slot.day }),
-    requests: requestsAt(slot).map((request) => describeRequest(wording, request)),
-    warning: isUnsure(slot) ? wording.t('summary.unsure') : '',
-  };
-}
+export const summariseDay = ({ wording, isUnsure }, day) => ({
+  ...describeDay(wording, day),
+  warning: isUnsure(day) ? wording.t('summary.unsure') : '',
+});
 
-/** When a slot that is still open closes. School time is named where the device's differs. */
-export function closingText({ wording, timezone, now }, { day, school }) {
-  if (!day.cutoffTime) return wording.t('summary.open');
+/** When a day that is still open closes. School time is named where the device's differs. */
+export function closingText({ wording, timezone, now }, { hours, school }) {
+  if (!hours.cutoffTime) return wording.t('summary.open');
   const here = schoolClock({ timezone }, now);
-  const time = wording.time(day.cutoffTime);
+  const time = wording.time(hours.cutoffTime);
   const elsewhere = here && here.offset !== schoolClock(school, now).offset;
   return wording.t('summary.closes', { time: elsewhere ? wording.t('summary.schoolTime', { time }) : time });
 }

@@ -1,13 +1,14 @@
 // A widget cannot work anything out, so it gets an entry for each moment at which its text changes.
 import { instantAt } from '../calendar/clock.js';
 import { datesFrom } from '../calendar/dates.js';
-import { rolloverAt, schoolDay, schoolToday, shownDate } from '../calendar/schoolDays.js';
-import { slotFor } from '../editor/slots.js';
-import { STALE_AFTER_MS } from '../family.js';
+import { hoursOn } from '../calendar/hours.js';
+import { rolloverAt, schoolToday, shownDate } from '../calendar/schoolDays.js';
+import { childDay } from '../day/childDay.js';
+import { STALE_AFTER_MS, schoolOf } from '../family.js';
 import { unique } from '../lists.js';
 import { TODAY_PATH, appLink, changePath, dayPath } from '../links.js';
 import { capitalised } from '../wording/index.js';
-import { closingText, describeDay, fetchMoment } from './days.js';
+import { closingText, summariseDay, fetchMoment } from './days.js';
 import { deadlineSentences, withFullStop } from './sentences.js';
 
 const DAYS_TRUSTED = 7;
@@ -27,21 +28,21 @@ export const messageEntry = (from, message) => ({
   sentences: [],
 });
 
-function childRow(source, slot) {
+function childRow(source, day) {
   const { wording } = source;
-  const { child, date, blocked } = slot;
-  const { plan, requests, warning } = describeDay(source, slot);
+  const { child, date, blocked } = day;
+  const { plan, requests, warning } = summariseDay(source, day);
   const time = plan.details.find(({ field }) => TIME_FIELDS.includes(field));
-  const closed = slot.day.open ? wording.t('summary.closed') : '';
+  const closed = day.hours.open ? wording.t('summary.closed') : '';
   return {
     id: child.id,
-    name: child.firstName,
+    name: child.name,
     title: plan.title,
     time: time?.text ?? '',
     details: plan.details.filter((detail) => detail !== time).map(({ text }) => text),
     requests: requests.map(({ title }) => title),
     warning,
-    deadline: blocked ? closed : closingText(source, slot),
+    deadline: blocked ? closed : closingText(source, day),
     link: appLink(dayPath(date, child.id)),
     changeLink: blocked ? '' : appLink(changePath({ childIds: [child.id], dates: [date] })),
   };
@@ -49,8 +50,8 @@ function childRow(source, slot) {
 
 function planEntry(source, from, moment) {
   const { wording, family, fetchedAt, rolloverTime } = source;
-  const date = shownDate(family.schools, from, rolloverTime);
-  const slots = family.children.map((child) => slotFor(family, child, date, from));
+  const date = shownDate(family, from, rolloverTime);
+  const days = family.children.map((child) => childDay({ ...source, now: from }, child, date));
   const stale = from - fetchedAt > STALE_AFTER_MS;
   const freshness = stale ? 'stale' : 'updated';
   return {
@@ -60,19 +61,20 @@ function planEntry(source, from, moment) {
     stale,
     status: wording.t(`summary.${freshness}`, { moment }),
     spokenStatus: withFullStop(wording.t(`summary.spoken.${freshness}`, { moment })),
-    children: slots.map((slot) => childRow(source, slot)),
-    sentences: deadlineSentences(source, slots),
+    children: days.map((day) => childRow(source, day)),
+    sentences: deadlineSentences(source, days),
   };
 }
 
 function turningPoints({ family, now, rolloverTime }) {
-  return family.schools.flatMap((school) =>
-    datesFrom(schoolToday(school, now), DAYS_TRUSTED + 1).flatMap((date) => {
-      const day = schoolDay(school, date);
-      const times = ['00:00', day.cutoffTime, rolloverAt(day, rolloverTime)].filter(Boolean);
+  return family.children.flatMap((child) => {
+    const school = schoolOf(family, child);
+    return datesFrom(schoolToday(school, now), DAYS_TRUSTED + 1).flatMap((date) => {
+      const hours = hoursOn(school, date, child);
+      const times = ['00:00', hours.cutoffTime, rolloverAt(hours, rolloverTime)].filter(Boolean);
       return times.map((time) => instantAt(school, date, time));
-    }),
-  );
+    });
+  });
 }
 
 const textOf = (entry) => JSON.stringify({ ...entry, from: 0 });

@@ -27,7 +27,7 @@ export function emptySummary({ language, now, reason = 'signedOut' }) {
 
 /**
  * Finished text for widgets, voice and the watch. Instants are epoch milliseconds on the server's clock,
- * and `timezone` is the device's. `planAt`, `requestsAt` and `isUnsure` each take `{childId, date}`.
+ * and `timezone` is the device's. It takes a source for `childDay`, with `routines`, `fetchedAt` and `isUnsure(day)`.
  */
 export function summarise({
   language,
@@ -46,7 +46,7 @@ export function summarise({
     fetchedAt,
     entries,
     sentences: [...planSentences(source, spokenDates), ...routineSentences(source)],
-    children: family.children.map(({ id, firstName, schoolId }) => ({ id, name: firstName, schoolId })),
+    children: family.children.map(({ id, name, schoolId }) => ({ id, name, schoolId })),
     schools: family.schools.map(({ id, name, phone }) => ({
       id,
       name,

@@ -1,17 +1,15 @@
 // One child's change on one date, put through the Change Editor's own review and given as finished text.
 import { isDate } from '../calendar/dates.js';
-import { choiceScope, emptyForm, fieldId, scopeOf, setText } from '../editor/form.js';
+import { choiceGroupId, emptyForm, fieldId, groupIdOf, setText } from '../editor/form.js';
 import { reviewForm } from '../editor/review.js';
 import { findChild, findOption } from '../family.js';
-import { TEXT_READERS, TIME_CHECKS, isRequestKind } from '../rules/item.js';
-import { optionVersion } from '../rules/option.js';
+import { FIELD_NAMES } from '../rules/fields.js';
+import { isRequestKind } from '../rules/item.js';
 import { COMPARED_FIELDS } from '../rules/outcome.js';
 import { isReplacedBy } from '../rules/requests.js';
-import { describeItem, describePlan, describeRequest } from '../wording/describe.js';
+import { describeChange, describePlan, describeRequest } from '../wording/describe.js';
 import { capitalised } from '../wording/index.js';
 import { PREVIEW_KINDS, choicesFor } from './choices.js';
-
-const TYPED_FIELDS = Object.keys({ ...TIME_CHECKS, ...TEXT_READERS });
 
 const linesOf = ({ title, details }) => [title, ...details.map(({ text }) => text)];
 
@@ -19,7 +17,7 @@ function malformed(family, draft) {
   if (!isDate(draft.date)) return { code: 'item_invalid', name: 'date' };
   if (!PREVIEW_KINDS.includes(draft.kind)) return { code: 'item_invalid', name: 'kind' };
   if (!findChild(family, draft.childId)) return { code: 'child_unknown' };
-  return TYPED_FIELDS.some((field) => typeof (draft[field] ?? '') !== 'string') && { code: 'value_not_text' };
+  return FIELD_NAMES.some((field) => typeof (draft[field] ?? '') !== 'string') && { code: 'value_not_text' };
 }
 
 function formOf(family, draft) {
@@ -27,11 +25,11 @@ function formOf(family, draft) {
   const child = findChild(family, childId);
   const option = findOption(family, child.schoolId, optionId);
   const form = emptyForm({ kind, childIds: [childId], dates: [date] });
-  const choice = { optionId, optionVersion: draft.optionVersion ?? (option && optionVersion(option)) };
-  return TYPED_FIELDS.reduce(
+  const choice = { optionId, optionVersion: draft.optionVersion ?? option?.version };
+  return FIELD_NAMES.reduce(
     (filled, field) =>
-      setText(filled, fieldId(field, scopeOf(form, field, { child, date })), draft[field] ?? ''),
-    { ...form, choices: { [choiceScope(form, child)]: choice } },
+      setText(filled, fieldId(field, groupIdOf(form, field, { child, date })), draft[field] ?? ''),
+    { ...form, choices: { [choiceGroupId(form, child)]: choice } },
   );
 }
 
@@ -54,16 +52,15 @@ function refusalText(wording, refusal) {
   }
 }
 
-function reviewText({ wording, family, requestsAt }, row) {
-  const option = findOption(family, row.school.id, row.before?.optionId);
-  const replaced = requestsAt(row)
-    .filter((request) => isReplacedBy(request, row.item))
+function reviewText({ wording }, change) {
+  const replaced = change.requests
+    .filter((request) => isReplacedBy(request, change.item))
     .map((request) => wording.t('summary.replaces', { request: describeRequest(wording, request).title }));
-  const chosen = row.option || isRequestKind(row.item.kind);
+  const chosen = change.chosen || isRequestKind(change.item.kind);
   return {
-    heading: [row.child.firstName, row.school.name, capitalised(wording.date(row.date, 'full'))],
-    before: linesOf(describePlan(wording, { plan: row.before, option, day: row.day })),
-    after: chosen ? [...linesOf(describeItem(wording, row)), ...replaced] : [],
+    heading: [change.child.name, change.school.name, capitalised(wording.date(change.date, 'full'))],
+    before: linesOf(describePlan(wording, change)),
+    after: chosen ? [...linesOf(describeChange(wording, change)), ...replaced] : [],
   };
 }
 
@@ -85,13 +82,13 @@ export function previewChange(source, draft) {
   const problem = malformed(family, draft);
   if (problem) return { ...preview, problems: [wording.problem(problem)] };
 
-  const { rows, issues } = reviewForm(formOf(family, draft), source);
-  const [row] = rows;
+  const { changes, errors } = reviewForm(formOf(family, draft), source);
+  const [change] = changes;
   return {
     ...preview,
-    ...reviewText(source, row),
-    choices: choicesFor(source, row),
-    problems: issues.map((issue) => wording.problem(issue.problem)),
-    ...(!issues.length && { item: row.item, expected: expectedRecord(row.item) }),
+    ...reviewText(source, change),
+    choices: choicesFor(source, change),
+    problems: errors.map((error) => wording.problem(error.problem)),
+    ...(!errors.length && { item: change.item, expected: expectedRecord(change.item) }),
   };
 }

@@ -1,60 +1,88 @@
-// Plans and requests as `{title, details}`, for cards, reviews, widgets, voice and email alike.
+// Days, plans and requests in words, for cards, reviews, widgets, voice, email and the office alike.
+// A description is `{title, known, details}`, and each detail is `{field, text}`.
+import { schoolClock } from '../calendar/clock.js';
+import { FIELDS, FIELD_NAMES, PLAN_FIELDS, isTimeField } from '../rules/fields.js';
 import { isRequestKind } from '../rules/item.js';
 
-const details = (wording, { earlyTime, carNumber, note }) =>
-  [
-    earlyTime && { field: 'earlyTime', text: wording.t('plan.early', { time: wording.time(earlyTime) }) },
-    carNumber && { field: 'carNumber', value: carNumber, text: wording.t('plan.car', { number: carNumber }) },
-    note && { field: 'note', text: wording.t('plan.note', { note }) },
+const detailsOf = (wording, record, fields) =>
+  fields
+    .filter((field) => record[field])
+    .map((field) => {
+      const value = isTimeField(field) ? wording.time(record[field]) : record[field];
+      return { field, type: FIELDS[field].type, value, text: wording.t(`field.${field}.shown`, { value }) };
+    });
+
+/** When the child leaves, if not early. Unusual hours are always named, and never called normal. */
+function timeDetails(wording, { plan, option, hours }) {
+  const atSchool = option && option.kind !== 'absent' && !plan.earlyTime;
+  const withEveryone = atSchool && !option.time;
+  const normal = () =>
+    hours.dismissalTime
+      ? wording.t('plan.normalAt', { time: wording.time(hours.dismissalTime) })
+      : wording.t('plan.normal');
+  if (withEveryone)
+    return [{ field: 'dismissalTime', text: hours.unusual ? wording.hours(hours) : normal() }];
+  return [
+    atSchool && {
+      field: 'dismissalTime',
+      text: wording.t('plan.leavesAt', { time: wording.time(option.time) }),
+    },
+    hours.unusual && { field: 'hours', text: wording.hours(hours) },
   ].filter(Boolean);
-
-/**
- * `plan` is undefined when the day is not loaded, and `option` is the plan's option at the child's own
- * school. Whatever is not known is said, never guessed.
- */
-export function describePlan(wording, { plan, option, day }) {
-  const unknown = (key, values) => ({ title: wording.t(key, values), known: false, details: [] });
-  if (day.open === false) return unknown(day.label ? 'plan.closedFor' : 'plan.closed', { label: day.label });
-  if (!plan) return unknown('plan.notLoaded');
-  if (!plan.optionId) return unknown('plan.none');
-  if (!option) return { ...unknown('plan.unknownOption'), details: details(wording, plan) };
-
-  const leavesWithEveryone = !plan.earlyTime && option.kind !== 'absent';
-  const normal = day.dismissalTime
-    ? wording.t('plan.normalAt', { time: wording.time(day.dismissalTime) })
-    : wording.t('plan.normal');
-  return {
-    title: option.label,
-    known: true,
-    details: [
-      ...(leavesWithEveryone ? [{ field: 'dismissalTime', text: normal }] : []),
-      ...details(wording, plan),
-    ],
-  };
 }
 
-export function describeRequest(wording, { kind, arriveTime, leaveTime, returnTime, reason, note }) {
-  const time = (value) => (value ? wording.time(value) : '…');
+/** Takes a day, or any `{plan, option, hours}`. Whatever is not known is said, never guessed. */
+export function describePlan(wording, { plan, option, hours }) {
+  if (hours.open === false) {
+    const title = wording.t(hours.label ? 'plan.closedFor' : 'plan.closed', { label: hours.label });
+    return { title, known: false, details: [] };
+  }
+  if (!plan) return { title: wording.t('plan.notLoaded'), known: false, details: [] };
+  const details = [
+    ...timeDetails(wording, { plan, option, hours }),
+    ...detailsOf(wording, plan, PLAN_FIELDS),
+  ];
+  if (option) return { title: option.label, known: true, details };
+  const title = wording.t(
+    !plan.optionId ? 'plan.none' : plan.optionLabel ? 'plan.goneOption' : 'plan.unknownOption',
+    {
+      label: plan.optionLabel,
+    },
+  );
+  return { title, known: false, details };
+}
+
+export function describeRequest(wording, request) {
+  const time = (field) => (request[field] ? wording.time(request[field]) : '…');
   return {
     title:
-      kind === 'late'
-        ? wording.t('plan.late', { time: time(arriveTime) })
-        : wording.t('plan.leaveReturn', { leave: time(leaveTime), back: time(returnTime) }),
+      request.kind === 'late'
+        ? wording.t('plan.late', { time: time('arriveTime') })
+        : wording.t('plan.leaveReturn', { leave: time('leaveTime'), back: time('returnTime') }),
     known: true,
-    details: [
-      ...(reason ? [{ field: 'reason', text: wording.t('plan.reason', { reason }) }] : []),
-      ...details(wording, { note }),
-    ],
+    details: detailsOf(
+      wording,
+      request,
+      FIELD_NAMES.filter((field) => !isTimeField(field)),
+    ),
   };
 }
 
+/** The usual plan in force on a day. A platform that does not send it leaves only its name. */
+export const describeUsual = (wording, { usual, usualOption, hours }) =>
+  usual
+    ? describePlan(wording, { plan: usual, option: usualOption, hours })
+    : { title: wording.t('plan.restore'), known: true, details: [] };
+
 /** What an item asks for. `option` is the item's, and `before` is the plan that it would replace. */
-export function describeItem(wording, { item, option, day, before }) {
+export function describeItem(wording, { item, option, hours, before }) {
   if (isRequestKind(item.kind)) return describeRequest(wording, item);
-  if (item.kind === 'restore') return { title: wording.t('plan.restore'), known: true, details: [] };
-  const after = describePlan(wording, { plan: item, option, day });
+  if (item.kind === 'restore' || item.kind === 'remove') {
+    return { title: wording.t(`plan.${item.kind}`), known: true, details: [] };
+  }
+  const after = describePlan(wording, { plan: item, option, hours });
   const noCar = option?.supportsCarNumber && !item.carNumber && !before?.carNumber;
-  const cleared = ['earlyTime', 'carNumber', 'note'].filter((field) => before?.[field] && !item[field]);
+  const cleared = PLAN_FIELDS.filter((field) => before?.[field] && !item[field]);
   return {
     ...after,
     details: [
@@ -63,13 +91,64 @@ export function describeItem(wording, { item, option, day, before }) {
       ...cleared.map((field) => ({
         field: `cleared.${field}`,
         cleared: true,
-        text: wording.t(`cleared.${field}`),
+        text: wording.t(`field.${field}.cleared`),
       })),
     ],
   };
 }
 
-export const inOneLine = ({ title, details: parts }) => [title, ...parts.map(({ text }) => text)].join(' · ');
+/** What a reviewed change, a day with its `item` and `chosen` option, would make of that day. */
+export function describeChange(wording, change) {
+  const { item, chosen, hours, plan } = change;
+  if (item.kind === 'restore') return describeUsual(wording, change);
+  return describeItem(wording, { item, option: chosen, hours, before: plan });
+}
+
+/** An alert of `day` as a sentence. One about a request starts by naming it. */
+export function describeAlert(wording, alert, { requests }) {
+  const request = requests.find(({ id }) => id === alert.requestId);
+  const sentence = wording.problem(alert, 'alert_unknown');
+  return request
+    ? wording.t('plan.about', { about: describeRequest(wording, request).title, sentence })
+    : sentence;
+}
+
+/** "Changed by Sam, Mar 9, 10:05 AM" for a plan, request or routine, in school time; null when not known. */
+export function describeAuthor(wording, { changedBy, changedAt } = {}, school) {
+  const clock = changedBy && schoolClock(school, Date.parse(changedAt));
+  if (!clock) return null;
+  const moment = wording.t('summary.moment', {
+    date: wording.date(clock.date, 'day'),
+    time: wording.time(clock.time),
+  });
+  const who = changedBy.who === 'parent' && changedBy.name ? 'named' : changedBy.who;
+  return wording.t(`changedBy.${who}`, { name: changedBy.name, moment });
+}
+
+/** A whole day from `childDay`. `was` is the plan that the school expected before, if that differs. */
+export function describeDay(wording, day) {
+  const { school, hours } = day;
+  return {
+    plan: describePlan(wording, day),
+    was:
+      day.was && hours.open ? describePlan(wording, { plan: day.was, option: day.wasOption, hours }) : null,
+    author: hours.open === false ? null : describeAuthor(wording, day.plan, school),
+    requests: day.requests.map((request) => ({
+      ...describeRequest(wording, request),
+      id: request.id,
+      kind: request.kind,
+      author: describeAuthor(wording, request, school),
+    })),
+    alerts: day.alerts.map((alert) => describeAlert(wording, alert, day)),
+    screening: day.screening ? wording.t(`screening.${day.screening}`) : null,
+  };
+}
+
+export const inOneLine = ({ title, details }) => [title, ...details.map(({ text }) => text)].join(' · ');
 
 /** "AB12" as "A B 1 2", so that it is not read out as a word and a number. */
-export const spelledOut = (carNumber) => [...carNumber].join(' ');
+export const spelledOut = (code) => [...code].join(' ');
+
+/** A detail as it should be read aloud. */
+export const spokenDetail = (wording, { field, type, value, text }) =>
+  type === 'code' ? wording.t(`field.${field}.shown`, { value: spelledOut(value) }) : text;

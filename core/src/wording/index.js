@@ -1,18 +1,26 @@
 import { createInstance } from 'i18next';
-import { addDays } from '../calendar/dates.js';
+import { addDays, isDate } from '../calendar/dates.js';
 import { perKey } from '../memo.js';
 import en from './en.js';
 import es from './es.js';
 
 export const LANGUAGES = ['en', 'es'];
 
-const i18n = createInstance();
-i18n.init({
-  resources: { en: { translation: en }, es: { translation: es } },
-  lng: 'en',
-  fallbackLng: 'en',
-  initAsync: false,
-});
+/** An i18next instance over `texts`, which holds each language's texts under its code. */
+export function createTranslator(texts) {
+  const instance = createInstance();
+  instance.init({
+    resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: texts[language] }])),
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    // These texts are never HTML, so nothing in them needs escaping.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+const i18n = createTranslator({ en, es });
 
 const DATE_STYLES = {
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
@@ -27,23 +35,8 @@ const A_SUNDAY = '2023-01-01';
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/**
- * An i18next `t` as `(key, values)`. Looking a text up is slow, so each is looked up once and then filled
- * in, in one pass, so that a value which looks like a placeholder stays text.
- */
-export function textReader(translate) {
-  const templatesFor = perKey((count) => perKey((key) => translate(key, { count, skipInterpolation: true })));
-  return (key, values) => {
-    const template = templatesFor(values?.count)(key);
-    if (!values) return template;
-    return template.replace(/{{(\w+)}}/g, (blank, name) =>
-      values[name] === undefined ? blank : (values[name] ?? ''),
-    );
-  };
-}
-
 function createWording(language, hour12) {
-  const t = textReader(i18n.getFixedT(language));
+  const t = i18n.getFixedT(language);
   const meridiems = [t('am'), t('pm')];
   const formatters = {};
 
@@ -70,24 +63,46 @@ function createWording(language, hour12) {
 
   const knows = (code) => typeof code === 'string' && Object.hasOwn(en.problem, code);
 
-  /** The sentence for a rule's problem or a refusal's code. */
-  function problem({ code, ...details }) {
-    if (!knows(code)) return t('problem.refused');
+  /** "Conferences: school ends at 12:00 PM", for a day with unusual hours. */
+  function hours({ label, startMoved, startTime, dismissalTime }) {
+    const moved = !startMoved ? 'end' : dismissalTime ? 'both' : 'start';
+    const times = t(`hours.${moved}`, {
+      start: startTime && time(startTime),
+      end: dismissalTime && time(dismissalTime),
+    });
+    return label ? t('hours.labelled', { label, times }) : capitalised(times);
+  }
+
+  function problemValues(details) {
     const values = { ...details };
     for (const name of ['time', 'limit'])
       if (typeof details[name] === 'string') values[name] = time(details[name]);
+    if (isDate(details.limitDate)) values.limitDate = date(details.limitDate, 'short');
     if (Array.isArray(details.weekdays)) values.weekdays = list(details.weekdays.map((day) => weekday(day)));
-    const [morning, afternoon] = (details.times ?? details.neither ?? []).map(wordingFor(language).time);
-    const key = code === 'value_required' ? `required.${details.field}` : `problem.${code}`;
-    const lead = details.neither ? `${t('neither', { morning, afternoon })} ` : '';
-    const sentence = t(key, { ...values, morning, afternoon });
-    // A platform may send one of our codes without the details that its sentence needs.
-    if (sentence.includes('{{') || sentence === key) return t('problem.refused');
-    // Spanish times end in a full stop of their own.
-    return (lead + sentence).replace(/m\.\./g, 'm.');
+    if (Array.isArray(details.grades)) values.grades = list(details.grades);
+    [values.morning, values.afternoon] = (details.times ?? details.neither ?? []).map(
+      wordingFor(language).time,
+    );
+    return values;
   }
 
-  return { language, hour12, t, time, date, weekday, list, knows, problem };
+  /** The sentence for a rule's problem or a refusal's code. `fallback` is the code to use for one not known. */
+  function problem({ code, ...details }, fallback = 'refused') {
+    // The details may be a platform's, so they go in as `replace`, where i18next reads no option of its own.
+    const fill = (key) => t(key, { count: details.minutes, replace: problemValues(details) });
+    const unusual = details.hours && Object.hasOwn(en.unusualDay, code);
+    const key =
+      code === 'value_required'
+        ? `field.${details.field}.required`
+        : `${unusual ? 'unusualDay' : 'problem'}.${code}`;
+    // A platform may send one of our codes without the details that its sentence needs.
+    if (!knows(code) || fill(key) === key || fill(key).includes('{{')) return t(`problem.${fallback}`);
+    const lead = unusual ? `${hours(details.hours)}. ` : details.neither ? `${fill('neither')} ` : '';
+    // Spanish times end in a full stop of their own.
+    return (lead + fill(key)).replace(/m\.\./g, 'm.');
+  }
+
+  return { language, hour12, t, time, date, weekday, list, hours, knows, problem };
 }
 
 const wordings = new Map();

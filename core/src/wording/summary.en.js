@@ -22,15 +22,6 @@ export default {
     notSaved: 'Nothing is saved for that day. Open the app to see it.',
   },
   kind: { dismissal: 'Dismissal', late: 'Late arrival', leaveReturn: 'Leave and return' },
-  field: {
-    earlyTime: 'Early time',
-    carNumber: 'Car number',
-    arriveTime: 'Arrival time',
-    reason: 'Reason',
-    leaveTime: 'Leave time',
-    returnTime: 'Return time',
-    note: 'Note',
-  },
   optional: '{{label}} (optional)',
   replaces: 'Replaces: {{request}}',
 };

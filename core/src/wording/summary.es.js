@@ -22,15 +22,6 @@ export default {
     notSaved: 'No hay nada guardado para ese día. Abre la app para verlo.',
   },
   kind: { dismissal: 'Salida', late: 'Llegada tarde', leaveReturn: 'Salir y volver' },
-  field: {
-    earlyTime: 'Salida temprana',
-    carNumber: 'Número de auto',
-    arriveTime: 'Hora de llegada',
-    reason: 'Motivo',
-    leaveTime: 'Hora de salida',
-    returnTime: 'Hora de regreso',
-    note: 'Nota',
-  },
   optional: '{{label}} (opcional)',
   replaces: 'Reemplaza: {{request}}',
 };

@@ -4,7 +4,7 @@ import { instantAt } from '../../src/calendar/clock.js';
 import { addDays } from '../../src/calendar/dates.js';
 import { shownDate } from '../../src/calendar/schoolDays.js';
 import { wordingFor } from '../../src/wording/index.js';
-import { describeIssue } from '../../src/wording/issues.js';
+import { describeFormError } from '../../src/wording/formErrors.js';
 import { openSchool } from './school.js';
 
 const wording = wordingFor('en');
@@ -14,10 +14,10 @@ for (const [minutes, days] of fc.sample(moments, { seed: 2027, numRuns: 150 })) 
   const moment = new Date(Date.UTC(2027, 2, 8, 0, minutes)).toISOString();
   const { family, now, choose, formFor, review } = openSchool(moment);
   const date = addDays(moment.slice(0, 10), days);
-  const { issues } = review(choose(formFor(['c1'], [date]), 'c1', 'o2', { earlyTime: '1:15' }));
-  const verdicts = issues.map((issue) => describeIssue(wording, issue));
+  const { errors } = review(choose(formFor(['c1'], [date]), 'c1', 'o2', { earlyTime: '1:15' }));
+  const verdicts = errors.map((error) => describeFormError(wording, error));
   console.log(
-    shownDate(family.schools, now),
+    shownDate(family, now),
     wording.date(date),
     instantAt(family.schools[0], date, '14:00'),
     verdicts,

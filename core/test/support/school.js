@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { chooseOption, choiceScope, emptyForm, fieldId, setText } from '../../src/editor/form.js';
+import { chooseOption, choiceGroupId, emptyForm, fieldId, setText } from '../../src/editor/form.js';
 import { reviewForm } from '../../src/editor/review.js';
-import { findChild, findOption, slotId } from '../../src/family.js';
+import { findChild, findOption, dayId, withNames } from '../../src/family.js';
 import { createPlatform } from '../../src/platform/index.js';
 import { createMemoryStore } from '../../src/platform/memoryStore.js';
+import { TEXT_CALLS } from '../../src/summary/calls.js';
 
 export const fixture = (name) =>
   JSON.parse(readFileSync(new URL(`../fixtures/${name}.json`, import.meta.url)));
@@ -16,19 +17,30 @@ export function openSchool(nowText = '2027-03-09T14:00:00Z', file = fixture('exa
   const now = Date.parse(nowText);
   let ids = 0;
   const newId = () => `id${++ids}`;
-  const platform = createPlatform({ store: createMemoryStore(file), newId, now: () => now });
-  const family = platform.family(PARENT);
+  const platform = createPlatform({
+    store: createMemoryStore(file),
+    newId,
+    now: () => now,
+    furtherReads: TEXT_CALLS,
+  });
+  const family = withNames(platform.family(PARENT));
   const { plans } = platform.plans(PARENT, { from: '2027-03-01', to: '2027-03-31' });
-  const bySlot = new Map(plans.map((plan) => [slotId(plan), plan]));
-  const context = { family, now, planAt: (slot) => bySlot.get(slotId(slot)) ?? { optionId: null } };
+  const byDay = new Map(plans.map((plan) => [dayId(plan), plan]));
+  const context = {
+    family,
+    now,
+    planAt: (day) => byDay.get(dayId(day)) ?? { optionId: null },
+    requestsAt: () => [],
+    screeningAt: () => undefined,
+  };
 
   /** Chooses an option for a child's group, and types into its fields. */
   function choose(form, childId, optionId, texts = {}) {
     const child = findChild(family, childId);
-    const scope = choiceScope(form, child);
-    const chosen = chooseOption(form, scope, findOption(family, child.schoolId, optionId));
+    const groupId = choiceGroupId(form, child);
+    const chosen = chooseOption(form, groupId, findOption(family, child.schoolId, optionId));
     return Object.entries(texts).reduce(
-      (next, [field, text]) => setText(next, fieldId(field, scope), text),
+      (next, [field, text]) => setText(next, fieldId(field, groupId), text),
       chosen,
     );
   }

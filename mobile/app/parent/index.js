@@ -7,7 +7,6 @@ import { Deadlines } from '@/components/plans/Deadlines';
 import { FamilyGate } from '@/components/plans/FamilyGate';
 import { ConnectionNotice, LastUpdated } from '@/components/plans/Freshness';
 import { QuickActions } from '@/components/today/QuickActions';
-import { WarmUp } from '@/components/today/WarmUp';
 import { WeekStrip } from '@/components/today/WeekStrip';
 import { Columns, IconButton, Screen } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
@@ -72,7 +71,6 @@ export default function Today() {
           ))}
         </Columns>
         <QuickActions />
-        <WarmUp childId={children[0]?.id} date={home} />
       </FamilyGate>
     </Screen>
   );

@@ -3,18 +3,16 @@ import { formForLink } from '@school-pickup/core/editor/link';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { refreshUnlessRunning } from '@/store/actions/refresh';
-import { selectFamily, selectMinute } from '@/store/selectors';
+import { selectDaySource, selectFamily } from '@/store/selectors';
 import { isEditable } from '@/store/slices/draftsSlice';
 import { useKeptForm } from './useInterruption';
 import { useText } from './useText';
-
-const REFRESH_DELAY_MS = 50;
 
 export const RESUMED_EDITOR = '/parent/change?resume=1';
 
 function startFor(params, state, wording) {
   const family = selectFamily(state);
-  const context = { family, now: selectMinute(state), wording, presets: state.presets };
+  const context = { ...selectDaySource(state), wording, presets: state.presets };
   const draft = state.drafts.find(({ item }) => item.key === params.draft);
   if (draft) {
     const isAlike = (other) =>
@@ -27,7 +25,7 @@ function startFor(params, state, wording) {
   }
   const start = formForLink(params, context);
   // What could not be filled in is explained in the editor, so Review waits for that to be seen.
-  return { ...start, review: Boolean(params.review) && !start.faults.length && !start.skipped.length };
+  return { ...start, review: Boolean(params.review) && !start.problems.length && !start.skipped.length };
 }
 
 /**
@@ -47,12 +45,8 @@ export function useEditorStart(params) {
   );
 
   useEffect(() => {
-    // After the editor's first paint, which it would otherwise hold up.
-    const timer = setTimeout(() => {
-      dispatch(refreshUnlessRunning());
-      if (waits) setAsked(true);
-    }, REFRESH_DELAY_MS);
-    return () => clearTimeout(timer);
+    dispatch(refreshUnlessRunning());
+    if (waits) setAsked(true);
   }, [dispatch, waits]);
 
   if (!start && ready) setStart(startFor(params, store.getState(), wording));

@@ -1,27 +1,10 @@
-import { slotFor } from '@school-pickup/core/editor/slots';
-import { findOption } from '@school-pickup/core/family';
-import { describePlan } from '@school-pickup/core/wording/describe';
+import { childDay } from '@school-pickup/core/day/childDay';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectFamily, selectMinute, selectPlanAt } from '@/store/selectors';
-import { useText } from './useText';
+import { selectDaySource } from '@/store/selectors';
 
-/**
- * The family's plans as of this minute. `standing(child, date)` is core's slot (`school`, `day`, `clock`,
- * `blocked`) with the `plan` that stands, its `option` and its `description`.
- */
+/** The source that core's `childDay` takes, as of this minute, with `dayOf(child, date)` to call it. */
 export function usePlans() {
-  const { wording } = useText();
-  const family = useSelector(selectFamily);
-  const planAt = useSelector(selectPlanAt);
-  const now = useSelector(selectMinute);
-  return useMemo(() => {
-    function standing(child, date) {
-      const slot = slotFor(family, child, date, now);
-      const plan = planAt(slot);
-      const option = findOption(family, child.schoolId, plan?.optionId);
-      return { ...slot, plan, option, description: describePlan(wording, { plan, option, day: slot.day }) };
-    }
-    return { family, planAt, now, standing };
-  }, [family, planAt, now, wording]);
+  const source = useSelector(selectDaySource);
+  return useMemo(() => ({ ...source, dayOf: (child, date) => childDay(source, child, date) }), [source]);
 }

@@ -10,17 +10,17 @@ const MOST_CAR_NUMBERS = 4;
 const selectRecent = createSelector(
   [
     (state) => state.profile.recent,
-    (state) => state.plans.bySlot,
+    (state) => state.plans.byDay,
     selectFamily,
     (_state, schoolId) => schoolId,
   ],
-  (recent, bySlot, family, schoolId) => {
+  (recent, byDay, family, schoolId) => {
     const childIds = new Set(
       family.children.filter((child) => child.schoolId === schoolId).map(({ id }) => id),
     );
     const used = [
       ...recent.filter((choice) => choice.schoolId === schoolId),
-      ...Object.values(bySlot)
+      ...Object.values(byDay)
         .filter((plan) => (!plan.isUsual || plan.carNumber) && childIds.has(plan.childId))
         .reverse(),
     ];

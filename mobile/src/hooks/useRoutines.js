@@ -1,8 +1,8 @@
-import { findOption, schoolOf } from '@school-pickup/core/family';
-import { routineDay } from '@school-pickup/core/rules/routine';
+import { routineAsDay } from '@school-pickup/core/day/childDay';
+import { schoolOf } from '@school-pickup/core/family';
 import { describeItem, describePlan, inOneLine } from '@school-pickup/core/wording/describe';
 import { useSelector } from 'react-redux';
-import { selectFamily, selectRoutineAt } from '@/store/selectors';
+import { selectFamily } from '@/store/selectors';
 import { useText } from './useText';
 
 /**
@@ -13,16 +13,16 @@ import { useText } from './useText';
 export function useRoutines(child) {
   const { wording } = useText();
   const family = useSelector(selectFamily);
-  const routineAt = useSelector(selectRoutineAt);
+  const routines = useSelector((state) => state.plans.routines);
   const school = schoolOf(family, child);
-  const routineOn = (weekday) => routineAt({ childId: child.id, day: { weekday } });
+  const routineOn = (weekday) =>
+    routines.find((routine) => routine.childId === child.id && routine.weekday === weekday);
 
   function describe(plan, weekday, before) {
-    const option = findOption(family, school.id, plan?.optionId);
-    const day = routineDay(school, weekday);
+    const { option, hours } = routineAsDay(family, child, weekday, plan);
     const description = before
-      ? describeItem(wording, { item: plan, option, day, before })
-      : describePlan(wording, { plan: plan ?? {}, option, day });
+      ? describeItem(wording, { item: plan, option, hours, before })
+      : describePlan(wording, { plan: plan ?? {}, option, hours });
     return { kind: option?.kind, description };
   }
   const lineOn = (weekday) => inOneLine(describe(routineOn(weekday), weekday).description);

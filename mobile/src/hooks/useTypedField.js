@@ -1,5 +1,5 @@
 import { readTypedField } from '@school-pickup/core/editor/fields';
-import { describeIssue } from '@school-pickup/core/wording/issues';
+import { describeFormError } from '@school-pickup/core/wording/formErrors';
 import { useState } from 'react';
 import { useText } from './useText';
 
@@ -8,25 +8,25 @@ import { useText } from './useText';
  * could not mend it, and otherwise after leaving the field or once the form has been `checked`.
  * `check(value)` may add a problem that depends on another field.
  */
-export function useTypedField({ field, text, onChangeText, slots, need, checked, check, focusRequest }) {
+export function useTypedField({ field, text, onChangeText, days, need, checked, check, focusRequest }) {
   const { t, wording } = useText();
   // null until the parent first types or leaves; then whether they have left since typing.
   const [left, setLeft] = useState(null);
-  const reading = readTypedField(field, text, slots, need);
-  const added = !reading.issues.length && check?.(reading.value);
-  const all = added ? [{ problem: added, slots }] : reading.issues;
+  const reading = readTypedField(field, text, days, need);
+  const added = !reading.errors.length && check?.(reading.value);
+  const all = added ? [{ problem: added, days }] : reading.errors;
   const due = reading.settled || (left ?? (checked || text !== ''));
-  const issues = due ? all : [];
+  const errors = due ? all : [];
 
   return {
     value: all.length ? null : reading.value,
     repair: reading.repair,
-    issues,
+    errors,
     fieldProps: {
-      label: t(`field.${field}`),
+      label: wording.t(`field.${field}.label`),
       aside: t(need === 'required' ? 'field.required' : 'field.optional'),
       value: text,
-      error: issues.map((issue) => describeIssue(wording, issue)).join('\n'),
+      error: errors.map((error) => describeFormError(wording, error)).join('\n'),
       focusRequest,
       onChangeText(next) {
         setLeft(false);

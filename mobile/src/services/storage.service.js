@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-export const STORE_FORMAT = 1;
+import { STORE_FORMAT, migrated } from './storageMigrations.service';
 
 // What cannot be fetched again is written twice, so that one damaged value does not lose it.
 const KEPT_TWICE = ['session', 'settings', 'profile', 'drafts', 'presets'];
@@ -40,12 +39,10 @@ export const readRecord = (name, accountId) =>
     const keys = keysOf(name, accountId);
     const records = await Promise.all(keys.map(readKey));
     const newer = records.some((record) => record?.format > STORE_FORMAT);
-    const whole = newer
-      ? undefined
-      : records.find((record) => record?.format === STORE_FORMAT && record.data);
+    const whole = newer ? undefined : records.find((record) => record?.format >= 1 && record.data);
     const withheld = !whole && KEPT_TWICE.includes(name) && records.includes(undefined);
     for (const key of keys) unloaded[newer || withheld ? 'add' : 'delete'](key);
-    return whole?.data;
+    return whole && migrated(name, whole);
   });
 
 async function removeFromAccounts(names, sparedAccountId) {

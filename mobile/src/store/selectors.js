@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { familyToday, shownDate } from '@school-pickup/core/calendar/schoolDays';
-import { STALE_AFTER_MS, slotId } from '@school-pickup/core/family';
+import { STALE_AFTER_MS, dayId, withNames } from '@school-pickup/core/family';
 import { groupBy } from '@school-pickup/core/lists';
 import { deviceLanguage } from '@/services/locale.service';
 
 const NO_FAMILY = { children: [], schools: [], options: [] };
 const NO_ANSWER = ['offline', 'unreadable'];
 
-export const selectFamily = (state) => state.plans.family ?? NO_FAMILY;
+/** The family, with each child's `name` to show. */
+export const selectFamily = createSelector((state) => state.plans.family ?? NO_FAMILY, withNames);
 
 /** The server's time to the minute, for drawing. It changes once a minute. */
 export const selectMinute = (state) => state.sync.minute;
@@ -25,7 +26,7 @@ const selectSchools = (state) => selectFamily(state).schools;
 export const selectToday = createSelector(selectSchools, selectMinute, familyToday);
 
 export const selectShownDate = createSelector(
-  selectSchools,
+  selectFamily,
   selectMinute,
   (state) => state.settings.rolloverTime,
   shownDate,
@@ -33,11 +34,11 @@ export const selectShownDate = createSelector(
 
 /** `planAt({childId, date})`: the plan, one with no option when there is none, or undefined if not loaded. */
 export const selectPlanAt = createSelector(
-  (state) => state.plans.bySlot,
+  (state) => state.plans.byDay,
   (state) => state.plans.ranges,
-  (bySlot, ranges) =>
+  (byDay, ranges) =>
     ({ childId, date }) =>
-      bySlot[slotId({ childId, date })] ??
+      byDay[dayId({ childId, date })] ??
       (ranges.some(({ from, to }) => date >= from && date <= to)
         ? { childId, date, optionId: null, isUsual: true }
         : undefined),
@@ -46,28 +47,28 @@ export const selectPlanAt = createSelector(
 export const selectRequestsAt = createSelector(
   (state) => state.plans.requests,
   (requests) => {
-    const bySlot = groupBy(requests, slotId);
-    return (slot) => bySlot.get(slotId(slot)) ?? [];
+    const byDay = groupBy(requests, dayId);
+    return (day) => byDay.get(dayId(day)) ?? [];
   },
 );
 
-/** `routineAt({childId, day})`: the child's usual plan for that day's weekday. */
-export const selectRoutineAt = createSelector(
-  (state) => state.plans.routines,
-  (routines) => {
-    const byDay = new Map(routines.map((routine) => [`${routine.weekday}/${routine.childId}`, routine]));
-    return ({ childId, day }) => byDay.get(`${day.weekday}/${childId}`);
-  },
+export const selectScreeningAt = createSelector(
+  (state) => state.plans.screenings,
+  (screenings) => (day) => screenings.find((screening) => dayId(screening) === dayId(day))?.status,
+);
+
+/** What core's `childDay` works a day out from. */
+export const selectDaySource = createSelector(
+  [selectFamily, selectMinute, selectPlanAt, selectRequestsAt, selectScreeningAt],
+  (family, now, planAt, requestsAt, screeningAt) => ({ family, now, planAt, requestsAt, screeningAt }),
 );
 
 /** The dates on which any child has a changed plan or a request. */
 export const selectChangedDates = createSelector(
-  (state) => state.plans.bySlot,
+  (state) => state.plans.byDay,
   (state) => state.plans.requests,
-  (bySlot, requests) =>
-    new Set(
-      [...Object.values(bySlot).filter(({ isUsual }) => !isUsual), ...requests].map(({ date }) => date),
-    ),
+  (byDay, requests) =>
+    new Set([...Object.values(byDay).filter(({ isUsual }) => !isUsual), ...requests].map(({ date }) => date)),
 );
 
 export const selectOffline = ({ session, sync }) =>
@@ -79,4 +80,5 @@ export const selectStale = (state) =>
   selectOffline(state) ||
   selectReadOnly(state) ||
   Boolean(state.sync.failure) ||
+  state.plans.outdated ||
   selectMinute(state) - state.plans.fetchedAt > STALE_AFTER_MS;

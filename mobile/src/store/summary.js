@@ -1,22 +1,24 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { slotId } from '@school-pickup/core/family';
+import { dayId } from '@school-pickup/core/family';
 import { summarise } from '@school-pickup/core/summary/index';
 import { deviceUses12Hours, deviceZone } from '@/services/locale.service';
-import { selectLanguage, selectPlanAt, selectRequestsAt } from './selectors';
+import { selectFamily, selectLanguage, selectPlanAt, selectRequestsAt, selectScreeningAt } from './selectors';
+import { isUndecided } from './slices/draftsSlice';
 
 /** The days with a change that may or may not be saved, as one string so that it compares by value. */
-const selectUnsureSlots = createSelector(
+const selectUnsureDays = createSelector(
   (state) => state.drafts,
-  (drafts) =>
-    JSON.stringify(drafts.filter(({ status }) => status !== 'failed').map(({ item }) => slotId(item))),
+  (drafts) => JSON.stringify(drafts.filter(isUndecided).map(({ item }) => dayId(item))),
 );
 
 /** All that a summary is made from. */
 export const SUMMARY_SOURCES = [
   (state) => state.plans,
+  selectFamily,
   selectPlanAt,
   selectRequestsAt,
-  selectUnsureSlots,
+  selectScreeningAt,
+  selectUnsureDays,
   selectLanguage,
   (state) => state.settings.rolloverTime,
 ];
@@ -24,12 +26,21 @@ export const SUMMARY_SOURCES = [
 /** Core's summary of the loaded family. It is a timeline from now on, so it need not follow the clock. */
 export const selectSummary = createSelector(
   SUMMARY_SOURCES,
-  ({ family, routines, fetchedAt, clockOffset }, planAt, requestsAt, unsureSlots, language, rolloverTime) => {
-    const unsure = new Set(JSON.parse(unsureSlots));
-    const data = { family, routines, fetchedAt, planAt, requestsAt, language, rolloverTime };
+  (
+    { routines, fetchedAt, clockOffset },
+    family,
+    planAt,
+    requestsAt,
+    screeningAt,
+    unsureDays,
+    language,
+    rolloverTime,
+  ) => {
+    const unsure = new Set(JSON.parse(unsureDays));
+    const data = { family, routines, fetchedAt, planAt, requestsAt, screeningAt, language, rolloverTime };
     const device = { now: Date.now() + clockOffset, hour12: deviceUses12Hours(), timezone: deviceZone() };
     return {
-      ...summarise({ ...data, ...device, isUnsure: (slot) => unsure.has(slotId(slot)) }),
+      ...summarise({ ...data, ...device, isUnsure: (day) => unsure.has(dayId(day)) }),
       clockOffset,
     };
   },

@@ -1,14 +1,6 @@
 export default {
   en: {
     field: {
-      optionId: 'Option',
-      earlyTime: 'Early time',
-      carNumber: 'Car number',
-      note: 'Note',
-      reason: 'Reason',
-      arriveTime: 'Arrival time',
-      leaveTime: 'Leave time',
-      returnTime: 'Return time',
       required: 'required',
       optional: 'optional',
       range: 'From {{from}} to {{to}}',
@@ -52,7 +44,7 @@ export default {
       },
       required: 'Needs {{fields}}',
       optional: 'Can take {{fields}}',
-      asks: { earlyTime: 'a time', carNumber: 'a car number', note: 'a note' },
+      asks: { earlyTime: 'a time', carNumber: 'a car number', collectedBy: 'a name', note: 'a note' },
       closes: 'Closes at {{time}}',
       current: 'Current',
       currentFor: 'Current for {{names}}',
@@ -64,14 +56,6 @@ export default {
   },
   es: {
     field: {
-      optionId: 'Opción',
-      earlyTime: 'Hora de salida temprana',
-      carNumber: 'Número de auto',
-      note: 'Nota',
-      reason: 'Motivo',
-      arriveTime: 'Hora de llegada',
-      leaveTime: 'Hora de salida',
-      returnTime: 'Hora de regreso',
       required: 'obligatorio',
       optional: 'opcional',
       range: 'De {{from}} a {{to}}',
@@ -115,7 +99,12 @@ export default {
       },
       required: 'Necesita {{fields}}',
       optional: 'Admite {{fields}}',
-      asks: { earlyTime: 'una hora', carNumber: 'un número de auto', note: 'una nota' },
+      asks: {
+        earlyTime: 'una hora',
+        carNumber: 'un número de auto',
+        collectedBy: 'un nombre',
+        note: 'una nota',
+      },
       closes: 'Cierre: {{time}}',
       current: 'Actual',
       currentFor: 'Actual de {{names}}',

@@ -1,5 +1,4 @@
-import { LANGUAGES } from '@school-pickup/core/wording/index';
-import { createInstance } from 'i18next';
+import { LANGUAGES, createTranslator } from '@school-pickup/core/wording/index';
 import account from './account';
 import alerts from './alerts';
 import answer from './answer';
@@ -39,10 +38,4 @@ export const TEXTS = Object.fromEntries(
   LANGUAGES.map((language) => [language, Object.assign({}, ...AREAS.map((area) => area[language]))]),
 );
 
-export const i18n = createInstance();
-i18n.init({
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: TEXTS[language] }])),
-  lng: 'en',
-  fallbackLng: 'en',
-  initAsync: false,
-});
+export const i18n = createTranslator(TEXTS);

@@ -21,7 +21,7 @@ export default function Routines() {
       {family.children.length > 1 && (
         <ChipGroup
           label={t('editor.children')}
-          choices={family.children.map(({ id, firstName }) => ({ value: id, title: firstName }))}
+          choices={family.children.map(({ id, name }) => ({ value: id, title: name }))}
           value={child.id}
           onChange={(id) => router.setParams({ child: id })}
         />

@@ -1,5 +1,5 @@
 import { SCHOOL_WEEKDAYS, addDays, datesFrom } from '@school-pickup/core/calendar/dates';
-import { schoolDay } from '@school-pickup/core/calendar/schoolDays';
+import { hoursOn } from '@school-pickup/core/calendar/hours';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Box, Row, Text, Touchable } from '@/components/ui';
@@ -18,14 +18,17 @@ const DayCell = memo(function DayCell({
   onPress,
 }) {
   const { t, wording } = useText();
-  const facts = [isToday && t('days.today'), closed && t('days.closed'), changed && t('days.changed')];
-  const state =
-    role === 'checkbox' ? { 'aria-checked': selected } : { 'aria-current': selected ? 'date' : undefined };
+  const facts = [
+    isToday && t('days.today'),
+    closed && t('days.closed'),
+    changed && t('days.changed'),
+    selected && role !== 'checkbox' && t('days.selected'),
+  ];
   return (
     <Touchable
       role={role}
       aria-label={[wording.date(date), ...facts.filter(Boolean)].join(', ')}
-      {...state}
+      aria-checked={role === 'checkbox' ? selected : undefined}
       disabled={disabled || inert}
       onPress={() => onPress(date)}
       className={[
@@ -89,7 +92,7 @@ export function DayGrid({
         key={date}
         {...{ date, role, inert, onPress }}
         selected={selected.includes(date)}
-        closed={!schools.some((school) => schoolDay(school, date).open)}
+        closed={!schools.some((school) => hoursOn(school, date).open)}
         disabled={isDisabled?.(date)}
         changed={changedDates.has(date)}
         isToday={date === today}

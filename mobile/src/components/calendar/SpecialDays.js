@@ -1,6 +1,6 @@
-import { schoolDay } from '@school-pickup/core/calendar/schoolDays';
+import { hoursOn } from '@school-pickup/core/calendar/hours';
 import { groupBy } from '@school-pickup/core/lists';
-import { datesIn } from '@school-pickup/core/wording/issues';
+import { datesIn } from '@school-pickup/core/wording/formErrors';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { Box, Card, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
@@ -9,7 +9,7 @@ import { useText } from '@/hooks/useText';
 export function SpecialDays({ month, schools }) {
   const { t, wording } = useText();
   function describe(school, date) {
-    const { open, label, dismissalTime } = schoolDay(school, date);
+    const { open, label, dismissalTime } = hoursOn(school, date);
     if (!open) return wording.t(label ? 'plan.closedFor' : 'plan.closed', { label });
     const dismissal = dismissalTime && t('schoolInfo.dismissal', { time: wording.time(dismissalTime) });
     return [label, dismissal].filter(Boolean).join(' · ');

@@ -1,22 +1,19 @@
-import { checkSlot } from '@school-pickup/core/rules/item';
+import { checkDay } from '@school-pickup/core/rules/item';
 import { useSelector } from 'react-redux';
 import { CallButton } from '@/components/plans/CallButton';
 import { ChildCard } from '@/components/plans/ChildCard';
 import { Deadlines } from '@/components/plans/Deadlines';
 import { Button } from '@/components/ui';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectReadOnly } from '@/store/selectors';
 import { openEditor } from '@/utils/navigation';
 
-const ABOVE_THE_FOLD = 3;
-
 function DayCard({ child, date }) {
   const { t } = useText();
   const readOnly = useSelector(selectReadOnly);
-  const slot = usePlans().standing(child, date);
-  const restorable = !readOnly && slot.plan?.isUsual === false && !checkSlot('restore', slot);
+  const day = usePlans().dayOf(child, date);
+  const restorable = !readOnly && day.plan?.isUsual === false && !checkDay('restore', day);
   return (
     <ChildCard child={child} date={date}>
       {restorable && (
@@ -26,11 +23,11 @@ function DayCard({ child, date }) {
           icon="refresh-outline"
           className="grow"
           title={t('dayDetail.restore')}
-          aria-label={`${t('dayDetail.restore')}, ${child.firstName}`}
+          aria-label={`${t('dayDetail.restore')}, ${child.name}`}
           onPress={() => openEditor({ child: child.id, date, kind: 'restore', review: 1 })}
         />
       )}
-      <CallButton school={slot.school} className="grow" />
+      <CallButton school={day.school} className="grow" />
     </ChildCard>
   );
 }
@@ -38,7 +35,7 @@ function DayCard({ child, date }) {
 /** One date's deadlines and plans, for the whole family or `only` one child. */
 export function DayPlans({ date, only }) {
   const { children } = useSelector(selectFamily);
-  const drawn = useFirstThenAll(only ? [only] : children, ABOVE_THE_FOLD);
+  const drawn = only ? [only] : children;
   return (
     <>
       <Deadlines date={date} schoolId={only?.schoolId} />

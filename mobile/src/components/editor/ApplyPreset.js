@@ -10,7 +10,7 @@ import { useText } from '@/hooks/useText';
 /** Fills the form from a saved preset. `onApplied` gets what did not fit. */
 export const ApplyPreset = memo(function ApplyPreset({ onApplied }) {
   const { t, wording } = useText();
-  const { family, now } = usePlans();
+  const source = usePlans();
   const presets = useSelector((state) => state.presets);
   const store = useFormStore();
   const edit = useEdit();
@@ -19,8 +19,7 @@ export const ApplyPreset = memo(function ApplyPreset({ onApplied }) {
 
   function apply(preset) {
     const { form, skipped } = fillForm(store.getState(), preset, {
-      family,
-      now,
+      ...source,
       wording,
       onlyWhatFits: true,
     });

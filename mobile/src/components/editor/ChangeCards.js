@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { Avatar } from '@/components/plans/Avatar';
 import { Description } from '@/components/plans/Description';
 import { Badge, Box, Card, Row, Text, Wrap } from '@/components/ui';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useRowWording } from '@/hooks/useRowWording';
 import { useText } from '@/hooks/useText';
 import { useZoneNote } from '@/hooks/useZoneNote';
@@ -17,7 +16,7 @@ export function ChildHeading({ child, school, badge }) {
       <Box className="flex-1">
         <Wrap className="gap-y-0">
           <Text variant="section" heading={2} className="max-w-full">
-            {child.firstName}
+            {child.name}
           </Text>
           {badge}
         </Wrap>
@@ -65,6 +64,6 @@ function ChangeCard({ rows, saved }) {
 
 /** A card for each child of `rows`: old and new, or with `saved` what is now confirmed. */
 export const ChangeCards = memo(function ChangeCards({ rows, saved }) {
-  const cards = useFirstThenAll([...groupBy(rows, ({ childId }) => childId)], 1);
+  const cards = [...groupBy(rows, ({ childId }) => childId)];
   return cards.map(([childId, own]) => <ChangeCard key={childId} rows={own} saved={saved} />);
 });

@@ -17,12 +17,12 @@ export const ChildChips = memo(function ChildChips({ family, childIds }) {
   return (
     <Box ref={ref} className="gap-1">
       <Wrap role="group" aria-label={t('editor.children')}>
-        {family.children.map(({ id, firstName }) => (
+        {family.children.map(({ id, name }) => (
           <Chip
             key={id}
             role="checkbox"
-            title={firstName}
-            aria-label={firstName}
+            title={name}
+            aria-label={name}
             checked={childIds.includes(id)}
             onPress={() => edit(toggleChild, id)}
           >

@@ -1,7 +1,7 @@
 import { addDays, mondayOf, monthStart } from '@school-pickup/core/calendar/dates';
-import { schoolDay } from '@school-pickup/core/calendar/schoolDays';
+import { hoursOn } from '@school-pickup/core/calendar/hours';
 import { chosenChildren, toggleDate } from '@school-pickup/core/editor/form';
-import { openSlotsOf, slotsOf } from '@school-pickup/core/editor/slots';
+import { openDaysOf, daysOf } from '@school-pickup/core/editor/days';
 import { schoolOf } from '@school-pickup/core/family';
 import { unique } from '@school-pickup/core/lists';
 import { capitalised } from '@school-pickup/core/wording/index';
@@ -21,7 +21,8 @@ import { useCheck } from './FormField';
 const MONTHS_AHEAD = 11;
 
 /** A week of dates to tick, or a month on request and when unfolded. */
-export function DatePicker({ form, family, now }) {
+export function DatePicker({ form, source }) {
+  const { family } = source;
   const { t, wording } = useText();
   const edit = useEdit();
   const today = useSelector(selectToday);
@@ -37,17 +38,17 @@ export function DatePicker({ form, family, now }) {
     (date) =>
       edit((current) => {
         // Dates that take no change give way to the first one that does.
-        const slots = slotsOf(current, family, now);
-        const allBlocked = slots.length > 0 && !openSlotsOf(slots).length && !current.dates.includes(date);
+        const days = daysOf(current, source);
+        const allBlocked = days.length > 0 && !openDaysOf(days).length && !current.dates.includes(date);
         return toggleDate(allBlocked ? { ...current, dates: [] } : current, date);
       }),
-    [edit, family, now],
+    [edit, source],
   );
 
   const chosen = unique(chosenChildren(form, family).map((child) => schoolOf(family, child)));
   const schools = chosen.length ? chosen : family.schools;
   const isDisabled = (date) =>
-    !form.dates.includes(date) && (date < today || !schools.some((school) => schoolDay(school, date).open));
+    !form.dates.includes(date) && (date < today || !schools.some((school) => hoursOn(school, date).open));
   const grid = { schools, selected: form.dates, isDisabled, role: 'checkbox', onPress: toggle };
 
   const byMonth = unfolded || expanded;

@@ -1,27 +1,27 @@
 import { choiceGroups, chosenChildren, toggleSplit } from '@school-pickup/core/editor/form';
-import { openSlotsOf } from '@school-pickup/core/editor/slots';
+import { openDaysOf } from '@school-pickup/core/editor/days';
 import { SwitchRow } from '@/components/ui';
 import { useEdit } from '@/hooks/useEditorForm';
 import { useText } from '@/hooks/useText';
 import { ChoiceGroup } from './ChoiceGroup';
 
-export function DismissalFields({ form, family, slots }) {
+export function DismissalFields({ form, family, days }) {
   const { t } = useText();
   const edit = useEdit();
   const groups = choiceGroups(form, family)
-    .map((group) => ({ ...group, slots: openSlotsOf(slots, group.children) }))
-    .filter((group) => group.slots.length > 0);
+    .map((group) => ({ ...group, days: openDaysOf(days, group.children) }))
+    .filter((group) => group.days.length > 0);
 
-  return groups.map(({ scope, school, slots: own }, index) => {
+  return groups.map(({ groupId, school, days: own }, index) => {
     const firstAtSchool = groups.findIndex((group) => group.school === school) === index;
     const siblings = chosenChildren(form, family).filter((child) => child.schoolId === school.id).length > 1;
     return (
       // A school's first group keeps its key when it is split, so that the switch keeps its focus.
       <ChoiceGroup
-        key={firstAtSchool ? school.id : scope}
-        {...{ family, scope, school }}
-        slots={own}
-        choice={form.choices[scope]}
+        key={firstAtSchool ? school.id : groupId}
+        {...{ family, groupId, school }}
+        days={own}
+        choice={form.choices[groupId]}
       >
         {firstAtSchool && siblings && (
           <SwitchRow

@@ -1,13 +1,13 @@
-import { openSlotsOf, slotsOf } from '@school-pickup/core/editor/slots';
+import { openDaysOf, daysOf } from '@school-pickup/core/editor/days';
 import { isRequestKind } from '@school-pickup/core/rules/item';
-import { datesIn, namesIn } from '@school-pickup/core/wording/issues';
+import { datesIn, namesIn } from '@school-pickup/core/wording/formErrors';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { ConnectionNotice } from '@/components/plans/Freshness';
-import { BelowTheFold, Button, Columns, Screen } from '@/components/ui';
+import { Button, Columns, Screen } from '@/components/ui';
 import { useFormShape } from '@/hooks/useEditorForm';
 import { useText } from '@/hooks/useText';
-import { selectFamily, selectMinute } from '@/store/selectors';
+import { selectDaySource } from '@/store/selectors';
 import { ApplyPreset } from './ApplyPreset';
 import { ChildChips } from './ChildChips';
 import { DatePicker } from './DatePicker';
@@ -17,21 +17,21 @@ import { KindChips } from './KindChips';
 import { NoteFields } from './NoteFields';
 import { PreviewStrip } from './PreviewStrip';
 import { RequestFields } from './RequestFields';
-import { SlotNotices } from './SlotNotices';
+import { DayNotices } from './DayNotices';
 
 export function EditStep({ filled, onFilled, onReview }) {
   const { t, wording } = useText();
   const form = useFormShape();
-  const family = useSelector(selectFamily);
-  const now = useSelector(selectMinute);
-  const slots = useMemo(() => slotsOf(form, family, now), [form, family, now]);
-  const open = openSlotsOf(slots);
+  const source = useSelector(selectDaySource);
+  const { family } = source;
+  const days = useMemo(() => daysOf(form, source), [form, source]);
+  const open = openDaysOf(days);
 
   return (
     <Screen
       wide
       title={t('editor.title')}
-      subtitle={slots.length > 0 && `${namesIn(wording, slots)} · ${datesIn(wording, slots)}`}
+      subtitle={days.length > 0 && `${namesIn(wording, days)} · ${datesIn(wording, days)}`}
       footer={<Button title={t('editor.review')} icon="arrow-forward" onPress={onReview} />}
     >
       <ConnectionNotice offlineMessage={t('editor.offline')} />
@@ -39,11 +39,11 @@ export function EditStep({ filled, onFilled, onReview }) {
         side={
           <>
             <ChildChips family={family} childIds={form.childIds} />
-            <DatePicker form={form} family={family} now={now} />
+            <DatePicker form={form} source={source} />
           </>
         }
       >
-        <SlotNotices form={form} slots={slots} />
+        <DayNotices form={form} days={days} />
         {open.length > 0 && (
           <>
             <KindChips kind={form.kind} />
@@ -51,14 +51,10 @@ export function EditStep({ filled, onFilled, onReview }) {
           </>
         )}
         <FillNotice {...filled} />
-        {form.kind === 'dismissal' && <DismissalFields form={form} family={family} slots={slots} />}
-        {open.length > 0 && isRequestKind(form.kind) && <RequestFields kind={form.kind} slots={open} />}
-        <BelowTheFold when={form.kind === 'dismissal' && !Object.keys(form.choices).length}>
-          {open.length > 0 && form.kind !== 'restore' && (
-            <NoteFields form={form} family={family} slots={open} />
-          )}
-          <PreviewStrip />
-        </BelowTheFold>
+        {form.kind === 'dismissal' && <DismissalFields form={form} family={family} days={days} />}
+        {open.length > 0 && isRequestKind(form.kind) && <RequestFields kind={form.kind} days={open} />}
+        {open.length > 0 && form.kind !== 'restore' && <NoteFields form={form} family={family} days={open} />}
+        <PreviewStrip />
       </Columns>
     </Screen>
   );

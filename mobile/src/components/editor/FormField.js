@@ -8,14 +8,14 @@ export const CheckContext = createContext({});
 export function useCheck(id) {
   const { checked, jump } = useContext(CheckContext);
   const edit = useEdit();
-  return { checked, focusRequest: jump?.id === id ? jump : null, onDrop: (slots) => edit(leaveOut, slots) };
+  return { checked, focusRequest: jump?.id === id ? jump : null, onDrop: (days) => edit(leaveOut, days) };
 }
 
 /** Ties one of the typed fields (`as`) to its text in the form. Only this redraws on a keystroke. */
-export function FormField({ as: Component, field, scope, ...props }) {
-  const id = fieldId(field, scope);
+export function FormField({ as: Component, field, groupId, ...props }) {
+  const id = fieldId(field, groupId);
   const edit = useEdit();
-  const text = useFormSelector((form) => textOf(form, field, scope));
+  const text = useFormSelector((form) => textOf(form, field, groupId));
   const onChangeText = useCallback((next) => edit(setText, id, next), [edit, id]);
   return (
     <Component key={id} field={field} text={text} onChangeText={onChangeText} {...useCheck(id)} {...props} />

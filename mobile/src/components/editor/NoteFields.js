@@ -1,4 +1,4 @@
-import { NOTE_MODES, choiceScope, noteScope, setNoteMode } from '@school-pickup/core/editor/form';
+import { NOTE_MODES, choiceGroupId, noteGroupId, setNoteMode } from '@school-pickup/core/editor/form';
 import { chosenOption } from '@school-pickup/core/editor/review';
 import { groupBy } from '@school-pickup/core/lists';
 import { NoteField } from '@/components/fields/NoteField';
@@ -7,21 +7,21 @@ import { useEdit } from '@/hooks/useEditorForm';
 import { useText } from '@/hooks/useText';
 import { FormField } from './FormField';
 
-export function NoteFields({ form, family, slots }) {
+export function NoteFields({ form, family, days }) {
   const { t, wording } = useText();
   const edit = useEdit();
   const needsNote = ({ child, school }) =>
     form.kind === 'dismissal' &&
-    chosenOption(family, school.id, form.choices[choiceScope(form, child)])?.requiresNote;
+    chosenOption(family, school.id, form.choices[choiceGroupId(form, child)])?.requiresNote;
   const labelFor = ({ child, date }) =>
     ({
-      child: () => t('editor.noteForChild', { name: child.firstName }),
-      day: () => t('editor.noteForDay', { date: wording.date(date) }),
+      child: () => t('editor.noteForChild', { name: child.name }),
+      hours: () => t('editor.noteForDay', { date: wording.date(date) }),
     })[form.noteMode]?.();
 
   return (
     <Card className="gap-4">
-      {(slots.length > 1 || form.noteMode !== 'shared') && (
+      {(days.length > 1 || form.noteMode !== 'shared') && (
         <ChipGroup
           label={t('editor.noteMode')}
           choices={NOTE_MODES.map((value) => ({ value, title: t(`editor.noteModes.${value}`) }))}
@@ -29,13 +29,13 @@ export function NoteFields({ form, family, slots }) {
           onChange={(mode) => edit(setNoteMode, mode)}
         />
       )}
-      {[...groupBy(slots, (slot) => noteScope(form, slot))].map(([scope, own]) => (
+      {[...groupBy(days, (day) => noteGroupId(form, day))].map(([groupId, own]) => (
         <FormField
-          key={scope}
+          key={groupId}
           as={NoteField}
           field="note"
-          scope={scope}
-          slots={own}
+          groupId={groupId}
+          days={own}
           label={labelFor(own[0])}
           need={own.some(needsNote) ? 'required' : 'optional'}
         />

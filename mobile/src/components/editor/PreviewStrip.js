@@ -1,7 +1,7 @@
 import { reviewForm } from '@school-pickup/core/editor/review';
 import { groupBy } from '@school-pickup/core/lists';
 import { describeItem, inOneLine } from '@school-pickup/core/wording/describe';
-import { datesIn, namesIn } from '@school-pickup/core/wording/issues';
+import { datesIn, namesIn } from '@school-pickup/core/wording/formErrors';
 import { memo, useEffect, useState } from 'react';
 import { Banner } from '@/components/ui';
 import { useFormStore } from '@/hooks/useEditorForm';
@@ -36,14 +36,14 @@ export const PreviewStrip = memo(function PreviewStrip() {
   const form = useFormAtPause();
   const plans = usePlans();
   if (!form) return null;
-  const { rows, issues } = reviewForm(form, plans);
-  if (issues.length) return null;
-  const byChoice = groupBy(rows, ({ school, item }) =>
+  const { changes, errors } = reviewForm(form, plans);
+  if (errors.length) return null;
+  const byChoice = groupBy(changes, ({ school, item }) =>
     JSON.stringify([school.id, item.optionId, item.earlyTime, item.carNumber]),
   );
   const lines = [...byChoice.values()].map((same) => {
-    const { item, option } = same[0];
-    const change = inOneLine(describeItem(wording, { item: { ...item, note: null }, option, day: {} }));
+    const { item, chosen: option } = same[0];
+    const change = inOneLine(describeItem(wording, { item: { ...item, note: null }, option, hours: {} }));
     return `${namesIn(wording, same)}, ${datesIn(wording, same)}: ${change}`;
   });
   return <Banner icon="eye-outline" lines={lines} />;

@@ -12,7 +12,7 @@ import { FormField } from './FormField';
 
 function ReturnField(props) {
   const leaveText = useFormSelector((form) => textOf(form, 'leaveTime', EVERYONE));
-  const { value: leaveTime } = readTypedField('leaveTime', leaveText, props.slots);
+  const { value: leaveTime } = readTypedField('leaveTime', leaveText, props.days);
   return (
     <FormField
       as={TimeField}
@@ -24,11 +24,11 @@ function ReturnField(props) {
 }
 
 /** The fields of a late arrival or a leave-and-return, which all the chosen children share. */
-export function RequestFields({ kind, slots }) {
+export function RequestFields({ kind, days }) {
   const { t } = useText();
-  const zones = unique(unique(slots.map(({ school }) => school)).map(useZoneNote()));
+  const zones = unique(unique(days.map(({ school }) => school)).map(useZoneNote()));
   const zone = zones.length > 1 ? t('editor.eachSchoolsTime') : zones[0];
-  const shared = { scope: EVERYONE, need: 'required', slots };
+  const shared = { groupId: EVERYONE, need: 'required', days };
   return (
     <Card className="gap-4">
       {kind === 'late' ? (

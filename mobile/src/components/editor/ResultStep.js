@@ -1,8 +1,9 @@
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { DraftNotice } from '@/components/plans/DraftNotice';
 import { Banner, Button, Card, Screen } from '@/components/ui';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useText } from '@/hooks/useText';
+import { sendSeen } from '@/store/slices/draftsSlice';
 import { goBack } from '@/utils/navigation';
 import { ChangeCards, ChildHeading, FullDates } from './ChangeCards';
 
@@ -12,9 +13,10 @@ const TONES = { failed: 'danger', unknown: 'warning', confirmed: 'success' };
 export function ResultStep({ rows, onRetry }) {
   const { t } = useText();
   const isSample = useSelector((state) => state.session.isSample);
-  const confirmedKeys = useSelector((state) => state.sync.confirmedKeys);
+  const dispatch = useDispatch();
+  useEffect(() => () => dispatch(sendSeen(rows[0].sendId)), [dispatch, rows]);
   const drafts = new Map(useSelector((state) => state.drafts).map((draft) => [draft.item.key, draft]));
-  const statusOf = ({ item }) => (confirmedKeys[item.key] ? 'confirmed' : drafts.get(item.key)?.status);
+  const statusOf = ({ item }) => drafts.get(item.key)?.status;
 
   const groups = Object.keys(TONES)
     .map((status) => ({ status, own: rows.filter((row) => statusOf(row) === status) }))
@@ -25,7 +27,7 @@ export function ResultStep({ rows, onRetry }) {
   const counts = [...groups]
     .reverse()
     .map(({ status, own }) => t(`result.count.${status}`, { count: own.length }));
-  const unconfirmed = useFirstThenAll([...failed, ...rowsWith('unknown')], 3);
+  const unconfirmed = [...failed, ...rowsWith('unknown')];
 
   return (
     <Screen

@@ -1,7 +1,7 @@
+import { noteVersions } from '@school-pickup/core/editor/days';
 import { leaveOut } from '@school-pickup/core/editor/form';
 import { reviewForm } from '@school-pickup/core/editor/review';
-import { slotId } from '@school-pickup/core/family';
-import { useCallback, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ConnectionNotice } from '@/components/plans/Freshness';
 import { Banner, Button, FieldLine, Screen } from '@/components/ui';
@@ -13,7 +13,7 @@ import { ApiError } from '@/services/api.service';
 import { submitItems } from '@/store/actions/submit';
 import { selectOffline, selectReadOnly, serverNow } from '@/store/selectors';
 import { ChangeCards } from './ChangeCards';
-import { IssueBanner } from './IssueBanner';
+import { ErrorBanner } from './ErrorBanner';
 
 export function ReviewStep({ onEdit, onSending, onSent }) {
   const { t, explain } = useText();
@@ -21,45 +21,39 @@ export function ReviewStep({ onEdit, onSending, onSent }) {
   const store = useStore();
   const edit = useEdit();
   const form = useWholeForm();
-  const { family, now, planAt: livePlanAt } = usePlans();
+  const source = usePlans();
   const offline = useSelector(selectOffline);
   const readOnly = useSelector(selectReadOnly);
 
-  // Each plan stays as the parent first saw it here. If it changes meanwhile, the school refuses the item.
-  const [seen] = useState(() => new Map());
-  const planAt = useCallback(
-    (slot) => {
-      const id = slotId(slot);
-      if (!seen.get(id)) seen.set(id, livePlanAt(slot));
-      return seen.get(id);
-    },
-    [seen, livePlanAt],
-  );
+  useEffect(() => {
+    edit(noteVersions, source);
+  }, [edit, source]);
   const current = useMemo(() => {
-    const review = reviewForm(form, { family, planAt, now });
-    const troubled = new Set(review.issues.flatMap(({ slots }) => slots));
-    return { ...review, soundRows: review.rows.filter((row) => !troubled.has(row)) };
-  }, [form, family, planAt, now]);
+    const review = reviewForm(form, source);
+    const troubled = new Set(review.errors.flatMap(({ days }) => days));
+    return { ...review, soundRows: review.changes.filter((row) => !troubled.has(row)) };
+  }, [form, source]);
   // Once it is on its way, neither a lost connection nor a passing deadline means that nothing was sent.
   const [sent, setSent] = useState(null);
-  const { rows, issues, soundRows } = sent ?? current;
+  const { changes: rows, errors, soundRows } = sent ?? current;
 
   const sending = useAction(async () => {
-    const final = reviewForm(form, { family, planAt, now: serverNow(store.getState()) });
+    const final = reviewForm(form, { ...source, now: serverNow(store.getState()) });
     // The deadline passed within the last second; the next tick of the clock shows it.
-    if (final.issues.length) return;
+    if (final.errors.length) return;
     setSent(current);
     onSending(true);
-    const items = await dispatch(submitItems(final.rows.map(({ item }) => item)));
+    const sendId = await dispatch(submitItems(final.changes.map(({ item }) => item)));
     onSending(false);
-    if (!items) {
+    if (!sendId) {
       setSent(null);
       throw new ApiError('storage_failed');
     }
-    onSent(final.rows.map((row, index) => ({ ...row, item: items[index] })));
+    const drafts = store.getState().drafts.filter((draft) => draft.sendId === sendId);
+    onSent(final.changes.map((row, index) => ({ ...row, sendId, item: drafts[index].item })));
   });
 
-  const cannotSend = !sending.busy && (issues.length > 0 || offline || readOnly);
+  const cannotSend = !sending.busy && (errors.length > 0 || offline || readOnly);
 
   return (
     <Screen
@@ -85,16 +79,16 @@ export function ReviewStep({ onEdit, onSending, onSent }) {
       {sending.error && (
         <Banner alert tone="danger" title={t('review.notSent')} message={explain(sending.error)} />
       )}
-      {issues.map((issue, index) => (
-        <IssueBanner key={index} issue={issue} onDrop={(slots) => edit(leaveOut, slots)}>
+      {errors.map((error, index) => (
+        <ErrorBanner key={index} error={error} onDrop={(days) => edit(leaveOut, days)}>
           <Button
             small
             variant="outline"
             icon="create-outline"
-            title={t(`review.fix.${issue.fieldId.split('@')[0]}`)}
-            onPress={() => onEdit(issue.fieldId)}
+            title={t(`review.fix.${error.fieldId.split('@')[0]}`)}
+            onPress={() => onEdit(error.fieldId)}
           />
-        </IssueBanner>
+        </ErrorBanner>
       ))}
       <ChangeCards rows={soundRows} />
     </Screen>

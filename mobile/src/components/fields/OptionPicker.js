@@ -1,30 +1,27 @@
 import { SHORT_LIST, optionSections, searchOptions } from '@school-pickup/core/editor/optionList';
-import { findProblems } from '@school-pickup/core/editor/slots';
+import { findProblems } from '@school-pickup/core/editor/days';
 import { checkOptionOffered } from '@school-pickup/core/rules/option';
-import { describeIssue } from '@school-pickup/core/wording/issues';
+import { describeFormError } from '@school-pickup/core/wording/formErrors';
 import { useCallback, useDeferredValue, useId, useRef, useState } from 'react';
 import { Box, Button, Field, FieldLine, Text } from '@/components/ui';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useRecent } from '@/hooks/useRecent';
 import { useReveal } from '@/hooks/useReveal';
 import { useText } from '@/hooks/useText';
 import { DropButtons } from './DropButtons';
 import { OptionRow } from './OptionRow';
 
-function availability(wording, option, slots) {
-  if (!option.weekdays && !option.cutoffTime) return {};
-  const issues = findProblems(slots, ({ day, clock }) => checkOptionOffered(option, day, clock));
+function availability(wording, option, days) {
+  const errors = findProblems(days, (day) => checkOptionOffered(option, day));
   return {
-    reason: issues.map(({ problem }) => wording.problem(problem)).join(' '),
-    disabled: issues.length > 0 && !issues[0].droppable,
+    reason: errors.map(({ problem }) => wording.problem(problem)).join(' '),
+    disabled: errors.length > 0 && !errors[0].droppable,
   };
 }
 
 /**
- * One school's `options` as a radio list that folds to the `chosen` one. `slots` are the days it must be
- * offered on, `issues` the errors to show, and `marksOf(option)` whose usual or current plan it is.
+ * One school's `options` as a radio list that folds to the `chosen` one. `days` are the days it must be
+ * offered on, `errors` the errors to show, and `marksOf(option)` whose usual or current plan it is.
  * Children are the option's fields, brought into view on choosing. `onChoose` should keep its identity.
- * `rowsInView` is how much of a long list shows on opening.
  */
 export function OptionPicker(props) {
   const {
@@ -32,13 +29,12 @@ export function OptionPicker(props) {
     schoolId,
     options,
     chosen,
-    slots,
-    issues = [],
+    days,
+    errors = [],
     marksOf,
     onChoose,
     onDrop,
     focusRequest,
-    rowsInView = SHORT_LIST,
   } = props;
   const { t, wording } = useText();
   const lineId = useId();
@@ -73,7 +69,7 @@ export function OptionPicker(props) {
       checked={option.id === chosen?.id}
       marks={marksOf?.(option)}
       onChoose={folded ? unfold : choose}
-      {...availability(wording, option, slots)}
+      {...availability(wording, option, days)}
       {...(folded && { reason: null, disabled: false })}
     />
   );
@@ -90,21 +86,19 @@ export function OptionPicker(props) {
         ...(long ? [heading(name)] : []),
         ...members.map(row),
       ]);
-  const screenful = long && !chosen && !search ? rowsInView : SHORT_LIST;
-  const drawn = useFirstThenAll(rows, screenful, (element) => element.props.checked);
-  const error = issues.map((issue) => describeIssue(wording, issue)).join('\n');
+  const error = errors.map((error) => describeFormError(wording, error)).join('\n');
 
   return (
     <Box ref={frameRef} className="gap-2">
       <FieldLine id={lineId} error={error} />
-      <DropButtons issues={issues} onDrop={onDrop} />
+      <DropButtons errors={errors} onDrop={onDrop} />
       {long && !folded && (
         <Field
           label={t('option.search')}
           icon="search-outline"
           value={query}
           onChangeText={setQuery}
-          hint={!rows.length && t('option.noMatch')}
+          hint={rows.length ? undefined : t('option.noMatch')}
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="off"
@@ -119,7 +113,7 @@ export function OptionPicker(props) {
           aria-describedby={error ? lineId : undefined}
           className="gap-2"
         >
-          {drawn}
+          {rows}
         </Box>
       )}
       {chosen && options.length > 1 && (

@@ -1,11 +1,11 @@
-import { optionFields } from '@school-pickup/core/rules/option';
+import { fieldsOf } from '@school-pickup/core/rules/fields';
 import { memo } from 'react';
 import { KIND_ICONS } from '@/components/plans/Description';
 import { Box, Icon, Text, Touchable } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 
 function asksFor(t, wording, option) {
-  const fields = Object.entries(optionFields(option));
+  const fields = Object.entries(fieldsOf('dismissal', option));
   const phrase = (need, names) => {
     const parts = names.map(([field]) => t(`option.asks.${field}`));
     return parts.length ? t(`option.${need}`, { fields: wording.list(parts) }) : null;

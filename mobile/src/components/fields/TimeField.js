@@ -13,21 +13,21 @@ const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 /** A time of the school day, typed or picked. See useTypedField for the props; `zone` names a distant zone. */
 export function TimeField({ onDrop, zone, ...props }) {
-  const { field, slots, need, onChangeText } = props;
+  const { field, days, need, onChangeText } = props;
   const { t, wording } = useText();
-  const { value, issues, fieldProps } = useTypedField(props);
+  const { value, errors, fieldProps } = useTypedField(props);
   const [picking, setPicking] = useState(false);
   const early = field === 'earlyTime';
 
   const { range, limits } = useMemo(() => {
-    const allowed = allowedRange(slots, { early });
+    const allowed = allowedRange(days, { early });
     const span = !allowed
       ? t('field.noHours')
       : allowed.from > allowed.to
         ? t('field.noTimeFits')
         : t('field.range', { from: wording.time(allowed.from), to: wording.time(allowed.to) });
     return { range: allowed, limits: zone ? `${span} (${zone})` : span };
-  }, [slots, early, zone, t, wording]);
+  }, [days, early, zone, t, wording]);
 
   const pickButton = useMemo(
     () => (
@@ -51,7 +51,7 @@ export function TimeField({ onDrop, zone, ...props }) {
       reading={understood && [understood, zone, !range && t('field.noHours')].filter(Boolean).join(' · ')}
       accessory={pickButton}
     >
-      <DropButtons issues={issues} onDrop={onDrop} />
+      <DropButtons errors={errors} onDrop={onDrop} />
       {picking && (
         <TimePicker
           title={fieldProps.label}
@@ -60,7 +60,7 @@ export function TimeField({ onDrop, zone, ...props }) {
           onCancel={() => setPicking(false)}
           onPick={(time) => {
             setPicking(false);
-            onChangeText(timeText(wording, time, slots));
+            onChangeText(timeText(wording, time, days));
           }}
         />
       )}

@@ -1,6 +1,6 @@
 import { signatureOf } from '@school-pickup/core/editor/fill';
 import { groupBy } from '@school-pickup/core/lists';
-import { describeRequest } from '@school-pickup/core/wording/describe';
+import { describePlan, describeRequest } from '@school-pickup/core/wording/describe';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { Pressable } from 'react-native';
@@ -8,7 +8,7 @@ import { useSelector } from 'react-redux';
 import { Badge, Box, Button, Card, Text, Touchable, Wrap } from '@/components/ui';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
-import { selectFamily, selectReadOnly, selectRequestsAt } from '@/store/selectors';
+import { selectFamily, selectReadOnly } from '@/store/selectors';
 import { isEditable } from '@/store/slices/draftsSlice';
 import { openEditor } from '@/utils/navigation';
 import { cn } from '@/utils/theme';
@@ -24,7 +24,7 @@ function Drafts({ childId, date }) {
   const [showAll, setShowAll] = useState(false);
   const family = useSelector(selectFamily);
   const all = useSelector((state) => state.drafts);
-  const drafts = all.filter(({ item }) => item.childId === childId);
+  const drafts = all.filter(({ item, status }) => item.childId === childId && status !== 'confirmed');
   // A card under the editor need not follow every item that is sent.
   const inView = useIsFocused();
   if (!drafts.length || !inView) return null;
@@ -57,8 +57,9 @@ function Drafts({ childId, date }) {
 /** One child's plan for one date. `onOpen` makes the plan tappable; children are further buttons. */
 export function ChildCard({ child, date, onOpen, children }) {
   const { t, wording } = useText();
-  const { school, day, plan, option, description } = usePlans().standing(child, date);
-  const requests = useSelector(selectRequestsAt)({ childId: child.id, date });
+  const day = usePlans().dayOf(child, date);
+  const { school, hours, plan, option, requests } = day;
+  const description = describePlan(wording, day);
   const readOnly = useSelector(selectReadOnly);
   const Name = onOpen ? Touchable : Box;
 
@@ -70,23 +71,23 @@ export function ChildCard({ child, date, onOpen, children }) {
           <Box className="flex-1">
             <Wrap className="gap-y-0">
               <Text variant="section" className="max-w-full" heading={onOpen ? undefined : 2}>
-                {child.firstName}
+                {child.name}
               </Text>
-              {day.open && plan?.isUsual === false && (
+              {hours.open && plan?.isUsual === false && (
                 <Badge icon="create-outline" title={t('plan.changed')} />
               )}
             </Wrap>
             <Text variant="secondary">
-              {day.open && day.label ? `${school.name} · ${day.label}` : school.name}
+              {hours.open && hours.label ? `${school.name} · ${hours.label}` : school.name}
             </Text>
           </Box>
         </Name>
-        {!readOnly && day.open && (
+        {!readOnly && hours.open && (
           <Button
             small
             variant="tinted"
             title={t('plan.change')}
-            aria-label={t('plan.changeFor', { name: child.firstName })}
+            aria-label={t('plan.changeFor', { name: child.name })}
             onPress={() => openEditor({ child: child.id, date })}
           />
         )}

@@ -1,5 +1,5 @@
 import { schoolClock } from '@school-pickup/core/calendar/clock';
-import { schoolDay } from '@school-pickup/core/calendar/schoolDays';
+import { hoursOn } from '@school-pickup/core/calendar/hours';
 import { checkDeadline } from '@school-pickup/core/rules/deadline';
 import { useSelector } from 'react-redux';
 import { Box, Icon, Row, Text } from '@/components/ui';
@@ -15,16 +15,16 @@ export function Deadlines({ date, schoolId }) {
   const zoneNote = useZoneNote();
   const open = schools
     .filter(({ id }) => !schoolId || id === schoolId)
-    .map((school) => ({ school, day: schoolDay(school, date) }))
-    .filter(({ day }) => day.open);
+    .map((school) => ({ school, hours: hoursOn(school, date) }))
+    .filter(({ hours }) => hours.open);
   if (!open.length) return null;
 
   return (
     <Box className="gap-2 rounded-2xl border border-indigo-200 bg-indigo-50 p-3">
-      {open.map(({ school, day }) => {
-        const closed = checkDeadline(day, schoolClock(school, now));
-        const closes = day.cutoffTime
-          ? t('plan.closesAt', { time: wording.time(day.cutoffTime) })
+      {open.map(({ school, hours }) => {
+        const closed = checkDeadline({ hours, clock: schoolClock(school, now) });
+        const closes = hours.cutoffTime
+          ? t('plan.closesAt', { time: wording.time(hours.cutoffTime) })
           : t('plan.noCutoff');
         return (
           <Row key={school.id} className="items-start gap-2">

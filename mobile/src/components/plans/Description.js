@@ -1,4 +1,4 @@
-import { spelledOut } from '@school-pickup/core/wording/describe';
+import { spokenDetail } from '@school-pickup/core/wording/describe';
 import { Box, IconTile, Row, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 
@@ -13,17 +13,18 @@ export const KIND_ICONS = {
   restore: 'refresh-outline',
 };
 
-function Detail({ detail: { field, text, value, cleared }, large }) {
+function Detail({ detail, large }) {
+  const { type, text, cleared } = detail;
   const { wording } = useText();
-  if (field === 'carNumber') {
+  if (type === 'code') {
     // As a picture with a label, so that every screen reader spells it out.
     return (
-      <Box accessible role="img" aria-label={wording.t('plan.car', { number: spelledOut(value) })}>
+      <Box accessible role="img" aria-label={spokenDetail(wording, detail)}>
         <Text variant={large ? 'hero' : 'strong'}>{text}</Text>
       </Box>
     );
   }
-  if (field === 'earlyTime') return <Text variant={large ? 'section' : 'strong'}>{text}</Text>;
+  if (type === 'time') return <Text variant={large ? 'section' : 'strong'}>{text}</Text>;
   return (
     <Text variant="secondary" className={cleared && 'font-semibold text-amber-700'}>
       {text}

@@ -1,5 +1,6 @@
 import { findChild, findOption } from '@school-pickup/core/family';
-import { describeItem, inOneLine } from '@school-pickup/core/wording/describe';
+import { needsTheSchool } from '@school-pickup/core/rules/deadline';
+import { describeItem, describePlan, inOneLine } from '@school-pickup/core/wording/describe';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner, Button } from '@/components/ui';
 import { usePlans } from '@/hooks/usePlans';
@@ -19,23 +20,25 @@ export function DraftNotice({
 }) {
   const { t, wording, explain } = useText();
   const dispatch = useDispatch();
-  const { family, standing, now } = usePlans();
+  const { family, dayOf, now } = usePlans();
   const readOnly = useSelector(selectReadOnly);
   const checking = useSelector((state) => state.sync.refreshing);
   const { item, status } = draft;
   const child = findChild(family, item.childId);
   if (!child) return null;
 
-  const { school, day, description } = standing(child, item.date);
+  const day = dayOf(child, item.date);
+  const { school, hours } = day;
+  const description = describePlan(wording, day);
   const option = findOption(family, school.id, item.optionId);
   const asked = t('draft.asked', {
     date: wording.date(item.date, 'short'),
-    change: inOneLine(describeItem(wording, { item, option, day })),
+    change: inOneLine(describeItem(wording, { item, option, hours })),
   });
   if (status === 'submitting')
     return <Banner tone="neutral" icon="time-outline" title={t('draft.sending')} message={asked} />;
 
-  const about = `${child.firstName}, ${wording.date(item.date)}`;
+  const about = `${child.name}, ${wording.date(item.date)}`;
   const button = (name, onPress, props) => (
     <Button
       small
@@ -85,9 +88,7 @@ export function DraftNotice({
           onPress={() => openEditor({ draft: item.key, alike: 1 })}
         />
       )}
-      {(status === 'unknown' || /deadline|day_past|not_saved/.test(draft.code)) && (
-        <CallButton school={school} />
-      )}
+      {(status === 'unknown' || needsTheSchool(draft.code)) && <CallButton school={school} />}
     </Banner>
   );
 }

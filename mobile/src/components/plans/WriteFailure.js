@@ -1,9 +1,9 @@
+import { needsTheSchool } from '@school-pickup/core/rules/deadline';
 import { Banner } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { CallButton } from './CallButton';
 
 const UNDECIDED = ['outcome_unknown', 'not_shown_yet'];
-const WORTH_A_CALL = [...UNDECIDED, 'not_saved', 'deadline_passed', 'day_past'];
 
 /** The `error` of a checked write. `title` says that it was not done, so it is used only when that is known. */
 export function WriteFailure({ error, title, school }) {
@@ -17,7 +17,7 @@ export function WriteFailure({ error, title, school }) {
       title={undecided ? t('draft.unknown') : title}
       message={explain(error)}
     >
-      {school?.phone && WORTH_A_CALL.includes(error.code) && <CallButton school={school} />}
+      {school?.phone && (undecided || needsTheSchool(error.code)) && <CallButton school={school} />}
     </Banner>
   );
 }

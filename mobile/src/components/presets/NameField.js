@@ -26,5 +26,5 @@ function Input({ text, onChangeText, checked, focusRequest, others }) {
 
 /** `others` are the presets whose names are taken. */
 export const NameField = ({ others }) => (
-  <FormField as={Input} field="name" scope={EVERYONE} others={others} />
+  <FormField as={Input} field="name" groupId={EVERYONE} others={others} />
 );

@@ -1,4 +1,4 @@
-import { atSchool, formForPreset, presetSlots, readPreset } from '@school-pickup/core/editor/preset';
+import { atSchool, formForPreset, presetDays, readPreset } from '@school-pickup/core/editor/preset';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -30,11 +30,11 @@ function Fields({ preset, start, href }) {
   const form = useFormShape();
   const [check, setCheck] = useState({});
   const [done, setDone] = useState(false);
-  const slots = presetSlots(form, family);
+  const days = presetDays(form, family);
 
   const saving = useAction(async () => {
-    const { values, faulty } = readPreset(formStore.getState(), family, others);
-    if (faulty.length) return setCheck({ checked: true, jump: { id: faulty[0] } });
+    const { values, invalidIds } = readPreset(formStore.getState(), family, others);
+    if (invalidIds.length) return setCheck({ checked: true, jump: { id: invalidIds[0] } });
     await dispatch(preset ? updatePreset(preset.id, values) : createPreset(values));
     setDone(true);
   });
@@ -71,13 +71,13 @@ function Fields({ preset, start, href }) {
               <ChipGroup
                 label={t('presets.school')}
                 choices={family.schools.map(({ id, name }) => ({ value: id, title: name }))}
-                value={slots[0].school.id}
+                value={days[0].school.id}
                 onChange={(schoolId) => edit(atSchool, family, schoolId)}
               />
             </>
           )}
         </Card>
-        <UndatedFields form={form} family={family} slots={slots} />
+        <UndatedFields form={form} family={family} days={days} />
         {preset && <DeletePreset preset={preset} disabled={readOnly} onDeleted={() => setDone(true)} />}
       </Screen>
       <UnsavedGuard href={href} start={start} saved={done} />

@@ -12,7 +12,7 @@ export function PresetRow({ preset: { id, name, kind, schoolId, fields } }) {
   const family = useSelector(selectFamily);
   const option = findOption(family, schoolId, fields.optionId);
   const school = family.schools.length > 1 && family.schools.find((other) => other.id === schoolId);
-  const change = inOneLine(describeItem(wording, { item: { ...fields, kind }, option, day: {} }));
+  const change = inOneLine(describeItem(wording, { item: { ...fields, kind }, option, hours: {} }));
   return (
     <Card>
       <ListRow

@@ -1,3 +1,4 @@
+import { childDay } from '@school-pickup/core/day/childDay';
 import { findChild, schoolOf } from '@school-pickup/core/family';
 import { checkRemoval } from '@school-pickup/core/rules/requests';
 import { describeRequest } from '@school-pickup/core/wording/describe';
@@ -12,7 +13,7 @@ import { Button, Card, Dialog, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useText } from '@/hooks/useText';
 import { removeRequest } from '@/store/actions/requests';
-import { selectFamily, selectMinute } from '@/store/selectors';
+import { selectDaySource } from '@/store/selectors';
 import { SwipeToRemove } from './SwipeToRemove';
 
 /** A saved request. `onRemoved` gets it in words, once the school no longer has it. */
@@ -20,8 +21,8 @@ export function RequestCard({ request, onRemoved }) {
   const { t, wording } = useText();
   const dispatch = useDispatch();
   const store = useStore();
-  const family = useSelector(selectFamily);
-  const now = useSelector(selectMinute);
+  const source = useSelector(selectDaySource);
+  const { family } = source;
   const fetchedAt = useSelector((state) => state.plans.fetchedAt);
   const canWrite = useCanWrite();
   const [asking, setAsking] = useState(false);
@@ -31,7 +32,7 @@ export function RequestCard({ request, onRemoved }) {
   const school = schoolOf(family, child);
   const description = describeRequest(wording, request);
   const summary = `${child.firstName}, ${wording.date(request.date)}: ${description.title}`;
-  const closed = checkRemoval(request, school, now);
+  const closed = checkRemoval(request, childDay(source, child, request.date));
   const ask = canWrite && !closed ? () => setAsking(true) : null;
 
   const removing = useAction(async () => {

@@ -17,7 +17,7 @@ export function ConfirmRoutine({ child }) {
   const saved = SCHOOL_WEEKDAYS.map(routineOn).filter(Boolean);
   const unconfirmed = saved.filter(({ confirmed }) => !confirmed);
   const confirming = useAction(() => dispatch(confirmRoutines(unconfirmed)));
-  const name = child.firstName;
+  const name = child.name;
 
   if (!saved.length) return <Text variant="secondary">{t('routines.none', { name })}</Text>;
   if (!unconfirmed.length)

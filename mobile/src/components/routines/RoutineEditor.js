@@ -1,5 +1,5 @@
 import { formForRoutine } from '@school-pickup/core/editor/routine';
-import { readUndated, weekdaySlots } from '@school-pickup/core/editor/undated';
+import { readUndated, routineDays } from '@school-pickup/core/editor/undated';
 import { routinePath } from '@school-pickup/core/links';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -28,20 +28,20 @@ function Steps({ child, school, start, href }) {
   const [savedFields, setSavedFields] = useState(null);
 
   const { weekdays, seen } = form;
-  const slots = weekdaySlots(child, school, weekdays);
-  const read = () => readUndated(formStore.getState(), family, slots);
+  const days = routineDays(child, school, weekdays);
+  const read = () => readUndated(formStore.getState(), family, days);
   const setWeekdays = (next) => edit((current) => ({ ...current, weekdays: next }));
   const drop = (dropped) =>
-    setWeekdays(weekdays.filter((weekday) => !dropped.some(({ day }) => day.weekday === weekday)));
+    setWeekdays(weekdays.filter((weekday) => !dropped.some(({ hours }) => hours.weekday === weekday)));
   function review() {
-    const [id] = read().faulty;
+    const [id] = read().invalidIds;
     setCheck({ checked: true, jump: id && { id } });
     setReviewing(!id);
   }
 
   // A refresh can alter the option under an open Review, which then gives way to the field in error.
-  const { fields, faulty } = read();
-  if (reviewing && faulty.length && !savedFields) setReviewing(false);
+  const { fields, invalidIds } = read();
+  if (reviewing && invalidIds.length && !savedFields) setReviewing(false);
 
   return (
     <CheckContext.Provider value={check}>
@@ -55,7 +55,7 @@ function Steps({ child, school, start, href }) {
       ) : (
         <Screen
           title={t('routines.editTitle')}
-          subtitle={child.firstName}
+          subtitle={child.name}
           footer={
             <Button
               title={t('editor.review')}
@@ -68,7 +68,7 @@ function Steps({ child, school, start, href }) {
           <WriteNotice />
           <FillNotice skipped={start.skipped} />
           <WeekdayChips weekdays={weekdays} onChange={setWeekdays} />
-          {weekdays.length > 0 && <UndatedFields {...{ form, family, slots }} onDrop={drop} />}
+          {weekdays.length > 0 && <UndatedFields {...{ form, family, days }} onDrop={drop} />}
         </Screen>
       )}
       <UnsavedGuard href={href} start={start} saved={Boolean(savedFields)} />

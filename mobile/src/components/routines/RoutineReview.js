@@ -1,6 +1,6 @@
 import { routineReach, weekOf } from '@school-pickup/core/editor/routine';
 import { groupBy } from '@school-pickup/core/lists';
-import { replacesUnseen } from '@school-pickup/core/platform/routines';
+import { replacesUnseen } from '@school-pickup/core/rules/routine';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -64,9 +64,11 @@ export function RoutineReview({ child, weekdays, seen, fields, onEdit, onSaved }
     onSaved();
   });
   const saved = savedAt !== null;
-  const overtaken = weekdays.filter((day) => !saved && replacesUnseen(fields, routineOn(day), seen[day]));
+  const overtaken = weekdays.filter(
+    (weekday) => !saved && replacesUnseen(fields, routineOn(weekday), seen[weekday]),
+  );
   const isOvertaken = overtaken.length > 0;
-  const { from, missesToday } = routineReach(family, school, { weekdays, fields }, savedAt ?? now);
+  const { from, missesToday } = routineReach(family, child, { weekdays, fields }, savedAt ?? now);
   const toRoutines = () => router.dismissTo({ pathname: '/parent/routines', params: { child: child.id } });
 
   const footer = saved ? (

@@ -49,7 +49,7 @@ export function SchoolCard({ school }) {
           <Text variant="section" heading={2}>
             {school.name}
           </Text>
-          <Text variant="secondary">{wording.list(pupils.map(({ firstName }) => firstName))}</Text>
+          <Text variant="secondary">{wording.list(pupils.map(({ name }) => name))}</Text>
         </Box>
       </Row>
       <CallButton school={school} variant="tinted" />

@@ -1,5 +1,5 @@
 import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
-import { weekdayHours } from '@school-pickup/core/calendar/schoolDays';
+import { weekdayHours } from '@school-pickup/core/calendar/hours';
 import { groupBy } from '@school-pickup/core/lists';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { Box, Text } from '@/components/ui';

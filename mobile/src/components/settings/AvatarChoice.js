@@ -9,10 +9,10 @@ export function AvatarChoice({ child }) {
   const { t } = useText();
   const dispatch = useDispatch();
   return (
-    <Section title={child.firstName}>
+    <Section title={child.name}>
       <Card className="p-3">
         <PictureChoice
-          label={t('avatars.forChild', { name: child.firstName })}
+          label={t('avatars.forChild', { name: child.name })}
           choices={AVATAR_NAMES.map((name) => ({
             value: name,
             title: t(`avatars.name.${name}`),

@@ -21,8 +21,8 @@ export function WidgetChildren() {
   return (
     <Section title={t('widgetChildren.choose')}>
       <Card className="gap-2 py-2">
-        {children.map(({ id, firstName }) => (
-          <SwitchRow key={id} title={firstName} value={shown.includes(id)} onChange={() => toggle(id)} />
+        {children.map(({ id, name }) => (
+          <SwitchRow key={id} title={name} value={shown.includes(id)} onChange={() => toggle(id)} />
         ))}
       </Card>
       <FieldLine hint={t(shown.length ? 'widgetChildren.explanation' : 'widgetChildren.none')} />

@@ -1,6 +1,6 @@
-import { planValues, samePlan } from '@school-pickup/core/platform/plans';
+import { planValues, sameValues } from '@school-pickup/core/rules/fields';
 import { callForLists } from '@/services/api.service';
-import { routinesSaved } from '../slices/plansSlice';
+import { plansOutdated, routinesSaved } from '../slices/plansSlice';
 import { checkedWrite } from './checkedWrite';
 import { refresh } from './refresh';
 
@@ -8,7 +8,7 @@ import { refresh } from './refresh';
 const writeRoutines = (name, input, wanted, isReady) => async (dispatch) => {
   const ask = async (callName, body) => (await callForLists(callName, ['routines'], body)).routines;
   const matches = (row, { childId, weekday, ...plan }) =>
-    row.childId === childId && row.weekday === weekday && samePlan(row, plan) && isReady(row);
+    row.childId === childId && row.weekday === weekday && sameValues(row, plan) && isReady(row);
   const write = {
     send: () => ask(name, input),
     read: () => ask('routines'),
@@ -18,6 +18,7 @@ const writeRoutines = (name, input, wanted, isReady) => async (dispatch) => {
     dispatch(routinesSaved(await dispatch(checkedWrite(write))));
   } finally {
     // The days' plans follow from the routines.
+    if (name === 'saveRoutines') dispatch(plansOutdated());
     dispatch(refresh());
   }
 };

@@ -1,6 +1,6 @@
 import { LIMITS } from '@school-pickup/core/api/calls';
-import { findChild } from '@school-pickup/core/family';
-import { chunks, groupBy } from '@school-pickup/core/lists';
+import { dayId, findChild } from '@school-pickup/core/family';
+import { groupBy } from '@school-pickup/core/lists';
 import { matchOutcomes } from '@school-pickup/core/rules/outcome';
 import { shallowEqual } from 'react-redux';
 import { call } from '@/services/api.service';
@@ -8,19 +8,37 @@ import { feelOutcome } from '@/services/haptics.service';
 import { newId } from '@/services/id.service';
 import { reportError } from '@/services/reporter.service';
 import { selectFamily, serverNow } from '../selectors';
-import { draftsRestored, itemsSubmitted, laneOf, outcomesReceived } from '../slices/draftsSlice';
+import {
+  draftsRestored,
+  isUndecided,
+  itemsSubmitted,
+  outcomesReceived,
+  targetOf,
+} from '../slices/draftsSlice';
 import { choicesUsed } from '../slices/profileSlice';
 import { storeRecord } from './records';
 import { refresh } from './refresh';
 
 /** An item that may already be saved keeps its key, so that sending it again cannot write twice. */
 function withKeys(items, drafts) {
-  const undecided = drafts.filter(({ status }) => status !== 'failed').map(({ item }) => item);
-  const byLane = groupBy(undecided, laneOf);
+  const undecided = drafts.filter(isUndecided).map(({ item }) => item);
+  const byTarget = groupBy(undecided, targetOf);
   return items.map((item) => {
-    const same = byLane.get(laneOf(item))?.find((other) => shallowEqual(other, { ...item, key: other.key }));
-    return { key: same?.key ?? newId(), ...item };
+    const same = byTarget
+      .get(targetOf(item))
+      ?.find((other) => shallowEqual(other, { ...item, key: other.key }));
+    return { ...item, key: same?.key ?? newId() };
   });
+}
+
+/** Items for one day travel in one call, where they do not conflict with each other. */
+function batchesOf(items) {
+  const batches = [[]];
+  for (const together of groupBy(items, dayId).values()) {
+    if (batches.at(-1).length + together.length > LIMITS.itemsPerCall) batches.push([]);
+    batches.at(-1).push(...together);
+  }
+  return batches;
 }
 
 /** Gives the batch's outcomes, and `stop` when there is no point in sending the next. */
@@ -51,7 +69,7 @@ const rememberChoices = (outcomes) => (dispatch, getState) => {
 };
 
 /**
- * Sends reviewed items; only a tap on Confirm leads here. Resolves to the items with their keys, or to
+ * Sends reviewed items; only a tap on Confirm leads here. Resolves to the `sendId` of their drafts, or to
  * null when the keys could not be stored, in which case nothing was sent.
  */
 export const submitItems = (unkeyed) => async (dispatch, getState) => {
@@ -60,7 +78,8 @@ export const submitItems = (unkeyed) => async (dispatch, getState) => {
   const items = withKeys(unkeyed, before);
   const resent = new Set(before.map(({ item }) => item.key));
 
-  dispatch(itemsSubmitted({ items, sentAt: serverNow(getState()) }));
+  const sendId = newId();
+  dispatch(itemsSubmitted({ items, sendId, sentAt: serverNow(getState()) }));
   const stored = await dispatch(storeRecord('drafts', getState().drafts));
   if (!sameAccount()) return null;
   if (!stored) {
@@ -70,7 +89,7 @@ export const submitItems = (unkeyed) => async (dispatch, getState) => {
 
   const all = [];
   let stop;
-  for (const batch of chunks(items, LIMITS.itemsPerCall)) {
+  for (const batch of batchesOf(items)) {
     const sent = stop ? { outcomes: turnedAway(batch, 'not_sent'), stop } : await sendBatch(batch);
     if (!sameAccount()) return null;
     stop = sent.stop;
@@ -90,6 +109,8 @@ export const submitItems = (unkeyed) => async (dispatch, getState) => {
 
   dispatch(rememberChoices(all));
   feelOutcome(all.every(({ status }) => status === 'confirmed'));
-  if (all.some(({ status, replayed }) => status !== 'confirmed' || replayed)) dispatch(refresh());
-  return items;
+  const refreshed = dispatch(refresh());
+  // The outcome of an earlier try tells of the past, so it is shown only beside the day as it is now.
+  if (all.some(({ status, replayed }) => status === 'confirmed' && replayed)) await refreshed;
+  return sendId;
 };

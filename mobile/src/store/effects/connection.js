@@ -1,8 +1,10 @@
+import { addListener } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { watchNetwork } from '@/services/network.service';
+import { dropEndedDrafts } from '../actions/drafts';
 import { refresh, refreshUnlessRunning } from '../actions/refresh';
 import { mayStillLand } from '../slices/draftsSlice';
-import { networkChanged } from '../slices/syncSlice';
+import { minuteChanged, networkChanged } from '../slices/syncSlice';
 
 const RETRY_MS = 15_000;
 
@@ -10,7 +12,12 @@ const awaitsAnswer = ({ sync, drafts }) =>
   Boolean(sync.failure) ||
   drafts.some((draft) => (draft.status === 'unknown' && !draft.missing) || mayStillLand(draft, sync.minute));
 
-/** Refreshes on reconnecting, on coming to the front, and while an answer is owed. It never sends a change. */
+const inFront = () => AppState.currentState !== 'background';
+
+/**
+ * Refreshes on reconnecting, on coming to the front, while an answer is owed, and as each minute starts,
+ * which is also when a cutoff falls. It never sends a change.
+ */
 export function connection({ dispatch, getState }) {
   const stopNetwork = watchNetwork((online) => {
     if (online === getState().sync.deviceOnline) return;
@@ -20,11 +27,21 @@ export function connection({ dispatch, getState }) {
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') dispatch(refreshUnlessRunning());
   });
+  const stopMinutes = dispatch(
+    addListener({
+      actionCreator: minuteChanged,
+      effect() {
+        dispatch(dropEndedDrafts());
+        if (inFront()) dispatch(refreshUnlessRunning());
+      },
+    }),
+  );
   const retry = setInterval(() => {
-    if (AppState.currentState === 'active' && awaitsAnswer(getState())) dispatch(refreshUnlessRunning());
+    if (inFront() && awaitsAnswer(getState())) dispatch(refreshUnlessRunning());
   }, RETRY_MS);
   return () => {
     stopNetwork();
+    stopMinutes();
     appState.remove();
     clearInterval(retry);
   };

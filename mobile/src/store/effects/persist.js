@@ -1,5 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 import { storeRecord } from '../actions/records';
+import { plansUnchanged } from '../slices/plansSlice';
 
 // Presets are stored by their own action, which has to know that the save worked.
 const STORED_ON_CHANGE = ['drafts', 'profile', 'plans', 'settings'];
@@ -12,10 +14,19 @@ export function persist({ dispatch, getState }) {
   const stops = STORED_ON_CHANGE.map((name) =>
     dispatch(
       addListener({
-        predicate: (_action, state, before) => state[name] !== before[name] && sameSession(state, before),
+        predicate: (action, state, before) =>
+          state[name] !== before[name] && !plansUnchanged.match(action) && sameSession(state, before),
         effect: () => dispatch(storeRecord(name, getState()[name])),
       }),
     ),
   );
-  return () => stops.forEach((stop) => stop());
+  // An unchanged refresh moves only the fetch time, which is not worth rewriting a year of plans each minute.
+  const appState = AppState.addEventListener('change', (state) => {
+    const { plans } = getState();
+    if (state === 'background' && plans.family) dispatch(storeRecord('plans', plans));
+  });
+  return () => {
+    stops.forEach((stop) => stop());
+    appState.remove();
+  };
 }

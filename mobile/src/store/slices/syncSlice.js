@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { outcomesReceived } from './draftsSlice';
-import { plansRefreshed, requestRemoved, routinesSaved } from './plansSlice';
+import { plansOutdated, plansRefreshed, plansUnchanged, requestRemoved, routinesSaved } from './plansSlice';
 import { accountClosed, sessionExpired } from './sessionSlice';
 
 const initialState = {
@@ -10,12 +10,13 @@ const initialState = {
   failure: null,
   /** Counts the writes heard of, so that a refresh can tell that it was overtaken. */
   writes: 0,
-  confirmedKeys: {},
   /** The records that the device failed to store. */
   unsaved: [],
   /** The server's clock at the start of this minute. Deadlines fall on whole minutes. */
   minute: 0,
 };
+
+const refreshed = (state) => ({ ...state, refreshing: false, failure: null });
 
 const countWrite = (state) => {
   state.writes += 1;
@@ -38,13 +39,14 @@ export const syncSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(plansRefreshed, (state) => ({ ...state, refreshing: false, failure: null }))
+      .addCase(plansRefreshed, refreshed)
+      .addCase(plansUnchanged, refreshed)
+      .addCase(plansOutdated, countWrite)
       .addCase(sessionExpired, (state) => ({ ...state, refreshing: false }))
       .addCase(requestRemoved, countWrite)
       .addCase(routinesSaved, countWrite)
       .addCase(outcomesReceived, (state, { payload: outcomes }) => {
         if (outcomes.some(({ plan, request }) => plan || request)) countWrite(state);
-        for (const { key, status } of outcomes) if (status === 'confirmed') state.confirmedKeys[key] = true;
       })
       .addCase(accountClosed, ({ deviceOnline, minute }) => ({ ...initialState, deviceOnline, minute })),
 });

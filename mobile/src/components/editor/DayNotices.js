@@ -1,28 +1,28 @@
 import { includeAll, leaveOut } from '@school-pickup/core/editor/form';
-import { slotProblem } from '@school-pickup/core/editor/review';
-import { findProblems } from '@school-pickup/core/editor/slots';
+import { dayProblem } from '@school-pickup/core/editor/review';
+import { findProblems } from '@school-pickup/core/editor/days';
 import { findChild } from '@school-pickup/core/family';
 import { groupBy } from '@school-pickup/core/lists';
-import { datesIn } from '@school-pickup/core/wording/issues';
+import { datesIn } from '@school-pickup/core/wording/formErrors';
 import { Banner, Button } from '@/components/ui';
 import { useEdit } from '@/hooks/useEditorForm';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
-import { IssueBanner } from './IssueBanner';
+import { ErrorBanner } from './ErrorBanner';
 
 /** The chosen children's dates that take no change, and those that the parent left out. */
-export function SlotNotices({ form, slots }) {
+export function DayNotices({ form, days }) {
   const { t, wording } = useText();
-  const { family, planAt } = usePlans();
+  const { family } = usePlans();
   const edit = useEdit();
-  const blocks = findProblems(slots, (slot) => slotProblem(form.kind, slot, planAt));
+  const blocks = findProblems(days, (day) => dayProblem(form.kind, day));
   const leftOut = [...groupBy(form.leftOut, ({ childId }) => childId)].map(
-    ([childId, own]) => `${findChild(family, childId)?.firstName ?? ''}: ${datesIn(wording, own)}`,
+    ([childId, own]) => `${findChild(family, childId)?.name ?? ''}: ${datesIn(wording, own)}`,
   );
   return (
     <>
-      {blocks.map((issue, index) => (
-        <IssueBanner key={index} issue={issue} onDrop={(dropped) => edit(leaveOut, dropped)} />
+      {blocks.map((error, index) => (
+        <ErrorBanner key={index} error={error} onDrop={(dropped) => edit(leaveOut, dropped)} />
       ))}
       {leftOut.length > 0 && (
         <Banner tone="neutral" title={t('editor.leftOut')} lines={leftOut}>

@@ -1,0 +1,52 @@
+import { childDay } from '../day/childDay.js';
+import { dayId } from '../family.js';
+import { groupBy } from '../lists.js';
+import { checkDeadline } from '../rules/deadline.js';
+import { chosenChildren } from './form.js';
+
+/** The form's days. Each is `blocked` by the deadline for the form's kind of change. */
+export function daysOf(form, source) {
+  const leftOut = new Set(form.leftOut.map(dayId));
+  return chosenChildren(form, source.family)
+    .flatMap((child) => form.dates.map((date) => childDay(source, child, date)))
+    .filter((day) => !leftOut.has(dayId(day)))
+    .map((day) => ({ ...day, blocked: checkDeadline(day, form.kind) }));
+}
+
+const versionsOf = (days) => Object.fromEntries(days.map((day) => [dayId(day), day.plan.version]));
+
+/** The parent has now seen these days as they stand, and wants to go on. */
+export const acceptDays = (form, days) => ({
+  ...form,
+  seenVersions: { ...form.seenVersions, ...versionsOf(days) },
+});
+
+/** Notes the version of each chosen day that has none yet. A later refresh does not move it on. */
+export function noteVersions(form, { planAt }) {
+  const unseen = form.childIds
+    .flatMap((childId) => form.dates.map((date) => ({ childId, date })))
+    .filter((day) => !form.seenVersions[dayId(day)])
+    .map((day) => ({ ...day, plan: planAt(day) }))
+    .filter(({ plan }) => plan?.version);
+  return unseen.length ? acceptDays(form, unseen) : form;
+}
+
+/** The days that still take a change, of some `children` or of all. */
+export const openDaysOf = (days, children) =>
+  days.filter(({ blocked, child }) => !blocked && (!children || children.includes(child)));
+
+/**
+ * Runs `check` on each day, and gives each distinct problem once as `{problem, days, partial}`.
+ * `partial` means that other days are spared, so the message must name these. `droppable` means that
+ * some day has no problem at all, so dropping these would leave something to send.
+ */
+export function findProblems(days, check) {
+  const found = days.map((day) => ({ day, problem: check(day) })).filter(({ problem }) => problem);
+  const groups = groupBy(found, ({ day, problem }) => JSON.stringify([day.school?.id, problem]));
+  return [...groups.values()].map((group) => ({
+    problem: group[0].problem,
+    days: group.map(({ day }) => day),
+    partial: group.length < days.length,
+    droppable: found.length < days.length,
+  }));
+}

@@ -1,0 +1,42 @@
+import { Refusal } from '../api/Refusal.js';
+import { isTime } from '../calendar/clock.js';
+import { DEFAULT_ROLLOVER } from '../calendar/schoolDays.js';
+import { checkItemCount } from '../platform/changes.js';
+import { routines } from '../platform/routines.js';
+import { familySource } from '../platform/source.js';
+import { wordingFor } from '../wording/index.js';
+import { summarise } from './index.js';
+import { previewChange } from './preview.js';
+
+// Clock readings are remembered by zone name, so a caller's spellings must not pile up there.
+function canonicalZone(timeZone) {
+  try {
+    return timeZone && new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Takes `language`, `hour12`, `rollover` and the device's `timezone`, all optional and all as text. */
+function summary(context, { language, hour12, rollover = DEFAULT_ROLLOVER, timezone }) {
+  if (!isTime(rollover)) throw new Refusal(400, 'item_invalid', { name: 'rollover' });
+  return summarise({
+    ...familySource(context),
+    routines: routines(context).routines,
+    fetchedAt: context.now,
+    language,
+    hour12: String(hour12) !== 'false',
+    rolloverTime: rollover,
+    timezone: canonicalZone(timezone),
+  });
+}
+
+/** Reviews unfinished items as the Change Editor would. It saves nothing. */
+function previewChanges(context, { items, language, hour12 }) {
+  checkItemCount(items);
+  const source = { ...familySource(context), wording: wordingFor(language, hour12 !== false) };
+  return { previews: items.map((item) => previewChange(source, item ?? {})) };
+}
+
+/** The calls that answer with finished text. A platform takes them as its `furtherReads`. */
+export const TEXT_CALLS = { summary, previewChanges };

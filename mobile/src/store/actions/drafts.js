@@ -1,0 +1,48 @@
+import { LIMITS } from '@school-pickup/core/api/calls';
+import { childDay } from '@school-pickup/core/day/childDay';
+import { alreadyStands } from '@school-pickup/core/day/items';
+import { findChild } from '@school-pickup/core/family';
+import { chunks } from '@school-pickup/core/lists';
+import { matchOutcomes } from '@school-pickup/core/rules/outcome';
+import { callForLists } from '@/services/api.service';
+import { selectDaySource } from '../selectors';
+import { draftsDiscarded } from '../slices/draftsSlice';
+
+/** Asks what became of the drafts whose replies were lost. It only reads, and gives each outcome its `draft`. */
+export async function lookUpDrafts(drafts) {
+  const outcomes = [];
+  const lost = drafts.filter(({ status }) => status === 'unknown');
+  for (const some of chunks(lost, LIMITS.keysPerLookUp)) {
+    const items = some.map(({ item }) => item);
+    const reply = await callForLists('lookUpChanges', ['results'], {
+      keys: items.map(({ key }) => key).join(','),
+    });
+    const found = new Set(reply.results.map((result) => result?.key));
+    for (const [index, outcome] of matchOutcomes(items, reply).entries()) {
+      outcomes.push({
+        ...outcome,
+        draft: some[index],
+        item: items[index],
+        replayed: true,
+        missing: !found.has(outcome.key),
+      });
+    }
+  }
+  return outcomes;
+}
+
+/** Drops the drafts whose day is over or whose child has left, and the failed ones that have since come true. */
+export const dropEndedDrafts = () => (dispatch, getState) => {
+  const source = selectDaySource(getState());
+  function hasEnded({ item, status }) {
+    const child = findChild(source.family, item.childId);
+    if (!child) return true;
+    const day = childDay(source, child, item.date);
+    // A restore fails when the usual plan is no longer the one seen, which the parent has yet to learn.
+    const cameTrue =
+      status === 'failed' && item.kind !== 'restore' && item.kind !== 'remove' && alreadyStands(item, day);
+    return item.date < day.clock?.date || cameTrue;
+  }
+  const ended = getState().plans.family ? getState().drafts.filter(hasEnded) : [];
+  if (ended.length) dispatch(draftsDiscarded(ended.map(({ item }) => item.key)));
+};
