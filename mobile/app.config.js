@@ -6,8 +6,14 @@ const INDIGO = '#4f46e5';
 const appId = process.env.APP_ID || 'org.schoolpickup.app';
 const appGroup = `group.${appId}`;
 
+// The stores want a higher number with each upload.
+const buildNumber = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(buildNumber))
+  throw new Error('BUILD_NUMBER must be a whole number from 1 to 999999999.');
+
 const icon = (name) => `./assets/icons/${name}.png`;
 const adaptiveIcon = (name) => ({ foregroundImage: icon(`${name}-foreground`), backgroundColor: INDIGO });
+const secondIcon = { name: 'Bus', ios: icon('bus'), android: adaptiveIcon('bus') };
 
 // `src/widgets` draws the widget of this name.
 const widget = { name: 'Plans', description: "Your children's dismissal plans" };
@@ -39,14 +45,12 @@ const androidWidget = {
   updatePeriodMillis: 30 * 60_000,
 };
 
-const FIREBASE_PLUGINS = [
-  '@react-native-firebase/app',
-  '@react-native-firebase/crashlytics',
-  './plugins/withFirebaseFrameworks',
-];
+const FIREBASE_PLUGINS = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+// React Native Firebase fetches its SDK with Swift Package Manager, which needs dynamic frameworks.
+const FIREBASE_PROPERTIES = { useFrameworks: 'dynamic' };
 
-// The watch's plugin warns of a missing Apple team, which is no matter to a JavaScript bundle.
-const onlyBundling = ['start', 'export'].includes(process.argv[2]);
+// Leave the watch's plugin out when only JavaScript is bundled, since it warns of a missing Apple team.
+const onlyBundling = ['start', 'export', 'export:embed'].includes(process.argv[2]);
 
 module.exports = {
   name: NAME,
@@ -58,6 +62,7 @@ module.exports = {
   extra: { appGroup },
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     googleServicesFile: firebaseFiles.ios,
@@ -65,6 +70,7 @@ module.exports = {
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: adaptiveIcon('original'),
     googleServicesFile: firebaseFiles.android,
@@ -82,13 +88,20 @@ module.exports = {
     ['./plugins/withAndroidShortcuts', { spanish }],
     './plugins/withVoice',
     './plugins/withWatchSettings',
+    './plugins/withWidgetPictures',
+    ['./plugins/withSecondIcon', secondIcon],
+    // iOS 27 ends an app at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true, ...(hasFirebase && FIREBASE_PROPERTIES) } }],
+    ['expo-splash-screen', { image: icon('original-foreground'), imageWidth: 240, backgroundColor: INDIGO }],
+    // Android applies `userInterfaceStyle` only through this plugin.
+    'expo-system-ui',
     'expo-router',
     'expo-font',
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: icon('notification'), color: INDIGO }],
-    ['expo-alternate-app-icons', [{ name: 'Bus', ios: icon('bus'), android: adaptiveIcon('bus') }]],
+    ['expo-alternate-app-icons', [secondIcon]],
     [
       'expo-widgets',
       { bundleIdentifier: `${appId}.widgets`, groupIdentifier: appGroup, widgets: [iosWidget] },

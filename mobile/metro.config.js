@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { checkRelease } = require('./plugins/releaseCheck');
 
 const config = getDefaultConfig(__dirname);
 
@@ -10,10 +11,12 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-// A module runs when it is first used rather than at start-up.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+// Metro asks for these options once for each bundle, whether Gradle, Xcode or `expo export` started it.
+config.transformer.getTransformOptions = async (_entryFiles, bundle) => {
+  checkRelease(bundle, __dirname);
+  // A module runs when it is first used rather than at start-up.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
 
 // The address is compiled in, so code cached for one backend must not serve another.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';

@@ -16,4 +16,13 @@ exports.withFiles = (config, platform, filesFor) =>
     },
   ]);
 
+/** Adds `code` once, before `line`. It stops the prebuild if an upgraded template or library lacks the line. */
+exports.insertBefore = (source, line, code) => {
+  const [before, ...after] = source.split(line);
+  if (after.length !== 1)
+    throw new Error(`A config plugin expected one "${line}" and found ${after.length}.`);
+  const indent = before.slice(before.lastIndexOf('\n') + 1);
+  return source.includes(code) ? source : `${before}${code}\n${indent}${line}${after[0]}`;
+};
+
 exports.ANDROID_RES = 'android/app/src/main/res';

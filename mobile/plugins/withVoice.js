@@ -1,12 +1,11 @@
 const { readFileSync, readdirSync } = require('node:fs');
 const path = require('node:path');
 const { IOSConfig, withAppDelegate, withXcodeProject } = require('expo/config-plugins');
-const { withFiles } = require('./files');
+const { insertBefore, withFiles } = require('./files');
 const PHRASES = require('./voice/phrases.json');
 
 const SOURCE_DIR = path.join(__dirname, 'voice');
 const LAUNCH_END = 'return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
-const START = 'Voice.start()';
 
 const stringsFile = (phrases, language) =>
   Object.entries(phrases)
@@ -45,9 +44,7 @@ module.exports = function withVoice(config) {
   });
 
   return withAppDelegate(config, (mod) => {
-    const { contents } = mod.modResults;
-    if (!contents.includes(LAUNCH_END)) throw new Error(`withVoice: AppDelegate has no "${LAUNCH_END}".`);
-    if (!contents.includes(START)) mod.modResults.contents = contents.replace(LAUNCH_END, `${START}\n    $&`);
+    mod.modResults.contents = insertBefore(mod.modResults.contents, LAUNCH_END, 'Voice.start()');
     return mod;
   });
 };

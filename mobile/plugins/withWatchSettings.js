@@ -1,6 +1,10 @@
 const { XML } = require('expo/config-plugins');
 const { withFiles } = require('./files');
 
+const WATCH_PLIST = 'targets/watch/Info.plist';
+
+const backendAddress = () => process.env.EXPO_PUBLIC_API_URL?.trim() ?? '';
+
 function plistValue(value) {
   if (typeof value === 'boolean') return `<${value}/>`;
   if (typeof value === 'string') return XML.format({ string: value });
@@ -12,12 +16,12 @@ const plist = (values) =>
   `<?xml version="1.0" encoding="UTF-8"?>\n<plist version="1.0">${plistValue(values)}</plist>\n`;
 
 /** Writes the watch targets' Info.plist files. The watch gets the backend's address here, not from the phone. */
-module.exports = function withWatchSettings(config) {
+function withWatchSettings(config) {
   const shared = { PickupAppGroup: config.extra.appGroup };
   return withFiles(config, 'ios', () => ({
-    'targets/watch/Info.plist': plist({
+    [WATCH_PLIST]: plist({
       ...shared,
-      PickupApiAddress: process.env.EXPO_PUBLIC_API_URL?.trim() ?? '',
+      PickupApiAddress: backendAddress(),
       WKRunsIndependentlyOfCompanionApp: true,
     }),
     'targets/watch-complications/Info.plist': plist({
@@ -25,4 +29,6 @@ module.exports = function withWatchSettings(config) {
       NSExtension: { NSExtensionPointIdentifier: 'com.apple.widgetkit-extension' },
     }),
   }));
-};
+}
+
+module.exports = { default: withWatchSettings, WATCH_PLIST, backendAddress, plistValue };

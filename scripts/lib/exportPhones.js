@@ -11,7 +11,8 @@ export function exportPhones() {
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   run('npx', ['expo', 'export', '-p', 'ios', '-p', 'android', '--output-dir', outDir, ...bytecode], {
     cwd: join(ROOT, 'mobile'),
-    env: EXPO_ENV,
+    // These bundles are only measured, but a release bundle is refused without a backend's address.
+    env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: 'https://pickup.example.org' },
   });
   const sizeOf = (platform) =>
     filesIn(join(outDir, '_expo/static/js', platform)).reduce((sum, path) => sum + statSync(path).size, 0);

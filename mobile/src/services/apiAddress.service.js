@@ -1,7 +1,6 @@
+import { isSecureAddress } from '@school-pickup/core/links';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-
-const ENCRYPTED_OR_LOOPBACK = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i;
 
 function backendAddress() {
   if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL.trim();
@@ -13,5 +12,5 @@ function backendAddress() {
 /** The API's base address, or null when a release build would have to send a password in the clear. */
 export function apiAddress() {
   const address = backendAddress();
-  return __DEV__ || ENCRYPTED_OR_LOOPBACK.test(address) ? `${address.replace(/(\/api)?\/*$/, '')}/api` : null;
+  return __DEV__ || isSecureAddress(address) ? `${address.replace(/(\/api)?\/*$/, '')}/api` : null;
 }
