@@ -19,6 +19,11 @@ export function ApplePlans(props, environment) {
   'widget';
   const family = environment.widgetFamily;
   const onLockScreen = family.startsWith('accessory');
+  // StandBy, the Lock Screen and a tinted Home Screen drop the white ground, so the system picks the ink.
+  const onWhite =
+    !onLockScreen &&
+    environment.showsContainerBackground !== false &&
+    (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
   const inks = props.inks ?? {};
   const all = props.children ?? [];
   const shown = all.slice(0, { systemMedium: 3, systemLarge: 6 }[family] ?? 1);
@@ -32,7 +37,7 @@ export function ApplePlans(props, environment) {
         font({ size, weight }),
         lineLimit(lines ?? 1),
         minimumScaleFactor(0.6),
-        ...(onLockScreen ? [] : [foregroundStyle(inks[ink] ?? '#111827')]),
+        ...(onWhite ? [foregroundStyle(inks[ink] ?? '#111827')] : []),
       ]}
     >
       {text}

@@ -73,28 +73,29 @@ const nodesOf = (node) =>
     .flat(9)
     .flatMap((part) => (part?.props ? [part, ...nodesOf(part.children ?? part.props.children)] : []));
 
-/** A drawing's `text`, and the `links` that taps on it open, outermost first. */
+/** A drawing's `text`, the `inks` that it fixes, and the `links` that taps on it open, outermost first. */
 function read(tree) {
   const props = nodesOf(tree).map((node) => node.props);
   const linkOf = ({ destination, clickActionData, modifiers }) =>
     destination ?? clickActionData?.uri ?? modifiers?.find(({ $type }) => $type === 'widgetURL')?.url;
   return {
     text: props.flatMap(({ text }) => text || []).join('\n'),
+    inks: props.flatMap(({ modifiers = [] }) => modifiers.filter(({ $type }) => $type === 'foregroundStyle')),
     links: props.flatMap((part) => linkOf(part) ?? []),
   };
 }
 
-export function drawApple(props, widgetFamily) {
+export function drawApple(props, widgetFamily, environment) {
   // A null would crash UserDefaults, where the timeline is kept.
   if (/[:,[]null/.test(JSON.stringify(props))) throw new Error('The props hold a null.');
   runInContext(`__expoWidgetLayout = (${native.layout})`, appleRuntime);
-  return read(appleRuntime.__expoWidgetRender(props, { widgetFamily }));
+  return read(appleRuntime.__expoWidgetRender(props, { widgetFamily, ...environment }));
 }
 
 /** The widget as the app last left it. */
-export function widget(family = 'systemMedium') {
+export function widget(family = 'systemMedium', environment = {}) {
   if (Platform.OS === 'android') return read(native.drawn);
-  return native.timeline.length ? drawApple(native.timeline[0].props, family) : read(null);
+  return native.timeline.length ? drawApple(native.timeline[0].props, family, environment) : read(null);
 }
 
 /** The widget some hours on, with the app closed. */

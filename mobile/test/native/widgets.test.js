@@ -114,3 +114,15 @@ test('with nothing saved, or something damaged, it still draws', async () => {
     expect((await widgetAfter(0)).text).toBe('Open the app to refresh plans.');
   }
 });
+
+if (Platform.OS === 'ios') {
+  test('where the system drops the white ground, as in StandBy, it also picks the ink', async () => {
+    await signIn();
+    const onHomeScreen = { showsContainerBackground: true, widgetRenderingMode: 'fullColor' };
+    expect(widget('systemSmall', onHomeScreen).inks).toHaveLength(4);
+    for (const elsewhere of [{ showsContainerBackground: false }, { widgetRenderingMode: 'accented' }]) {
+      const { text, inks } = widget('systemSmall', { ...onHomeScreen, ...elsewhere });
+      expect([text, inks]).toEqual([expect.stringContaining('Bus 12'), []]);
+    }
+  });
+}
