@@ -31,6 +31,7 @@ export default {
       unavailable: "The icon can't be changed here. Use the app installed on a phone.",
       sample: 'In the sample, the icon on your Home Screen stays as it is.',
       failed: "The phone didn't change the icon. Try again.",
+      reopenFirst: 'To switch back, close the app fully and open it from its new icon.',
     },
     widgetChildren: {
       title: 'Widgets',
@@ -72,6 +73,7 @@ export default {
       unavailable: 'Aquí no se puede cambiar el ícono. Puedes hacerlo en la app instalada en un teléfono.',
       sample: 'En el ejemplo, el ícono de tu pantalla de inicio no cambia.',
       failed: 'El teléfono no cambió el ícono. Inténtalo de nuevo.',
+      reopenFirst: 'Para volver al anterior, cierra la app del todo y ábrela desde su nuevo ícono.',
     },
     widgetChildren: {
       title: 'Widgets',

@@ -47,7 +47,13 @@ export function IconChoice() {
         value={icon}
         onChange={choosing.run}
       />
-      {choosing.error && <Banner alert tone="danger" message={t('appIcon.failed')} />}
+      {choosing.error && (
+        <Banner
+          alert
+          tone="danger"
+          message={t(choosing.error.code === 'reopen_first' ? 'appIcon.reopenFirst' : 'appIcon.failed')}
+        />
+      )}
     </>
   );
 }
