@@ -1,5 +1,6 @@
 import { SCHOOL_WEEKDAYS, isDate } from '@school-pickup/core/calendar/dates';
 import { findChild } from '@school-pickup/core/family';
+import { routinesPath } from '@school-pickup/core/links';
 import { answer, entryAt } from '@school-pickup/core/summary/read';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useSelector } from 'react-redux';
@@ -55,7 +56,7 @@ function Answers({ params }) {
         <Button
           variant="tinted"
           title={t('answer.editRoutines')}
-          onPress={() => router.push('/parent/routines')}
+          onPress={() => router.push(routinesPath(childId))}
         />
       ) : (
         <Button
