@@ -9,6 +9,20 @@ export default {
   affected: '{{names}}, {{dates}}: {{sentence}}',
   moreDates_one: '1 more date',
   moreDates_other: '{{count}} more dates',
+  run: {
+    span: '{{pattern}}, {{first}} to {{last}}: {{days}}\u00a0days',
+    every: { all: 'Every school day', some: '{{weekdays}}' },
+    alternate: { all: 'Alternate weeks', some: 'Alternate {{weekdays}}' },
+    weekdays: {
+      1: 'Mondays',
+      2: 'Tuesdays',
+      3: 'Wednesdays',
+      4: 'Thursdays',
+      5: 'Fridays',
+      6: 'Saturdays',
+      7: 'Sundays',
+    },
+  },
   hours: {
     end: 'school ends at {{end}}',
     start: 'school starts at {{start}}',

@@ -9,6 +9,20 @@ export default {
   affected: '{{names}}, {{dates}}: {{sentence}}',
   moreDates_one: '1 fecha más',
   moreDates_other: '{{count}} fechas más',
+  run: {
+    span: '{{pattern}}, del {{first}} al {{last}}: {{days}}\u00a0días',
+    every: { all: 'Cada día de clases', some: 'Los {{weekdays}}' },
+    alternate: { all: 'Semanas alternas', some: 'Los {{weekdays}} alternos' },
+    weekdays: {
+      1: 'lunes',
+      2: 'martes',
+      3: 'miércoles',
+      4: 'jueves',
+      5: 'viernes',
+      6: 'sábados',
+      7: 'domingos',
+    },
+  },
   hours: {
     end: 'fin de clases, {{end}}',
     start: 'inicio de clases, {{start}}',

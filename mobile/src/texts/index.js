@@ -11,6 +11,7 @@ import help from './help';
 import plans from './plans';
 import presets from './presets';
 import requests from './requests';
+import review from './review';
 import routines from './routines';
 import school from './school';
 import settings from './settings';
@@ -29,6 +30,7 @@ const AREAS = [
   plans,
   presets,
   requests,
+  review,
   routines,
   school,
   settings,

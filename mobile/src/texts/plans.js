@@ -40,25 +40,6 @@ export default {
       noCutoff: 'The school sets when changes close',
       zone: '{{zone}} time',
     },
-    draft: {
-      sending: 'Sending…',
-      failed: 'Not changed: still {{plan}}',
-      unknown: 'Not known yet',
-      mayBeSaved:
-        "The school's reply didn't arrive, so this change may have been saved. If it's urgent, call the school.",
-      lastKnown: 'Last known plan: {{plan}}',
-      notFound: 'Not known to the school: still {{plan}}',
-      missing: 'The school has no record of this change so far. You can send it again.',
-      inTransit:
-        'The school has no record of this change so far, but it may still be saved. The app keeps checking.',
-      asked: 'You asked for {{date}}: {{change}}',
-      check: 'Check again',
-      edit: 'Edit',
-      editAlike: 'Edit all {{count}} like this',
-      discard: 'Discard',
-      more_one: 'Show 1 more unconfirmed change',
-      more_other: 'Show {{count}} more unconfirmed changes',
-    },
     sync: {
       lastUpdated: 'Last updated {{time}}',
       stale: 'Stale: may be out of date',
@@ -107,25 +88,6 @@ export default {
       closesAt: 'Cierre de cambios: {{time}}',
       noCutoff: 'La escuela decide cuándo cierran los cambios',
       zone: 'hora de {{zone}}',
-    },
-    draft: {
-      sending: 'Enviando…',
-      failed: 'Sin cambiar: sigue {{plan}}',
-      unknown: 'Aún no se sabe',
-      mayBeSaved:
-        'No llegó la respuesta de la escuela, así que el cambio puede haberse guardado. Si es urgente, llama a la escuela.',
-      lastKnown: 'Último plan conocido: {{plan}}',
-      notFound: 'La escuela no lo tiene: sigue {{plan}}',
-      missing: 'Por ahora la escuela no tiene registro de este cambio. Puedes enviarlo de nuevo.',
-      inTransit:
-        'Por ahora la escuela no tiene registro de este cambio, pero aún puede guardarse. La app sigue comprobando.',
-      asked: 'Pediste para el {{date}}: {{change}}',
-      check: 'Comprobar de nuevo',
-      edit: 'Editar',
-      editAlike: 'Editar los {{count}} iguales',
-      discard: 'Descartar',
-      more_one: 'Ver 1 cambio más sin confirmar',
-      more_other: 'Ver {{count}} cambios más sin confirmar',
     },
     sync: {
       lastUpdated: 'Última actualización: {{time}}',
