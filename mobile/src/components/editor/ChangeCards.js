@@ -1,37 +1,10 @@
 import { groupBy } from '@school-pickup/core/lists';
-import { capitalised } from '@school-pickup/core/wording/index';
 import { memo } from 'react';
-import { Avatar } from '@/components/plans/Avatar';
+import { ChildHeading, FullDates } from '@/components/plans/ChildHeading';
 import { Description } from '@/components/plans/Description';
-import { Badge, Box, Card, Row, Text, Wrap } from '@/components/ui';
+import { Badge, Box, Card, Text } from '@/components/ui';
 import { useRowWording } from '@/hooks/useRowWording';
 import { useText } from '@/hooks/useText';
-import { useZoneNote } from '@/hooks/useZoneNote';
-
-export function ChildHeading({ child, school, badge }) {
-  const zone = useZoneNote()(school);
-  return (
-    <Row>
-      <Avatar childId={child.id} size={40} />
-      <Box className="flex-1">
-        <Wrap className="gap-y-0">
-          <Text variant="section" heading={2} className="max-w-full">
-            {child.name}
-          </Text>
-          {badge}
-        </Wrap>
-        <Text variant="secondary">{zone ? `${school.name} · ${zone}` : school.name}</Text>
-      </Box>
-    </Row>
-  );
-}
-
-export function FullDates({ dates }) {
-  const { wording } = useText();
-  return (
-    <Text variant="strong">{dates.map((date) => capitalised(wording.date(date, 'full'))).join('\n')}</Text>
-  );
-}
 
 /** A child's dates that read the same are listed together. */
 function ChangeCard({ rows, saved }) {

@@ -1,7 +1,7 @@
 import { schoolOf } from '@school-pickup/core/family';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ChildHeading, FullDates } from '@/components/editor/ChangeCards';
+import { ChildHeading, FullDates } from '@/components/plans/ChildHeading';
 import { CallButton } from '@/components/plans/CallButton';
 import { WriteFailure } from '@/components/plans/WriteFailure';
 import { useCanWrite } from '@/components/plans/WriteNotice';

@@ -4,7 +4,7 @@ import { checkRemoval } from '@school-pickup/core/rules/requests';
 import { describeRequest } from '@school-pickup/core/wording/describe';
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { ChildHeading, FullDates } from '@/components/editor/ChangeCards';
+import { ChildHeading, FullDates } from '@/components/plans/ChildHeading';
 import { CallButton } from '@/components/plans/CallButton';
 import { Description } from '@/components/plans/Description';
 import { WriteFailure } from '@/components/plans/WriteFailure';

@@ -5,7 +5,7 @@ import { capitalised } from '@school-pickup/core/wording/index';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { ChildHeading } from '@/components/editor/ChangeCards';
+import { ChildHeading } from '@/components/plans/ChildHeading';
 import { Description } from '@/components/plans/Description';
 import { WriteFailure } from '@/components/plans/WriteFailure';
 import { WriteNotice, useCanWrite } from '@/components/plans/WriteNotice';

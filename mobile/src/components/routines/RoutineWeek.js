@@ -2,7 +2,7 @@ import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
 import { routinePath } from '@school-pickup/core/links';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { router } from 'expo-router';
-import { ChildHeading } from '@/components/editor/ChangeCards';
+import { ChildHeading } from '@/components/plans/ChildHeading';
 import { Description } from '@/components/plans/Description';
 import { useCanWrite } from '@/components/plans/WriteNotice';
 import { Badge, Button, Card, Icon, Row, Text, Touchable, Wrap } from '@/components/ui';
