@@ -17,13 +17,15 @@ function canonicalZone(timeZone) {
   }
 }
 
-/** Takes `language`, `hour12`, `rollover` and the device's `timezone`, all optional and all as text. */
-function summary(context, { language, hour12, rollover = DEFAULT_ROLLOVER, timezone }) {
+/**
+ * The reply of `GET /summary`, from a source for `childDay` that also has `routines`. It takes `language`,
+ * `hour12`, `rollover` and the device's `timezone`, all optional and all as text.
+ */
+export function summaryOf(source, { language, hour12, rollover = DEFAULT_ROLLOVER, timezone }) {
   if (!isTime(rollover)) throw new Refusal(400, 'item_invalid', { name: 'rollover' });
   return summarise({
-    ...familySource(context),
-    routines: routines(context).routines,
-    fetchedAt: context.now,
+    ...source,
+    fetchedAt: source.now,
     language,
     hour12: String(hour12) !== 'false',
     rolloverTime: rollover,
@@ -32,11 +34,14 @@ function summary(context, { language, hour12, rollover = DEFAULT_ROLLOVER, timez
 }
 
 /** Reviews unfinished items as the Change Editor would. It saves nothing. */
-function previewChanges(context, { items, language, hour12 }) {
+export function previewsOf(source, { items, language, hour12 }) {
   checkItemCount(items);
-  const source = { ...familySource(context), wording: wordingFor(language, hour12 !== false) };
-  return { previews: items.map((item) => previewChange(source, item ?? {})) };
+  const worded = { ...source, wording: wordingFor(language, hour12 !== false) };
+  return { previews: items.map((item) => previewChange(worded, item ?? {})) };
 }
 
 /** The calls that answer with finished text. A platform takes them as its `furtherReads`. */
-export const TEXT_CALLS = { summary, previewChanges };
+export const TEXT_CALLS = {
+  summary: (context, query) => summaryOf({ ...familySource(context), ...routines(context) }, query),
+  previewChanges: (context, input) => previewsOf(familySource(context), input),
+};
