@@ -1,47 +1,35 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
+import { readSettings } from '../src/config/settings.js';
+import { withDatabase } from '../src/db/database.js';
+import { SEPARATE_LETTERS } from '../src/services/mailDelivery.service.js';
 import { apiClient, exampleSchool } from './support/backend.js';
 import { COPARENT, PARENT, dismissal, late, planOf, submit, verdicts } from './support/items.js';
+import { mailServerFor } from './support/mail.js';
 import { backendFor } from './support/platforms.js';
 
-/** A backend with a mail server, and a parent who has turned confirmations on. */
-async function setUp(t, { refuse = false, file } = {}) {
-  const [letters, lines] = [[], []];
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onRcptTo: ({ address }, _session, done) => done(refuse ? new Error(`No mailbox ${address}`) : null),
-    async onData(stream, { envelope }, done) {
-      const [head, ...body] = (await text(stream)).split('\r\n\r\n');
-      const unfolded = body.join('\n\n').replaceAll('=\r\n', '');
-      letters.push({
-        to: envelope.rcptTo.map(({ address }) => address),
-        head,
-        body: decodeURIComponent(unfolded.replaceAll('=', '%')),
-      });
-      done();
-    },
+/** A backend with a mail server, where the only mail is the confirmations that the parent has turned on. */
+async function setUp(t, optionsFor = () => {}) {
+  const [mail, lines] = [await mailServerFor(t), []];
+  const backend = await backendFor(t, {
+    smtpUrl: mail.smtpUrl,
+    log: (line) => lines.push(line),
+    ...optionsFor(mail),
   });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const smtpUrl = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  const backend = await backendFor(t, { file, smtpUrl, log: (line) => lines.push(line) });
-  const stopMail = () => new Promise((resolve) => smtp.close(resolve));
-  t.after(stopMail);
-  const parent = await backend.signIn(PARENT);
-  assert.deepEqual(await parent('savePreferences', { emailConfirmations: true }), {
-    emailConfirmations: true,
-    emailAvailable: true,
-  });
-  // A clean shutdown waits for mail on its way, so a restart shows all that will ever be sent.
-  return { backend, parent, letters, lines, stopMail, settle: backend.restart };
+  const [parent, coparent] = [await backend.signIn(PARENT), await backend.signIn(COPARENT)];
+  await coparent('savePreferences', { emailNotices: false });
+  const wanted = { emailConfirmations: true, emailNotices: false };
+  assert.deepEqual(await parent('savePreferences', wanted), { ...wanted, emailAvailable: true });
+  // A clean shutdown sends the mail that is due, so a restart shows all that there is at that time.
+  function settle(time) {
+    if (time) backend.setNow(time);
+    return backend.restart();
+  }
+  return { backend, parent, coparent, mail, log: () => lines.join('\n'), settle };
 }
 
 test('one email lists what a call saved, and only that', async (t) => {
-  const { backend, parent, letters, settle } = await setUp(t);
+  const { parent, coparent, mail, settle } = await setUp(t);
   const items = [
     dismissal({ earlyTime: '14:30', carNumber: 'AB12' }),
     late({ childId: 'c3' }),
@@ -49,41 +37,104 @@ test('one email lists what a call saved, and only that', async (t) => {
   ];
   await submit(parent, ...items);
   await submit(parent, ...items);
-  await submit(await backend.signIn(COPARENT), dismissal());
+  await submit(coparent, dismissal());
   await settle();
   assert.deepEqual(
-    letters.map(({ to }) => to),
+    mail.letters.map(({ to }) => to),
     [[PARENT]],
   );
   assert.match(
-    letters[0].body,
-    /Ana, Maple.*\s+Tuesday, March 9, 2027\s+Car line · Early, 2:30 PM · Car AB12[^]*Zoë[^]*Late arrival/,
+    mail.letters[0].body,
+    /Ana, Maple.*\nTuesday, March 9, 2027\nCar line · Early, 2:30 PM · Car AB12[^]*Zoë[^]*Late arrival/,
   );
-  assert.doesNotMatch(letters[0].body, /Theo/);
+  assert.doesNotMatch(mail.letters[0].body, /Theo/);
 });
 
-test("names and notes stay plain text in the body, in the caller's language", async (t) => {
+test("a name or a note can forge no header, paragraph or control code, in the caller's language", async (t) => {
   const file = exampleSchool();
   file.children[0].firstName = 'Ana\r\nBcc: other@example.org';
-  const { backend, parent, letters, settle } = await setUp(t, { file });
+  const { backend, parent, mail, settle } = await setUp(t, () => ({ file }));
   const send = apiClient({ baseURL: `${backend.url}/api`, headers: { 'Accept-Language': 'es-MX' } });
-  await send('submitChanges', { items: [dismissal({ note: '<b>hola</b>\n.\nQUIT' })] }, parent.token);
+  const note = `<b>hola</b>\n\nTheo, Maple\u2028Ausente${' '.repeat(90)}$t(turnOff) {{text}}\u001b[2J\u202e\n.\nQUIT`;
+  await send('submitChanges', { items: [dismissal({ note })] }, parent.token);
+  await mail.received(1);
+  await send('submitChanges', { items: [dismissal()] }, parent.token);
   await settle();
-  const [{ to, head, body }] = letters;
-  assert.deepEqual(to, [PARENT]);
-  assert.match(head, /Subject: Cambio de plan[^]*Content-Type: text\/plain/);
-  assert.doesNotMatch(head, /Ana|Bcc/);
-  assert.match(body, /martes[^]*<b>hola<\/b>\s+\.\s+QUIT/);
+  assert.equal(mail.letters.length, 2);
+  for (const { to, head, body } of mail.letters) {
+    assert.deepEqual(to, [PARENT]);
+    assert.match(head, /Subject: Cambio de plan[^]*Content-Type: text\/plain/);
+    assert.doesNotMatch(head, /Ana|Bcc/);
+    assert.match(body, /Martes[^]*<b>hola<\/b> Theo, Maple Ausente \$t\(turnOff\) \{\{text\}\}.* \. QUIT\n/);
+    assert.doesNotMatch(body.replaceAll('\n', ''), /[\p{Cc}\p{Bidi_Control}]/u);
+  }
 });
 
-for (const refuse of [true, false]) {
-  test(`a mail server that ${refuse ? 'refuses' : 'is down'} fails no change`, async (t) => {
-    const { parent, lines, stopMail, settle } = await setUp(t, { refuse });
-    if (!refuse) await stopMail();
+test('a mail server on another machine gets neither the login nor the plan without TLS', async (t) => {
+  const needsTls = (SMTP_URL) => readSettings({ SMTP_URL }).smtpNeedsTls;
+  assert.deepEqual(
+    ['mail.example.org', '127.0.0.1.example.org', '127.0.0.1', 'localhost'].map((host) =>
+      needsTls(`smtp://${host}`),
+    ),
+    [true, true, false, false],
+  );
+  const { parent, mail, log, settle } = await setUp(t, ({ smtpUrl }) => ({
+    smtpUrl: smtpUrl.replace('//', '//school:secret@'),
+    smtpNeedsTls: true,
+  }));
+  await submit(parent, dismissal());
+  await settle();
+  assert.deepEqual([mail.logins, mail.letters], [[], []]);
+  assert.match(log(), /email was not sent \(ETLS/);
+});
+
+test('a letter that fails is kept through restarts, retried after a wait, and sent once', async (t) => {
+  const { parent, mail, log, settle } = await setUp(t);
+  mail.refuseWith = 451;
+  assert.deepEqual(await verdicts(parent, dismissal({ carNumber: 'AB12' })), ['confirmed']);
+  await settle();
+  mail.refuseWith = null;
+  await settle('2027-03-09T14:00:00Z');
+  assert.equal(mail.letters.length, 0);
+  await settle('2027-03-09T14:02:00Z');
+  await settle('2027-03-09T18:00:00Z');
+  assert.equal(mail.letters.length, 1);
+  assert.match(mail.letters[0].body, /Car AB12/);
+  assert.match(log(), /email was not sent .*451.*will be tried again/);
+  assert.doesNotMatch(log(), /example\.org/);
+});
+
+for (const refuses of [true, false]) {
+  test(`a mail server that ${refuses ? 'refuses for good' : 'stays down'} fails no change, and is given up on`, async (t) => {
+    const { parent, mail, log, settle } = await setUp(t);
+    if (refuses) mail.refuseWith = 550;
+    else await mail.stop();
     assert.deepEqual(await verdicts(parent, dismissal()), ['confirmed']);
-    await settle();
+    for (const time of [null, '2027-03-13T14:00:00Z', '2027-03-14T14:00:00Z']) await settle(time);
     assert.equal((await planOf(parent)).optionId, 'o2');
-    assert.match(lines.join('\n'), /email was not sent/);
-    assert.doesNotMatch(lines.join('\n'), /example\.org/);
+    assert.deepEqual(log().match(/will (not )?be tried/g), [
+      ...(refuses ? [] : ['will be tried']),
+      'will not be tried',
+    ]);
   });
 }
+
+test('a change that is rolled back sends nothing', async (t) => {
+  const { backend, parent, mail, settle } = await setUp(t);
+  await withDatabase(backend.dataDir, {}, (db) =>
+    db.exec("CREATE TRIGGER fail AFTER INSERT ON outbox BEGIN SELECT RAISE(ABORT, 'full'); END"),
+  );
+  assert.equal((await parent('submitChanges', { items: [dismissal()] })).code, 'server_error');
+  await settle();
+  assert.deepEqual([(await planOf(parent)).isUsual, mail.letters], [true, []]);
+});
+
+test('a flood of changes is gathered into one later letter, which shows the last', async (t) => {
+  const { parent, mail, settle } = await setUp(t);
+  const count = SEPARATE_LETTERS.size + 10;
+  for (let car = 1; car <= count; car++) await submit(parent, dismissal({ carNumber: `N${car}` }));
+  await settle();
+  await settle('2027-03-09T14:11:00Z');
+  assert.equal(mail.letters.length, SEPARATE_LETTERS.size + 1);
+  assert.match(mail.letters.at(-1).body, new RegExp(`\nCar line.*Car N${count}\n`));
+});

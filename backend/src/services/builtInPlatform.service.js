@@ -1,20 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { createContext } from '@school-pickup/core/platform/context';
-import { readDay } from '@school-pickup/core/platform/source';
 import { createPlatform } from '@school-pickup/core/platform/index';
 import { TEXT_CALLS } from '@school-pickup/core/summary/calls';
 import { openDatabase } from '../db/database.js';
 import { createGroupCommit } from '../db/groupCommit.js';
+import { keepDroppingOldKeys } from '../db/oldKeys.js';
 import { createSqliteStore } from '../db/store.js';
 import { writesNothing } from '../schemas/calls.schema.js';
-import { confirmationLetter } from './mailLetters.service.js';
+import { createBudget } from './budget.service.js';
 import { createMailer } from './mail.service.js';
+import { startDelivery } from './mailDelivery.service.js';
+import { withMail } from './mailQueue.service.js';
 import { passwordChecksAtOnce } from './password.service.js';
 import { createPasswordLinks } from './passwordLink.service.js';
 import { createSessions } from './session.service.js';
 import { createWriteCheck } from './writeCheck.service.js';
 
-/** Core's platform on the database in `dataDir`, with its own sign-in and email confirmations. */
+/** Core's platform on the database in `dataDir`, with its own sign-in and mail. */
 export function openBuiltInPlatform(settings) {
   const { dataDir, bcryptCost, now, log } = settings;
   const db = openDatabase(dataDir);
@@ -25,7 +26,6 @@ export function openBuiltInPlatform(settings) {
   const sessions = createSessions({ db, write, now, bcryptCost });
   const passwordLinks = createPasswordLinks({ ...settings, db, write, mailer });
   const accountCalls = { ...sessions.calls, ...passwordLinks.calls };
-  const toMail = [];
   const store = createSqliteStore(db);
   const platform = createPlatform({
     store,
@@ -33,26 +33,21 @@ export function openBuiltInPlatform(settings) {
     newId: randomUUID,
     now,
     emailAvailable: Boolean(mailer),
-    onWrite({ childId, date, kind, by }) {
-      const account = mailer && date && kind !== 'screening' && store.account(by.accountId);
-      if (!account?.emailConfirmations) return;
-      const day = readDay(createContext({ store, now: now() }), store.child(childId), date);
-      toMail.push({ ...day, email: account.email });
-    },
   });
+  const withinBudget = createBudget(settings);
+  const delivery = startDelivery({ db, write, mailer, now, log });
+  const oldKeys = keepDroppingOldKeys({ db, write, now, log });
 
   async function call(name, input, { session, language }) {
     if (accountCalls[name]) return accountCalls[name](input, session);
-    let saved;
-    const reply = await (writesNothing(name) ? read : write)(() => {
-      try {
-        // The session may have ended while the body was on its way.
-        return platform[name](sessions.liveSession(session.idHash).accountId, input);
-      } finally {
-        saved = toMail.splice(0);
-      }
+    delivery?.noteLanguage(session.accountId, language);
+    if (writesNothing(name)) return read(() => platform[name](session.accountId, input));
+    const reply = await write(() => {
+      // The session may have ended while the body was on its way.
+      const save = () => platform[name](sessions.liveSession(session.idHash).accountId, input);
+      return withinBudget(session, () => (delivery ? withMail(db, now(), save) : save()));
     });
-    if (saved.length) mailer.sendSoon(confirmationLetter(saved[0].email, saved, language));
+    delivery?.wake();
     return reply;
   }
 
@@ -65,6 +60,7 @@ export function openBuiltInPlatform(settings) {
     checkHealth: createWriteCheck({ db, write, now, log }),
     async close() {
       await passwordLinks.close();
+      await Promise.all([oldKeys.stop(), delivery?.close()]);
       await mailer?.close();
       db.close();
     },

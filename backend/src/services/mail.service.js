@@ -16,8 +16,10 @@ export const isRefusedForGood = (error) =>
 export const describeFailure = (error, willRetry) =>
   `An email was not sent (${[error.code ?? error.name, error.responseCode].filter(Boolean).join(' ')}), and will ${willRetry ? '' : 'not '}be tried again.`;
 
-// Only a letter's own structure starts a line, so a note or a name cannot forge a paragraph.
-const textOf = (paragraphs) => paragraphs.map((lines) => [lines].flat().map(oneLine).join('\n')).join('\n\n');
+// A note or a name could forge a paragraph with line breaks, or with a run of spaces that a mail app wraps.
+const asLine = (text) => oneLine(text).replace(/\s{2,}/g, ' ');
+
+const textOf = (paragraphs) => paragraphs.map((lines) => [lines].flat().map(asLine).join('\n')).join('\n\n');
 
 /**
  * Sends plain-text mail and stores nothing; null without `smtpUrl`. A letter is `{to, subject, paragraphs}`,

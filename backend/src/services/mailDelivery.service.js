@@ -1,0 +1,89 @@
+import { createGuardianTable } from '../db/guardians.js';
+import { createOutboxTable } from '../db/outbox.js';
+import { createAllowance } from '../utils/allowance.js';
+import { describeError } from '../utils/log.js';
+import { MAIL_PATIENCE_MS, describeFailure, isRefusedForGood, retryDelay } from './mail.service.js';
+import { createLetterWriter, subjectOf } from './mailLetters.service.js';
+
+// How often to look for retries, and for mail that a command has queued from another process.
+const LOOK_EVERY_MS = 1000;
+const LETTERS_AT_ONCE = 5;
+const GIVE_UP_AFTER_MS = 3 * 86_400_000;
+
+// Past this allowance an account's letters are gathered, so that one parent cannot flood another's mailbox.
+export const SEPARATE_LETTERS = { size: 30, perDay: 240 };
+const GATHER_MS = 10 * 60_000;
+
+/** Sends what is in the outbox until `close()`. `wake()` makes it look at once. */
+export function startDelivery({ db, write, mailer, now, log }) {
+  const outbox = createOutboxTable(db);
+  if (outbox.inUse() !== Boolean(mailer)) outbox.setInUse(Boolean(mailer));
+  if (!mailer) return null;
+  const letterFor = createLetterWriter(db);
+  const separateLetters = createAllowance(SEPARATE_LETTERS, now);
+  const guardians = createGuardianTable(db);
+  const languages = new Map();
+  const logError = (error) => log(describeError(error));
+  let running = null;
+  let stopAt = Infinity;
+
+  function gather(row) {
+    const dueAt = (Math.floor(now() / GATHER_MS) + 1) * GATHER_MS;
+    const twin = outbox.twinAt(row, dueAt);
+    if (twin) outbox.remove(twin);
+    const all = [...(twin?.entries ?? []), ...row.entries];
+    const latest = new Map(all.map((entry) => [`${entry.kind}/${subjectOf(entry)}`, entry]));
+    outbox.postpone({ ...row, entries: [...latest.values()], gathered: true }, dueAt);
+  }
+
+  /** Books each letter's next try before this one, so that neither a crash nor a full disk makes it loop. */
+  function claim(row) {
+    if (!row.tries && !row.gathered) {
+      if (separateLetters.waitFor(row.accountId)) return void gather(row);
+      separateLetters.spend(row.accountId, 1);
+    }
+    outbox.postpone({ ...row, tries: row.tries + 1 }, now() + retryDelay(row.tries + 1));
+    return row;
+  }
+
+  async function deliver(row) {
+    try {
+      const letter = await letterFor(row, now());
+      if (letter) await mailer.send(letter);
+    } catch (error) {
+      const willRetry = !isRefusedForGood(error) && now() - row.queuedAt < GIVE_UP_AFTER_MS;
+      log(describeFailure(error, willRetry));
+      if (willRetry) return;
+    }
+    await write(() => outbox.remove(row));
+  }
+
+  async function deliverDue() {
+    while (performance.now() < stopAt && outbox.due(now(), 1).length) {
+      const rows = await write(() => outbox.due(now(), LETTERS_AT_ONCE).filter(claim));
+      await Promise.all(rows.map(deliver));
+    }
+  }
+
+  const wake = () =>
+    (running ??= deliverDue()
+      .catch(logError)
+      .finally(() => (running = null)));
+
+  const timer = setInterval(wake, LOOK_EVERY_MS).unref();
+  return {
+    wake,
+    /** An account's mail is in the language of its last call that named one. */
+    noteLanguage(accountId, language) {
+      if (!language || languages.get(accountId) === language) return;
+      languages.set(accountId, language);
+      write(() => guardians.setLanguage(accountId, language)).catch(logError);
+    },
+    /** Gives the mail that is due a last chance. The rest waits for the next start. */
+    async close() {
+      clearInterval(timer);
+      stopAt = performance.now() + MAIL_PATIENCE_MS;
+      await wake();
+    },
+  };
+}
