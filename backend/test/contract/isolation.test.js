@@ -14,7 +14,7 @@ import {
 import { onEveryPlatform } from '../support/platforms.js';
 
 const PRIVATE = /\b(Ana|Theo|Zoë|SECRET\d|c[123]|lakeside)\b/;
-const READS = ['family', 'plans', 'requests', 'routines', 'screenings', 'preferences'];
+const READS = ['snapshot', 'family', 'plans', 'requests', 'routines', 'screenings', 'preferences'];
 
 /** What the neighbour, who has only Kofi, gets from each call when aiming it at the parent's family. */
 function attempts({ send, neighbour, keys, requestId }) {

@@ -103,7 +103,11 @@ onEveryPlatform('health screening is for the schools that ask for it', async ({ 
 
 onEveryPlatform('with no mail server, email confirmations are unavailable', async ({ send, signIn }) => {
   const parent = await signIn(PARENT);
-  assert.deepEqual(await parent('preferences'), { emailConfirmations: false, emailAvailable: false });
+  assert.deepEqual(await parent('preferences'), {
+    emailConfirmations: false,
+    emailNotices: false,
+    emailAvailable: false,
+  });
   assert.equal(
     refusalOf(await send('savePreferences', { emailConfirmations: true }, parent.token)),
     '409 email_unavailable',

@@ -20,6 +20,7 @@ export const dismissal = itemOf({ kind: 'dismissal', optionId: 'o2' });
 export const late = itemOf({ kind: 'late', arriveTime: '10:00', reason: 'Dentist' });
 export const leaveReturn = itemOf({ kind: 'leaveReturn', leaveTime: '11:00', returnTime: '12:30' });
 export const restore = itemOf({ kind: 'restore' });
+export const remove = itemOf({ kind: 'remove' });
 
 export const submit = async (call, ...items) => (await call('submitChanges', { items })).results;
 
@@ -40,6 +41,7 @@ export const validInputs = () => ({
   changePassword: { currentPassword: 'example-parent-1', newPassword: 'example-parent-1' },
   forgotPassword: { email: PARENT },
   resetPassword: { code: 'abcd-efgh-jkmn-pqrs-tuvw', newPassword: 'a new password' },
+  snapshot: { from: TODAY, to: TOMORROW, revision: 'older' },
   family: undefined,
   plans: { from: TODAY, to: TOMORROW },
   submitChanges: {

@@ -48,9 +48,10 @@ function judgeAndSave(context, item, firstVersions) {
   if (isOutdated({ ...clean, baseVersion: item.baseVersion }, day, firstVersions.get(dayId(day)))) {
     return failure(item, { code: 'plan_changed' }, day);
   }
-  const [request] =
+  const [added] =
     saveItem(context, day, { ...clean, ...(option && { optionLabel: option.label }) }).requests ?? [];
   const saved = shownDay(readDay(context, child, date));
+  const request = saved.requests.find(({ id }) => id === added?.id);
   return { key, childId, date, status: 'confirmed', ...saved, ...(request && { request }) };
 }
 

@@ -33,13 +33,14 @@ export const enrolmentsOf = (context) =>
 
 export const childrenOf = (context) => enrolmentsOf(context).map(({ child }) => child);
 
-export const offeredOption = (school, optionId) => school.options.find((option) => option.id === optionId);
-
 // The health questions hold the answers that clear a child, so they stay on the platform.
 const published = perObject(({ options, healthQuestions: _questions, ...school }) => ({
   school,
   options: options.map((option) => ({ ...option, schoolId: school.id, version: optionVersion(option) })),
 }));
+
+export const offeredOption = (school, optionId) =>
+  published(school).options.find(({ id }) => id === optionId);
 
 /** Some children with their schools and options, as the API gives a family. */
 export function familyOf(context, children) {

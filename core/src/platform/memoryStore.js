@@ -40,7 +40,7 @@ const rosterOf = (file) => ({
  */
 export function createMemoryStore(file) {
   let roster = rosterOf(file);
-  let writes = 0;
+  let [rosters, writes] = [0, 0];
   const routines = childRecords(({ weekday, fromDate }) => `${weekday}/${fromDate}`);
   const [days, screenings] = [childRecords(({ date }) => date), childRecords(({ date }) => date)];
   const requests = childRecords(({ id }) => id);
@@ -62,7 +62,7 @@ export function createMemoryStore(file) {
     // A platform checks everything before its first write, so memory needs no rollback.
     transaction: (work) => work(),
     /** Differs after any write to these children's records, and after any change to the roster. */
-    revision: (_childIds) => writes,
+    revision: (childIds) => [rosters, ...childIds.map((id) => history.all(roster.children.get(id)).length)],
     account: (id) => roster.accounts.get(id),
     putPreferences: (account) => roster.accounts.set(account.id, account),
     child: (id) => roster.children.get(id),
@@ -85,7 +85,7 @@ export function createMemoryStore(file) {
     /** In memory only: takes another file's schools, children and accounts, and keeps what was saved. */
     replaceRoster(nextFile) {
       roster = rosterOf(nextFile);
-      writes++;
+      rosters++;
     },
   };
 }
