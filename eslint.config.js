@@ -18,7 +18,7 @@ export default [
     },
   },
   { ignores: ['core/src/**', 'mobile/{app,src}/**'], languageOptions: { globals: globals.node } },
-  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['e2e/**', 'bench/**', 'journeys/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['core/src/**'],
     languageOptions: { globals: { TextEncoder: 'readonly' } },

@@ -15,9 +15,10 @@ const SHIPPED_AS_MODULES = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/**/*.test.js'],
+  roots: ['<rootDir>', '<rootDir>/../journeys'],
+  testMatch: ['<rootDir>/test/**/*.test.js', '**/journeys/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/test/support/device.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/device.js', '<rootDir>/test/support/strictViews.js'],
   transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

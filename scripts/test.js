@@ -9,8 +9,10 @@ import { EXPO_ENV, ROOT, run } from './lib/run.js';
 // Browsers and bundlers use more than a core each.
 const WORKERS = Math.max(1, Math.floor(availableParallelism() / 2));
 
-function nodeTests(folder) {
-  const files = filesIn(join(ROOT, folder)).filter((path) => path.endsWith('.test.js'));
+function nodeTests(...folders) {
+  const files = folders
+    .flatMap((folder) => filesIn(join(ROOT, folder)))
+    .filter((path) => path.endsWith('.test.js'));
   run(process.execPath, ['--test', '--test-reporter=spec', `--test-concurrency=${WORKERS}`, ...files], {
     env: EXPO_ENV,
   });
@@ -33,7 +35,7 @@ const PARTS = {
   browser() {
     buildWeb();
     ensureChromium();
-    nodeTests('e2e');
+    nodeTests('e2e', 'journeys');
   },
 };
 

@@ -11,29 +11,36 @@ export const TODAY = '2027-03-09';
 let launching;
 after(async () => (await launching)?.close());
 
+/** A phone-sized browser of its own on `url`, with its clock at `now`. `errors` collects what its pages throw. */
+export async function openContext({ url, now, width = 390, locale, timezoneId, serviceWorkers }) {
+  const browser = await (launching ??= launchChromium());
+  const context = await browser.newContext({
+    baseURL: url,
+    viewport: { width, height: 844 },
+    locale: locale ?? 'en-US',
+    timezoneId: timezoneId ?? 'America/New_York',
+    // A worker would answer requests before a test's routes see them.
+    serviceWorkers: serviceWorkers ?? 'block',
+  });
+  context.setDefaultTimeout(15_000);
+  await context.clock.install({ time: new Date(now) });
+  const errors = [];
+  context.on('weberror', (error) => errors.push(error.error()));
+  return { context, errors };
+}
+
 /**
  * A real backend and a phone-sized page on it, closed when test `t` ends. The device's clock agrees
  * with the server's unless `deviceNow` is given. With `email: null` nobody signs in.
  */
 export async function openApp(t, options = {}) {
-  const { now = NOW, deviceNow = now, email = PARENT, path, serviceWorkers = 'block', ...rest } = options;
-  const { width = 390, locale = 'en-US', timezoneId = 'America/New_York', ...backendOptions } = rest;
+  const { now = NOW, deviceNow = now, email = PARENT, path, ...rest } = options;
+  const { width, locale, timezoneId, serviceWorkers, ...backendOptions } = rest;
   const backend = await startBackend({ now, ...backendOptions });
-  const browser = await (launching ??= launchChromium());
-  const context = await browser.newContext({
-    baseURL: backend.url,
-    viewport: { width, height: 844 },
-    locale,
-    timezoneId,
-    // A worker would answer requests before a test's routes see them.
-    serviceWorkers,
-  });
-  context.setDefaultTimeout(15_000);
-  await context.clock.install({ time: new Date(deviceNow) });
+  const device = { now: deviceNow, width, locale, timezoneId, serviceWorkers };
+  const { context, errors } = await openContext({ url: backend.url, ...device });
 
-  const errors = [];
   const sent = [];
-  context.on('weberror', (error) => errors.push(error.error()));
   context.on('request', (request) => {
     if (request.method() === 'POST' && request.url().endsWith('/api/changes'))
       sent.push(request.postDataJSON().items);

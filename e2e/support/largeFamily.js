@@ -1,24 +1,12 @@
 import { exampleSchool } from '../../backend/test/support/backend.js';
+import { addBuses } from '../../journeys/support/largeSchool.js';
 
 const NAMES = ['Ana', 'Theo', 'Maximiliana-Guadalupe', 'Kofi', 'Zoë', 'Liam'];
 
 /** The example file with `children` children at Maple Street, which lists `options` options. */
 export function largeFamilyFile({ children = 6, options = 40 } = {}) {
   const file = exampleSchool();
-  const [maple] = file.schools;
-  for (let number = 100; maple.options.length < options; number++) {
-    const label =
-      number % 4
-        ? `Bus ${number}`
-        : `Bus ${number}, by Riverside Drive and the old mill to the Northgate community centre`;
-    maple.options.push({
-      id: `b${number}`,
-      label,
-      kind: 'bus',
-      supportsEarlyTime: false,
-      supportsCarNumber: false,
-    });
-  }
+  addBuses(file.schools[0], options);
   const { routine } = file.children[0];
   file.children = Array.from({ length: children }, (_, index) => ({
     id: `c${index + 1}`,

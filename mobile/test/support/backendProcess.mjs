@@ -1,19 +1,19 @@
 // The real backend for a jest test. It runs apart because jest replaces Node's globals with a phone's.
-import { startBackend } from '../../../backend/test/support/backend.js';
+import { startSchool } from '../../../journeys/support/school.js';
 
-let backend;
-const commands = {
-  async start(options) {
-    backend = await startBackend(options);
-    return backend.url;
-  },
-  call: async (email, name, input) => (await backend.signIn(email))(name, input),
-  setNow: (iso) => backend.setNow(iso),
-  importFile: (file) => backend.importFile(file),
-  cli: (...args) => backend.cli(...args),
-};
+let school;
 
-process.on('message', async ({ command, args }) =>
-  process.send({ result: await commands[command](...args) }),
-);
-process.on('disconnect', () => backend.close());
+async function run(command, args) {
+  if (command !== 'start') return school[command](...args);
+  school = await startSchool(...args);
+  return school.url;
+}
+
+process.on('message', async ({ id, command, args }) => {
+  const reply = await run(command, args).then(
+    (result) => ({ result }),
+    (error) => ({ error: error.stack }),
+  );
+  if (process.connected) process.send({ id, ...reply });
+});
+process.on('disconnect', () => school?.close());

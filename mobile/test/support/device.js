@@ -1,5 +1,11 @@
 // Stand-ins for the native modules that every screen needs. `mockDevice` is what they hold.
-const mockDevice = { keychain: new Map(), online: true, networkListeners: new Set() };
+const mockDevice = {
+  keychain: new Map(),
+  online: true,
+  language: 'en',
+  networkListeners: new Set(),
+  appStateListeners: new Set(),
+};
 global.device = mockDevice;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,7 +33,7 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en' }],
+  getLocales: () => [{ languageCode: mockDevice.language }],
   getCalendars: () => [{ uses24hourClock: false, timeZone: 'America/New_York' }],
 }));
 
@@ -38,13 +44,28 @@ jest.mock('expo-haptics', () => ({
 
 require('./notifications');
 
-jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
+// The native half of Android's time dialog; the library's JavaScript runs for real.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
+  open: (options) => new Promise((close) => (mockDevice.timeDialog = { ...options, close })),
+  dismiss: async () => void (mockDevice.timeDialog = null),
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+
+const { AppState } = require('react-native');
+AppState.addEventListener.mockImplementation((event, listener) => {
+  if (event === 'change') mockDevice.appStateListeners.add(listener);
+  return { remove: () => mockDevice.appStateListeners.delete(listener) };
+});
 
 beforeEach(async () => {
   // Replies and timers are real here, so the app updates between the tests' own steps.
   global.IS_REACT_ACT_ENVIRONMENT = false;
   mockDevice.keychain.clear();
-  mockDevice.online = true;
+  Object.assign(mockDevice, { online: true, language: 'en', timeDialog: null });
+  AppState.currentState = 'active';
+  require('./window').setWidth(390);
   await require('@react-native-async-storage/async-storage').clear();
   jest.clearAllMocks();
 });

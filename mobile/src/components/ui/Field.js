@@ -56,7 +56,7 @@ export function Field(props) {
   const semantics =
     Platform.OS === 'web'
       ? { 'aria-invalid': Boolean(error), 'aria-describedby': described ? lineId : undefined }
-      : { accessibilityHint: error || spokenReading || described };
+      : { accessibilityHint: error || spokenReading || described || undefined };
 
   return (
     <Box ref={frameRef} className="gap-1.5">
