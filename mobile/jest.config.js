@@ -28,4 +28,5 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+// A file's first test also compiles the app, which is slow until jest has cached it.
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 240_000 };

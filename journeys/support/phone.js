@@ -6,8 +6,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import example from '../../core/test/fixtures/example-school.json';
 import { launch, pointAppAt, setAppState, setOnline } from '../../mobile/test/support/app';
 import { hostsOf, nameOf, stateOf, textsIn } from '../../mobile/test/support/hosts';
+import { cancelTimePicker, pickTime } from '../../mobile/test/support/timePicker';
 import { setWidth } from '../../mobile/test/support/window';
-import { eventually } from './eventually.js';
 
 export { startBackend as startSchool } from '../../mobile/test/support/app';
 
@@ -58,8 +58,6 @@ function controls(role, name) {
     }));
 }
 
-const pressButton = (name) => eventually(() => controls('button', name)[0].press(1));
-
 /** Android's Back button, or iOS's swipe from the edge. */
 function back() {
   if (platform === 'ios') act(() => router.back());
@@ -80,30 +78,6 @@ function scrollToEnd() {
     fireEvent(list, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...size } }, persist() {} });
     fireEvent(list, 'contentSizeChange', size.width, size.height);
   }
-}
-
-/** The instant that a picker reports when it is turned from the instant `shown` to `time` on its own clock. */
-function turnedTo(time, shown, timeZone) {
-  const minutesOf = (text) => Number(text.slice(0, 2)) * 60 + Number(text.slice(3, 5));
-  const from = new Date(shown).toLocaleTimeString('en-GB', { timeZone });
-  return shown + (minutesOf(time) - minutesOf(from)) * 60_000;
-}
-
-async function pickTime(time) {
-  if (platform === 'android') {
-    const { value, timeZoneName, close } = global.device.timeDialog;
-    await act(async () => close({ action: 'timeSetAction', timestamp: turnedTo(time, value, timeZoneName) }));
-  } else {
-    const [wheel] = hostsOf('RNDateTimePicker');
-    const timestamp = turnedTo(time, wheel.props.date, wheel.props.timeZoneName);
-    fireEvent(wheel, 'change', { nativeEvent: { timestamp } });
-    await pressButton(/^(Use|Usar) /);
-  }
-}
-
-async function cancelTimePicker() {
-  if (platform === 'ios') await pressButton(/^Cancel/);
-  else await act(async () => global.device.timeDialog.close({ action: 'dismissedAction' }));
 }
 
 function setNow(time) {

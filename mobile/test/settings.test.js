@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 import { setAppIcon } from '@/services/appIcon.service';
 import { launch, launchSignedIn, press, sees, startBackend, type } from './support/app';
 import { openSettings, settle, storedRecords } from './support/settings';
+import { pickTime } from './support/timePicker';
 
 const mockFiles = new Map();
 jest.mock('@/services/appIcon.service', () => ({ canChangeIcon: true, setAppIcon: jest.fn(async () => {}) }));
@@ -65,8 +66,7 @@ test('the icon is marked only once the phone has changed it', async () => {
 test("the phone's picker sets the rollover time", async () => {
   await openSignedIn(/^Next school day/);
   await press('Change the time');
-  fireEvent(screen.getByTestId('time-picker'), 'valueChange', {}, new Date('2001-01-01T19:15:00Z'));
-  if (Platform.OS === 'ios') await press('Use 7:15 PM');
+  await pickTime('19:15');
   expect(await sees('Today moves on at 7:15 PM')).toBeOnTheScreen();
 });
 
