@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApp } from './support/app.js';
 import { audit } from './support/audit.js';
+import { loseReplies } from './support/screens.js';
 import { isOn, leaveAccount, openSettings, toggle } from './support/settings.js';
 import { PARENT, button, field, fieldState, radio, sees, storedText } from './support/steps.js';
 
@@ -27,6 +28,22 @@ test('email confirmations are saved on the platform, and a failed save leaves th
   await audit(page);
 });
 
+test('after a lost reply the email switch shows what the platform has, or that it is not known', async (t) => {
+  const { page } = await openApp(t, WITH_MAIL);
+  await loseReplies(page, 'PUT', '**/api/preferences');
+  await toggle(page, /^Email me/).click();
+  await isOn(page, 'switch', /^Email me/);
+  assert.equal(await page.getByRole('alert').count(), 0);
+
+  await loseReplies(page, 'GET', '**/api/preferences');
+  await toggle(page, /^Email me/).click();
+  await sees(page, /your choice may have been saved/);
+  assert.equal(await page.getByRole('switch').count(), 0);
+  await page.unroute('**/api/preferences');
+  await button(page, 'Try again').click();
+  assert.equal(await toggle(page, /^Email me/).isChecked(), false);
+});
+
 test('email confirmations that cannot be loaded offer a retry, and say when there is no email', async (t) => {
   const { page } = await openApp(t);
   await page.route('**/api/preferences', (route) => route.abort(), { times: 1 });
@@ -48,6 +65,9 @@ test('each fault in a password change shows at its field, and a good one takes e
   });
   assert.equal(await lineOf('Repeat the new password'), "This doesn't match the new password.");
   await audit(page);
+
+  await changePassword(page, 'example-parent-1', 'example-parent-1', 'example-parent-1');
+  assert.equal(await lineOf('New password'), 'This is your current password. Choose a different one.');
 
   await changePassword(page, 'not-this-one', 'a longer password', 'a longer password');
   await sees(page, "That isn't your current password.");

@@ -1,10 +1,10 @@
 import { SCHEME } from '@school-pickup/core/links';
 
-const PARENT_LINK = new RegExp(`^${SCHEME}:/+(?=parent)`);
+const APP_LINK = new RegExp(`^${SCHEME}:/+(?=parent|auth)`);
 
 /**
- * Keeps a link's text as text. Given a whole address, the router decodes its query and parses it again, so
- * that "&" in a note would start a new parameter. It leaves a path alone, but for decoding "%" once more.
+ * Turns a link into a path. The router parses a whole address twice, so "&" in a note would start a new
+ * parameter. In a path it only decodes "%" a second time, so "%" is encoded twice.
  */
 export const redirectSystemPath = ({ path }) =>
-  PARENT_LINK.test(path) ? path.replace(PARENT_LINK, '/').replaceAll('%25', '%2525') : path;
+  APP_LINK.test(path) ? path.replace(APP_LINK, '/').replaceAll('%25', '%2525') : path;

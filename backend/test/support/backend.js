@@ -88,7 +88,8 @@ export async function startBackend({
       server = await startServer({ ...settings, port: server.port });
       stopping = null;
     },
-    cli: async (...args) => (await runCli(dataDir, args)).stdout,
+    cli: async (...args) =>
+      (await runCli(dataDir, args, { PUBLIC_URL: settings.publicUrl, SMTP_URL: settings.smtpUrl })).stdout,
     async close() {
       await stop();
       rmSync(dataDir, { recursive: true });

@@ -6,8 +6,13 @@ export const normalEmail = (email) => email.trim().toLowerCase();
 
 export const isWholeEmail = (email) => /^[^@\s]+@[^@\s]+$/.test(email.trim());
 
-/** A set-password code without the case, spaces and dashes that typing it from a letter brings. */
-export const normalCode = (code) => code.toLowerCase().replace(/[^a-z0-9]/g, '');
+/** A set-password code as it was issued, whether it was typed from a letter or pasted inside its link. */
+export const normalCode = (code) =>
+  code
+    .toLowerCase()
+    .split('code=')
+    .at(-1)
+    .replace(/[^a-z0-9]/g, '');
 
 /** `currentPassword` is given when a password is being changed. */
 export function checkNewPassword(password, currentPassword) {

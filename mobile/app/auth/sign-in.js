@@ -4,7 +4,7 @@ import { SignInForm } from '@/components/auth/SignInForm';
 import { SignOutDialog } from '@/components/auth/SignOutDialog';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
-import { switchAccount } from '@/store/actions/session';
+import { signIn, switchAccount } from '@/store/actions/session';
 import { savedPlansViewed } from '@/store/slices/sessionSlice';
 import { goBack } from '@/utils/navigation';
 
@@ -12,6 +12,7 @@ export default function SignIn() {
   const { t, explain } = useText();
   const dispatch = useDispatch();
   const expired = useSelector((state) => state.session.status === 'expired');
+  const email = useSelector((state) => state.session.email);
   const hasPlans = useSelector((state) => Boolean(state.plans.family));
   const unconfirmed = useSelector((state) => state.drafts.length);
   const [forgetting, setForgetting] = useState(false);
@@ -55,7 +56,7 @@ export default function SignIn() {
         onConfirm={forget}
       />
       {/* A new form, so that the removed account's email goes too. */}
-      <SignInForm key={forgotten} />
+      <SignInForm key={forgotten} firstEmail={email} onSignIn={(...typed) => dispatch(signIn(...typed))} />
       <Text variant="secondary" className="text-center">
         {t('auth.independent')}
       </Text>

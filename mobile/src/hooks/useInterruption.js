@@ -1,7 +1,7 @@
 // An expired session closes the screens without asking. Their unsent forms wait in memory, and signing in
 // again reopens each at its `href`.
 import { addListener } from '@reduxjs/toolkit';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
 import { editInterrupted, editResumed } from '@/store/slices/sessionSlice';
@@ -12,9 +12,10 @@ const sentToSignIn = (_action, state, before) => selectAtSignIn(state) && !selec
 /** `readUnsent()` gives the form as it stands, or nothing when there is nothing to lose. */
 export function useKeepOnExpiry(href, readUnsent) {
   const store = useStore();
+  const navigation = useNavigation();
   const keep = useEffectEvent(() => {
     const form = readUnsent();
-    if (form) store.dispatch(editInterrupted({ href, form }));
+    if (form) store.dispatch(editInterrupted({ href, form, onTop: navigation.isFocused() }));
   });
   useEffect(() => store.dispatch(addListener({ predicate: sentToSignIn, effect: () => keep() })), [store]);
 }
@@ -30,7 +31,8 @@ export function useKeptForm(href) {
     const [first, next] = store.getState().session.interrupted;
     if (!kept || kept !== first) return;
     store.dispatch(editResumed());
-    if (next) router.push(next.href);
+    const above = next?.href ?? kept.coveredBy;
+    if (above) router.push(above);
   }, [kept, store]);
   return kept?.form;
 }

@@ -7,7 +7,7 @@ export default {
       signOutQuestion: 'Sign out?',
       forgetQuestion: 'Remove this account?',
       removed:
-        "This account's saved plans and reminders will be removed from this device. Your presets stay.",
+        "This account's saved plans, reminders, avatars and widget choices will be removed from this device. Your presets stay.",
       sampleRemoved: 'The sample family and your changes to it will be cleared.',
       draftsLost_one: '1 change is not confirmed, and its draft will be lost.',
       draftsLost_other: '{{count}} changes are not confirmed, and their drafts will be lost.',
@@ -16,6 +16,7 @@ export default {
       title: 'Change password',
       current: 'Current password',
       sample: "The sample family's password starts as {{password}}",
+      forgotten: 'Forgotten it? Sign out, and choose Forgot password.',
       new: 'New password',
       repeat: 'Repeat the new password',
       differs: "This doesn't match the new password.",
@@ -49,7 +50,7 @@ export default {
       signOutQuestion: '¿Cerrar sesión?',
       forgetQuestion: '¿Quitar esta cuenta?',
       removed:
-        'Se quitarán de este dispositivo los planes guardados y los recordatorios de esta cuenta. Tus plantillas se conservan.',
+        'Se quitarán de este dispositivo los planes guardados, los recordatorios, los avatares y la selección de los widgets de esta cuenta. Tus plantillas se conservan.',
       sampleRemoved: 'Se borrarán la familia de ejemplo y los cambios que le hiciste.',
       draftsLost_one: '1 cambio no está confirmado y se perderá su borrador.',
       draftsLost_other: '{{count}} cambios no están confirmados y se perderán sus borradores.',
@@ -58,6 +59,7 @@ export default {
       title: 'Cambiar contraseña',
       current: 'Contraseña actual',
       sample: 'La contraseña inicial del ejemplo es {{password}}',
+      forgotten: '¿La olvidaste? Cierra sesión y elige Olvidé mi contraseña.',
       new: 'Contraseña nueva',
       repeat: 'Repite la contraseña nueva',
       differs: 'No coincide con la contraseña nueva.',

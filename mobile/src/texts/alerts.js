@@ -19,7 +19,10 @@ export default {
     },
     emails: {
       title: 'Email confirmations',
-      enable: 'Email me when a change is saved',
+      emailConfirmations: 'Email me when a change is saved',
+      emailNotices: 'Tell me when someone else changes a plan, or a plan no longer fits',
+      unknown:
+        'The reply was lost, so your choice may have been saved. Check your connection, then try again to see.',
       explanation: "Your school's platform sends these to {{email}}. They are separate from reminders.",
     },
   },
@@ -44,7 +47,10 @@ export default {
     },
     emails: {
       title: 'Confirmaciones por correo',
-      enable: 'Enviarme un correo cuando se guarde un cambio',
+      emailConfirmations: 'Enviarme un correo cuando se guarde un cambio',
+      emailNotices: 'Avisarme si otra persona cambia un plan o si un plan deja de ser válido',
+      unknown:
+        'Se perdió la respuesta y tu elección pudo haberse guardado. Revisa tu conexión y reintenta para verlo.',
       explanation: 'La plataforma de tu escuela los envía a {{email}}. No dependen de los recordatorios.',
     },
   },

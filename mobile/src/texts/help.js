@@ -36,7 +36,8 @@ export default {
         },
         account: {
           question: 'A child is missing, or I forgot my password.',
-          answer: 'Your school manages parent accounts. Ask the school office.',
+          answer:
+            'For a missing child, ask the school office. For a new password, choose Forgot password when you sign in.',
         },
       },
     },
@@ -86,7 +87,8 @@ export default {
         },
         account: {
           question: 'Falta uno de mis hijos u olvidé mi contraseña.',
-          answer: 'Tu escuela administra las cuentas. Pregunta en su oficina.',
+          answer:
+            'Si falta un hijo, pregunta en la oficina de la escuela. Para una contraseña nueva, elige Olvidé mi contraseña al iniciar sesión.',
         },
       },
     },

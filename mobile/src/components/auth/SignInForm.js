@@ -1,39 +1,35 @@
+import { isWholeEmail } from '@school-pickup/core/rules/password';
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { Banner, Button, Card, Field } from '@/components/ui';
+import { Banner, Button, Card } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useText } from '@/hooks/useText';
-import { signIn } from '@/store/actions/session';
+import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 
-export function SignInForm() {
+/** `onSignIn(email, password)` rejects with an ApiError when the backend says no. */
+export function SignInForm({ firstEmail, onSignIn }) {
   const { t, explain } = useText();
-  const dispatch = useDispatch();
-  const [email, setEmail] = useState(useSelector((state) => state.session.email) ?? '');
+  const [email, setEmail] = useState(firstEmail ?? '');
   const [password, setPassword] = useState('');
   const [tried, setTried] = useState(false);
   const passwordRef = useRef(null);
-  const signingIn = useAction(() => dispatch(signIn(email, password)));
-  const emailIsWhole = /^[^@\s]+@[^@\s]+$/.test(email.trim());
+  const signingIn = useAction(() => onSignIn(email, password));
 
   function submit() {
     setTried(true);
-    if (emailIsWhole && password) signingIn.run();
+    if (isWholeEmail(email) && password) signingIn.run();
   }
+
+  const openForgot = () =>
+    router.push({ pathname: '/auth/forgot-password', params: isWholeEmail(email) ? { email } : {} });
 
   return (
     <Card className="gap-4 p-5">
-      <Field
-        label={t('auth.email')}
-        icon="mail-outline"
+      <EmailField
         value={email}
         onChangeText={setEmail}
-        error={tried && !emailIsWhole && t('auth.emailNeeded')}
-        hint={t('auth.emailHint')}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
+        tried={tried}
         enterKeyHint="next"
         onSubmitEditing={() => passwordRef.current.focus()}
       />
@@ -43,12 +39,12 @@ export function SignInForm() {
         value={password}
         onChangeText={setPassword}
         error={tried && !password && t('auth.passwordNeeded')}
-        hint={t('auth.forgotten')}
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
       {signingIn.error && <Banner alert tone="danger" message={explain(signingIn.error)} />}
       <Button title={t('auth.signIn')} busy={signingIn.busy} onPress={submit} />
+      <Button small variant="ghost" title={t('forgot.title')} onPress={openForgot} />
     </Card>
   );
 }

@@ -1,24 +1,36 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Banner, Button, Card, EmptyState, Loading, SwitchRow, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useText } from '@/hooks/useText';
-import { call } from '@/services/api.service';
+import { loadPreferences, savePreference } from '@/store/actions/preferences';
 
-/** The switch moves only once the platform has saved it. */
+const SWITCHES = ['emailConfirmations', 'emailNotices'];
+
+/** A switch moves only once the platform has saved it. */
 export function EmailSwitch() {
   const { t, explain } = useText();
+  const dispatch = useDispatch();
   const email = useSelector((state) => state.session.email);
   const [preferences, setPreferences] = useState(null);
-  const { run, busy, error } = useAction(async (name, input) => setPreferences(await call(name, input)));
-  const loadOnOpening = useEffectEvent(() => void run('preferences'));
+  const { run, busy, error } = useAction((action) =>
+    dispatch(action).then(setPreferences, (failure) => {
+      // Hide the switches while there is no telling which way they stand.
+      if (failure.code === 'outcome_unknown') setPreferences(null);
+      throw failure;
+    }),
+  );
+  const load = () => void run(loadPreferences());
+  const loadOnOpening = useEffectEvent(load);
   useEffect(() => loadOnOpening(), []);
 
   const failure = error && (
-    <Banner alert tone="danger" message={explain(error)}>
-      {!preferences && (
-        <Button small variant="outline" title={t('common.retry')} onPress={() => run('preferences')} />
-      )}
+    <Banner
+      alert
+      tone="danger"
+      message={error.code === 'outcome_unknown' ? t('emails.unknown') : explain(error)}
+    >
+      {!preferences && <Button small variant="outline" title={t('common.retry')} onPress={load} />}
     </Banner>
   );
   if (!preferences) return failure || <Loading />;
@@ -34,11 +46,15 @@ export function EmailSwitch() {
   return (
     <>
       <Card aria-busy={busy}>
-        <SwitchRow
-          title={t('emails.enable')}
-          value={Boolean(preferences.emailConfirmations)}
-          onChange={(emailConfirmations) => run('savePreferences', { emailConfirmations })}
-        />
+        {/* A remote platform may offer confirmations alone. */}
+        {SWITCHES.filter((name) => typeof preferences[name] === 'boolean').map((name) => (
+          <SwitchRow
+            key={name}
+            title={t(`emails.${name}`)}
+            value={preferences[name]}
+            onChange={(wanted) => run(savePreference(name, wanted))}
+          />
+        ))}
         {failure}
       </Card>
       <Text variant="secondary">{t('emails.explanation', { email })}</Text>

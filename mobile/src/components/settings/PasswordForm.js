@@ -1,76 +1,48 @@
-import { checkNewPassword } from '@school-pickup/core/rules/password';
 import { SAMPLE_SIGN_IN } from '@school-pickup/core/sample/schoolFile';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { NewPasswordFields } from '@/components/auth/NewPasswordFields';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { Banner, Button, Card, LeaveDialog } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePasswordForm } from '@/hooks/usePasswordForm';
 import { useText } from '@/hooks/useText';
-import { call } from '@/services/api.service';
-
-const EMPTY = { currentPassword: '', newPassword: '', repeated: '' };
+import { changePassword } from '@/store/actions/password';
 
 export function PasswordForm() {
-  const { t, wording, explain } = useText();
+  const { t, explain } = useText();
+  const dispatch = useDispatch();
   const isSample = useSelector((state) => state.session.isSample);
-  const [form, setForm] = useState(EMPTY);
-  // After a try, `{field: request}` for the field that should take the focus.
-  const [tried, setTried] = useState(null);
   const [sent, setSent] = useState(null);
   const [changed, setChanged] = useState(false);
-  const { currentPassword, newPassword, repeated } = form;
-  const leaving = useLeaveGuard(Object.values(form).some(Boolean));
 
-  const saving = useAction(async () => {
-    setSent(currentPassword);
-    await call('changePassword', { currentPassword, newPassword });
-    setForm(EMPTY);
-    setTried(null);
+  const saving = useAction(async ({ proof, newPassword }, clearForm) => {
+    setSent(proof);
+    setChanged(false);
+    await dispatch(changePassword(proof, newPassword));
+    clearForm();
     setChanged(true);
   });
-  const wrongPassword = saving.error?.code === 'wrong_password';
-
-  const weakness = checkNewPassword(newPassword);
-  const problems = {
-    currentPassword: !currentPassword && t('auth.passwordNeeded'),
-    newPassword: weakness && wording.problem(weakness),
-    repeated: repeated !== newPassword && t('password.differs'),
-  };
-  const firstProblem = Object.keys(problems).find((name) => problems[name]);
-
-  function submit() {
-    setTried({ [firstProblem]: {} });
-    if (!firstProblem) saving.run();
-  }
-
-  const bind = (name) => ({
-    value: form[name],
-    error: tried && problems[name],
-    focusRequest: tried?.[name],
-    onSubmitEditing: submit,
-    onChangeText(text) {
-      setChanged(false);
-      setForm((before) => ({ ...before, [name]: text }));
-    },
+  const form = usePasswordForm({
+    proofIsPassword: true,
+    proofNeeded: t('auth.passwordNeeded'),
+    onValid: saving.run,
   });
+  const typed = Object.values(form.values).some(Boolean);
+  const leaving = useLeaveGuard(typed);
+  const wrongPassword = saving.error?.code === 'wrong_password';
 
   return (
     <Card className="gap-4">
       <PasswordField
         label={t('password.current')}
-        hint={isSample ? t('password.sample', SAMPLE_SIGN_IN) : t('auth.forgotten')}
-        {...bind('currentPassword')}
+        hint={isSample ? t('password.sample', SAMPLE_SIGN_IN) : t('password.forgotten')}
+        {...form.bind('proof')}
         {...(wrongPassword &&
-          sent === currentPassword && { error: explain(saving.error), focusRequest: saving.error })}
+          sent === form.values.proof && { error: explain(saving.error), focusRequest: saving.error })}
       />
-      <PasswordField
-        label={t('password.new')}
-        hint={wording.problem(checkNewPassword(''))}
-        autoComplete="new-password"
-        {...bind('newPassword')}
-      />
-      <PasswordField label={t('password.repeat')} autoComplete="new-password" {...bind('repeated')} />
+      <NewPasswordFields form={form} />
       {saving.error && !wrongPassword && (
         <Banner
           alert
@@ -79,10 +51,10 @@ export function PasswordForm() {
           lines={[!saving.error.refused && t('password.unsure')]}
         />
       )}
-      {changed && (
+      {changed && !typed && (
         <Banner alert tone="success" title={t('password.changed')} message={t('password.others')} />
       )}
-      <Button title={t('password.title')} busy={saving.busy} onPress={submit} />
+      <Button title={t('password.title')} busy={saving.busy} onPress={form.submit} />
       <LeaveDialog {...leaving} />
     </Card>
   );

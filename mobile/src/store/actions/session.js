@@ -6,7 +6,7 @@ import { readRecord, removeAccountRecords, removeRecord } from '@/services/stora
 import { readToken, removeToken, saveToken } from '@/services/token.service';
 import { selectLanguage } from '../selectors';
 import { accountClosed, accountOpened, sessionExpired } from '../slices/sessionSlice';
-import { settingsLoaded } from '../slices/settingsSlice';
+import { settingsChanged, settingsLoaded } from '../slices/settingsSlice';
 import { recordStored } from '../slices/syncSlice';
 import { readAccountRecords, storeRecord } from './records';
 import { refresh } from './refresh';
@@ -32,6 +32,12 @@ const open = (session, token) => (dispatch) => {
   dispatch(refresh());
 };
 
+const close = (next) => (dispatch, getState) => {
+  dispatch(accountClosed(next));
+  // Names on the lock screen were one family's choice, so the next family starts without them.
+  if (!getState().settings.privateText) dispatch(settingsChanged({ privateText: true }));
+};
+
 /** Opens what the device has saved. Nothing here waits for the network. */
 export const start = () => async (dispatch) => {
   const [settings, session, token] = await Promise.all([
@@ -49,17 +55,18 @@ export const start = () => async (dispatch) => {
   if (token) dispatch(reportingFailure('token', removeToken()));
   // If the session's record was lost, no sign-out will remove its plans. Its drafts wait for a sign-in.
   dispatch(reportingFailure('plans', removeAccountRecords(['plans'])));
-  dispatch(accountClosed());
+  dispatch(close());
 };
 
 /** Takes the account off the device, offline too. Only its presets stay, for when it returns. */
 export const signOut = (next) => async (dispatch, getState) => {
-  const { accountId, isSample, status } = getState().session;
+  const { accountId, isSample, status, returnTo } = getState().session;
   if (isSample) dispatch(settingsLoaded(await readRecord('settings')));
   // The device is cleared whether or not the backend hears of it.
   if (status === 'active') call('signOut').catch(() => {});
   connect();
-  dispatch(accountClosed(next));
+  // A link that was waiting before the sample began is still waiting after it.
+  dispatch(close(isSample ? { returnTo, ...next } : next));
   if (isSample || !accountId) return;
   const removals = [removeToken(), removeAccountRecords(LEAVE_WITH_ACCOUNT), removeRecord('session')];
   await dispatch(reportingFailure('session', Promise.all(removals)));

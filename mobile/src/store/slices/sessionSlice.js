@@ -9,8 +9,9 @@ const initialState = {
   isSample: false,
   /** After expiry, the parent chose to look at the saved plans. */
   viewingSaved: false,
-  /** Where to go after signing in, and each `{href, form}` that an expiry interrupted, lowest screen first. */
+  /** The screen to open after signing in: its `href`, and the `childIds` that it names. */
   returnTo: null,
+  /** Each `{href, form}` that an expiry interrupted, lowest screen first. */
   interrupted: [],
   /** Where someone who is signed out starts. */
   entrance: '/auth/welcome',
@@ -21,17 +22,21 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     /** `saved` holds the account's stored records; each slice takes its own. */
-    accountOpened: (state, { payload: { saved: _saved, ...session } }) => ({
-      ...state,
-      viewingSaved: false,
-      ...session,
-    }),
+    accountOpened(state, { payload: { saved: _saved, ...session } }) {
+      Object.assign(state, { viewingSaved: false }, session);
+      // The interrupted forms reopen first, and then the screen that was on top of them.
+      if (state.interrupted.length) state.interrupted.at(-1).coveredBy = state.returnTo?.href;
+    },
     accountClosed: (_state, { payload }) => ({ ...initialState, status: 'signedOut', ...payload }),
     sessionExpired: (state) =>
       state.status === 'expired' ? state : { ...state, status: 'expired', interrupted: [] },
     savedPlansViewed: (state, { payload }) => ({ ...state, viewingSaved: payload }),
     returnPlanned: (state, { payload }) => ({ ...state, returnTo: payload }),
-    editInterrupted: (state, { payload }) => ({ ...state, interrupted: [...state.interrupted, payload] }),
+    editInterrupted(state, { payload: { href, form, onTop } }) {
+      state.interrupted.push({ href, form });
+      // The form is newer than the link that opened it.
+      if (onTop) state.returnTo = null;
+    },
     editResumed: (state) => ({ ...state, interrupted: state.interrupted.slice(1) }),
   },
 });
