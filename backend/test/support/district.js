@@ -1,5 +1,5 @@
 import { SCHOOL_WEEKDAYS, datesFrom } from '@school-pickup/core/calendar/dates';
-import { schoolDay } from '@school-pickup/core/calendar/schoolDays';
+import { hoursOn } from '@school-pickup/core/calendar/hours';
 import { sampleSchoolFile } from '@school-pickup/core/sample/schoolFile';
 import bcrypt from 'bcryptjs';
 
@@ -37,6 +37,6 @@ export function districtFile({ children, perFamily, bcryptCost = 4 }) {
 
 /** The district's school days. Those `ahead` start two days on, so they stay open all through a run. */
 export function districtDays({ schools: [school] }) {
-  const all = datesFrom(school.firstDay, 366).filter((date) => schoolDay(school, date).open);
+  const all = datesFrom(school.firstDay, 366).filter((date) => hoursOn(school, date).open);
   return { all, ahead: all.filter((date) => Date.parse(date) > Date.now() + 86_400_000) };
 }
