@@ -44,12 +44,27 @@ const program = new Command('school-pickup')
       'PLATFORM_URL, PUBLIC_URL, SMTP_URL and those in docs/backend.md.',
   );
 
+const importCommand = (usage) =>
+  program
+    .command(usage)
+    .option('--dry-run', 'only say what would change')
+    .option('--yes', 'accept a risky import')
+    .option('--same-child <id>', 'this id is still the same child; may be repeated', (id, ids = []) => [
+      ...ids,
+      id,
+    ]);
+
 program.command('demo').description('serve fictional schools, dated around today').action(action('demo'));
 program.command('serve').description('serve real data, or relay to PLATFORM_URL').action(action('serve'));
-program
-  .command('import <file>')
+importCommand('import <file>')
   .description('load or update schools, children and accounts, all or nothing')
   .action(action('import'));
+importCommand('import-roster <file>')
+  .description('load or update pupils and guardians from a CSV file, all or nothing')
+  .option('--school <id>', 'the school, where the file has no column for it')
+  .option('--add', 'withdraw nobody and end no access')
+  .option('--next-year', "keep the roster for next year's school file")
+  .action(action('importRoster'));
 program
   .command('list <date>')
   .description("print a day's dismissal list; the date is YYYY-MM-DD")

@@ -1,8 +1,10 @@
-import { withDatabase } from '../db/database.js';
+import { existsSync } from 'node:fs';
+import Database from 'better-sqlite3';
+import { databasePath, migrate, withDatabase } from '../db/database.js';
 import { refuseDemoData } from '../services/demo.service.js';
 import { importSchoolFile } from '../services/import.service.js';
 import { readSchoolFile } from '../services/schoolFile.service.js';
-import { counted } from '../utils/plainText.js';
+import { printReport } from './importOutput.js';
 
 const LARGE_FILE_ACCOUNTS = 100;
 const PROGRESS_LINES = 20;
@@ -12,16 +14,21 @@ function showProgress(done, total) {
   if (total >= LARGE_FILE_ACCOUNTS && due) console.error(`Preparing accounts: ${done} of ${total}`);
 }
 
-export async function run({ dataDir, bcryptCost }, path) {
+function emptyDatabase() {
+  const db = new Database(':memory:');
+  migrate(db);
+  return db;
+}
+
+export async function run({ dataDir, bcryptCost }, path, { dryRun, yes, sameChild }) {
   const file = readSchoolFile(path);
   await refuseDemoData(dataDir);
-  const { withdrawn, closed } = await withDatabase(dataDir, { create: true }, (db) =>
-    importSchoolFile(db, file, { bcryptCost, onProgress: showProgress }),
+  const options = { bcryptCost, onProgress: showProgress, dryRun, yes, sameChildIds: sameChild };
+  const load = (db) => importSchoolFile(db, file, options);
+  // A dry run of the first import must leave no empty database for "serve" to find.
+  const inMemory = dryRun && !existsSync(databasePath(dataDir));
+  printReport(
+    await (inMemory ? load(emptyDatabase()) : withDatabase(dataDir, { create: true }, load)),
+    options,
   );
-  const children = (count) => counted(count, 'child', 'children');
-  console.log(
-    `Imported ${counted(file.schools.length, 'school')}, ${children(file.children.length)} and ${counted(file.accounts.length, 'account')}.`,
-  );
-  if (withdrawn) console.log(`Withdrew ${children(withdrawn)} that the file no longer lists.`);
-  if (closed) console.log(`Closed ${counted(closed, 'account')} that the file no longer lists.`);
 }

@@ -3,6 +3,7 @@ import { normalEmail } from '@school-pickup/core/rules/password';
 import { createAccountTable } from '../db/accounts.js';
 import { withDatabase } from '../db/database.js';
 import { createGroupCommit } from '../db/groupCommit.js';
+import { startDueYears } from '../services/import/nextYear.js';
 import { lettersPage } from '../services/invitationLetters.js';
 import { createMailer, isRefusedForGood } from '../services/mail.service.js';
 import { createPasswordLinks } from '../services/passwordLink.service.js';
@@ -59,6 +60,7 @@ export async function run(settings, emails, options) {
     throw new OperatorError('Set SMTP_URL to send email, or add --print FILE to write letters.');
 
   await withDatabase(settings.dataDir, {}, async (db) => {
+    startDueYears(db, Date.now());
     const accounts = createAccountTable(db);
     const invited = emails.length
       ? emails.map((email) => namedAccount(accounts, email))

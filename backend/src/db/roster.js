@@ -1,55 +1,56 @@
-const LISTED = '(SELECT value FROM json_each(?))';
+import { groupBy } from '@school-pickup/core/lists';
+
+const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));
 
 /** Schools, children and who may see them: what an import writes and the office reads. */
 export function createRosterTable(db) {
-  const putSchool = db.prepare(
-    'INSERT INTO schools VALUES (?, ?) ON CONFLICT DO UPDATE SET record = excluded.record',
-  );
-  const putChild = db.prepare(`
-    INSERT INTO children VALUES (?, ?, 1, ?)
-    ON CONFLICT DO UPDATE SET schoolId = excluded.schoolId, enrolled = 1, record = excluded.record`);
-  const putAccount = db.prepare(`
-    INSERT INTO accounts (id, email, role, passwordHash) VALUES (@id, @email, @role, @passwordHash)
-    ON CONFLICT DO UPDATE SET role = excluded.role`);
-  const clearAccess = db.prepare('DELETE FROM access WHERE accountId = ?');
-  const grantAccess = db.prepare('INSERT INTO access VALUES (?, ?, ?)');
-  const records = (sql, ...values) =>
-    db
-      .prepare(sql)
-      .pluck()
-      .all(...values)
-      .map((text) => JSON.parse(text));
-  const change = (sql, ...lists) => db.prepare(sql).run(...lists.map((list) => JSON.stringify(list))).changes;
+  const rows = (sql, ...values) => db.prepare(sql).all(...values);
+  const records = (sql, ...values) => rows(sql, ...values).map(({ record }) => JSON.parse(record));
+
+  function accounts(access) {
+    const accessOf = groupBy(access, ({ accountId }) => accountId);
+    const officesOf = groupBy(rows('SELECT * FROM offices'), ({ accountId }) => accountId);
+    const columns = 'id, email, name, role, passwordHash, passwordChanged, filePasswordHash';
+    return rows(`SELECT ${columns} FROM accounts`).map((account) => ({
+      ...account,
+      access: accessOf.get(account.id) ?? [],
+      childIds: (accessOf.get(account.id) ?? []).map(({ childId }) => childId),
+      officeSchoolIds: (officesOf.get(account.id) ?? []).map(({ schoolId }) => schoolId),
+    }));
+  }
+
+  function children(access, accountsById) {
+    const tiesOf = groupBy([...access, ...rows('SELECT * FROM formerAccess')], ({ childId }) => childId);
+    const accountsOf = (ties) => ties.map(({ accountId }) => accountsById.get(accountId));
+    return rows('SELECT * FROM children').map(({ id, enrolled, formerId, record }) => {
+      const ties = tiesOf.get(id) ?? [];
+      return {
+        id,
+        formerId,
+        enrolled: enrolled === 1,
+        record: JSON.parse(record),
+        guardians: accountsOf(ties.filter(({ endedBy }) => !endedBy)),
+        removedGuardians: accountsOf(ties.filter(({ endedBy }) => endedBy === 'office')),
+        everGuardians: accountsOf(ties),
+      };
+    });
+  }
+
+  const schools = () => records('SELECT record FROM schools WHERE NOT retired ORDER BY rowid');
 
   return {
-    schools: () => records('SELECT record FROM schools ORDER BY rowid'),
+    schools,
     childrenAt: (schoolId) =>
       records('SELECT record FROM children WHERE schoolId = ? AND enrolled', schoolId),
-    putSchool: (school) => putSchool.run(school.id, JSON.stringify(school)),
-    putChild: (child) => putChild.run(child.id, child.schoolId, JSON.stringify(child)),
-    putAccount({ childIds, ...account }) {
-      putAccount.run(account);
-      clearAccess.run(account.id);
-      childIds.forEach((childId, position) => grantAccess.run(account.id, position, childId));
+    /** Everything at once, withdrawn children too: `schools` and `children` by id, `accounts` by email. */
+    snapshot() {
+      const access = rows('SELECT * FROM access ORDER BY accountId, position');
+      const allAccounts = accounts(access);
+      return {
+        schools: byKey(schools(), 'id'),
+        children: byKey(children(access, byKey(allAccounts, 'id')), 'id'),
+        accounts: byKey(allAccounts, 'email'),
+      };
     },
-    withdrawChildrenExcept: (schoolIds, childIds) =>
-      change(
-        `UPDATE children SET enrolled = 0 WHERE enrolled AND schoolId IN ${LISTED} AND id NOT IN ${LISTED}`,
-        schoolIds,
-        childIds,
-      ),
-    revokeAccessAt: (schoolIds) =>
-      change(
-        `DELETE FROM access WHERE childId IN (SELECT id FROM children WHERE schoolId IN ${LISTED})`,
-        schoolIds,
-      ),
-    closeChildlessAccountsExcept: (emails) =>
-      change(
-        `UPDATE accounts SET role = 'closed'
-         WHERE role != 'closed' AND email NOT IN ${LISTED} AND id NOT IN (SELECT accountId FROM access)`,
-        emails,
-      ),
-    endSessionsOfNonParents: () =>
-      change(`DELETE FROM sessions WHERE accountId IN (SELECT id FROM accounts WHERE role != 'parent')`),
   };
 }

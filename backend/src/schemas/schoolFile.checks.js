@@ -1,12 +1,11 @@
 // What a schema cannot see in a school file: repeats, references and hours that contradict each other.
-import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
-import { hoursOn, weekdayHours } from '@school-pickup/core/calendar/hours';
+import { includesGrade } from '@school-pickup/core/calendar/hours';
 import { offeredOption } from '@school-pickup/core/platform/family';
 import { checkRoutine } from '@school-pickup/core/rules/routine';
 import { wordingFor } from '@school-pickup/core/wording/index';
+import { namedGrades, spelledGrade } from '../utils/grades.js';
+import { calendarFaults, fault } from './schoolFile.calendar.js';
 import { Account, Child, School } from './schoolFile.schema.js';
-
-const fault = (path, message) => ({ path, message });
 
 function* repeats(values, path, field) {
   const firstPlaces = new Map();
@@ -30,39 +29,18 @@ const repeatedField = (records, path, field) =>
     field,
   );
 
-function hoursProblem({ startTime, dismissalTime, latestEarlyTime }) {
-  if (!startTime) return null;
-  if (dismissalTime && dismissalTime <= startTime)
-    return `dismissal at ${dismissalTime} is not after the start at ${startTime}`;
-  if (latestEarlyTime && latestEarlyTime < startTime)
-    return `the latest early time, ${latestEarlyTime}, is before the start at ${startTime}`;
-  return null;
-}
-
 function* schoolFaults(school, path) {
   yield* repeatedField(school.options, [...path, 'options'], 'id');
-  yield* repeatedField(
-    school.specialDays?.map((day) => (day.grades ? null : day)),
-    [...path, 'specialDays'],
-    'date',
-  );
   yield* repeatedField(school.healthQuestions, [...path, 'healthQuestions'], 'id');
-  if (school.lastDay < school.firstDay) yield fault([...path, 'lastDay'], 'is before firstDay');
   if (school.healthScreeningEnabled && !school.healthQuestions?.length) {
     yield fault([...path, 'healthQuestions'], 'health screening is enabled, but there are no questions');
   }
-  const hours = [
-    [path, school],
-    ...SCHOOL_WEEKDAYS.filter((day) => school.weekdayHours?.[day]).map((day) => [
-      [...path, 'weekdayHours', String(day)],
-      weekdayHours(school, day),
-    ]),
-    ...(school.specialDays ?? []).map(({ date }, index) => [
-      [...path, 'specialDays', index],
-      hoursOn(school, date),
-    ]),
-  ];
-  for (const [place, day] of hours) if (hoursProblem(day)) yield fault(place, hoursProblem(day));
+  for (const grade of new Set(namedGrades(school))) {
+    const first = spelledGrade(school, grade);
+    if (!includesGrade([first], grade))
+      yield fault(path, `one grade is written as "${first}" and "${grade}"`);
+  }
+  yield* calendarFaults(school, path);
 }
 
 function* routineFaults(child, school, path) {
@@ -81,6 +59,11 @@ function* routineFaults(child, school, path) {
       yield fault([...path, index, problem.field], wordingFor('en', false).problem(problem));
     }
   }
+}
+
+function* childFaults(child, school, path) {
+  if (child.lastDay < child.firstDay) yield fault([...path, 'lastDay'], 'is before firstDay');
+  yield* routineFaults({ ...child, grade: spelledGrade(school, child.grade) }, school, [...path, 'routine']);
 }
 
 /**
@@ -111,7 +94,7 @@ export function* crossCheck(file, { parsed }) {
   for (const [index, child] of children.entries()) {
     if (!child) continue;
     const school = schoolsById.get(child.schoolId);
-    if (school) yield* routineFaults(child, school, ['children', index, 'routine']);
+    if (school) yield* childFaults(child, school, ['children', index]);
     else if (!schoolsById.has(child.schoolId)) {
       yield fault(['children', index, 'schoolId'], `unknown school "${child.schoolId}"`);
     }
@@ -123,7 +106,11 @@ export function* crossCheck(file, { parsed }) {
     const path = ['accounts', index, 'childIds'];
     yield* repeats(account?.childIds ?? [], path);
     for (const [position, id] of (account?.childIds ?? []).entries()) {
-      if (!knownChildren.has(id)) yield fault([...path, position], `unknown child "${id}"`);
+      if (file.children && !knownChildren.has(id)) yield fault([...path, position], `unknown child "${id}"`);
+    }
+    for (const [position, id] of (account?.officeSchoolIds ?? []).entries()) {
+      if (!schoolsById.has(id))
+        yield fault(['accounts', index, 'officeSchoolIds', position], `unknown school "${id}"`);
     }
   }
 }

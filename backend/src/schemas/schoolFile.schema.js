@@ -1,11 +1,13 @@
 import { addMinutes } from '@school-pickup/core/calendar/clock';
 import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
+import { HOUR_NAMES } from '@school-pickup/core/calendar/hours';
+import { OPTION_FLAGS, PLAN_FIELDS, SUPPORTS_FLAGS } from '@school-pickup/core/rules/fields';
 import { OPTION_KINDS } from '@school-pickup/core/rules/option';
 import { checkNewPassword, normalEmail } from '@school-pickup/core/rules/password';
 import { wordingFor } from '@school-pickup/core/wording/index';
 import { z } from 'zod';
 import { canonicalZone } from '../utils/zones.js';
-import { DateText, HOURS, TimeText, Weekday } from './values.schema.js';
+import { DateText, TimeText, Weekday } from './values.schema.js';
 
 // Objects are strict: a misspelt "cutofTime" must not pass as a day with no cutoff of its own.
 const Text = z.string().trim().min(1, 'is empty');
@@ -17,6 +19,7 @@ const Flag = z.boolean().default(false);
 const oneOf = (words) => Text.toLowerCase().pipe(z.enum(words));
 const blankAsAbsent = (schema) =>
   z.preprocess((value) => (value === '' || value === null ? undefined : value), schema.optional());
+const each = (names, schema) => Object.fromEntries(names.map((name) => [name, schema]));
 const listOf = (schema, whenLeftOut) =>
   blankAsAbsent(z.array(schema).min(1, `is empty; leave it out for ${whenLeftOut}`));
 
@@ -27,11 +30,9 @@ const Grade = z.preprocess((value) => (Number.isInteger(value) ? String(value) :
 const DayTime = TimeText.refine((time) => !/^0[1-5]:[0-5]\d$/.test(time), {
   error: ({ input }) => `${input} is in the night; for the afternoon, write ${addMinutes(input, 12 * 60)}`,
 });
-const DAY_HOURS = Object.fromEntries(Object.keys(HOURS).map((name) => [name, DayTime.nullish()]));
+const DAY_HOURS = each(HOUR_NAMES, blankAsAbsent(DayTime));
 const WeekdayHours = blankAsAbsent(
-  z.strictObject(
-    Object.fromEntries(SCHOOL_WEEKDAYS.map((day) => [day, z.strictObject(DAY_HOURS).optional()])),
-  ),
+  z.strictObject(each(SCHOOL_WEEKDAYS, z.strictObject(DAY_HOURS).optional())),
 );
 
 const Zone = Text.refine(canonicalZone, {
@@ -48,13 +49,8 @@ const Option = z.strictObject({
   label: Text,
   kind: oneOf(OPTION_KINDS),
   hint: blankAsAbsent(Text),
-  supportsEarlyTime: Flag,
-  supportsCarNumber: Flag,
-  requiresEarlyTime: z.boolean().optional(),
-  requiresCarNumber: z.boolean().optional(),
-  requiresNote: z.boolean().optional(),
-  supportsCollectedBy: z.boolean().optional(),
-  requiresCollectedBy: z.boolean().optional(),
+  ...each(OPTION_FLAGS, z.boolean().optional()),
+  ...each(SUPPORTS_FLAGS, Flag),
   weekdays: listOf(Weekday, 'every day'),
   grades: listOf(Grade, 'every grade'),
   time: blankAsAbsent(DayTime),
@@ -82,7 +78,6 @@ export const School = z.strictObject({
   timezone: Zone,
   ...DAY_HOURS,
   cutoffTime: DayTime,
-  lateCutoffTime: blankAsAbsent(DayTime),
   firstDay: blankAsAbsent(DateText),
   lastDay: blankAsAbsent(DateText),
   allowsRestoreUsual: Flag,
@@ -112,14 +107,17 @@ export const Child = z.strictObject({
       z.strictObject({
         weekday: Weekday,
         optionId: Id,
-        earlyTime: z.string().nullish(),
-        carNumber: z.string().nullish(),
-        collectedBy: z.string().nullish(),
-        note: z.string().nullish(),
+        ...each(PLAN_FIELDS, z.string().nullish()),
       }),
     )
     .nullish(),
 });
+
+export const Email = z
+  .string()
+  .overwrite(normalEmail)
+  .max(254)
+  .regex(/^[^\s\p{C}@,;<>"]+@[^\s\p{C}@,;<>"]+$/u, 'must be one email address');
 
 const Password = z.string().refine((password) => !checkNewPassword(password), {
   error: ({ input }) => wordingFor('en').problem(checkNewPassword(input)),
@@ -127,11 +125,7 @@ const Password = z.string().refine((password) => !checkNewPassword(password), {
 
 export const Account = z
   .strictObject({
-    email: z
-      .string()
-      .overwrite(normalEmail)
-      .max(254)
-      .regex(/^[^\s\p{C}@,;<>"]+@[^\s\p{C}@,;<>"]+$/u, 'must be one email address'),
+    email: Email,
     password: blankAsAbsent(Password),
     passwordHash: blankAsAbsent(
       z
@@ -140,13 +134,15 @@ export const Account = z
     ),
     role: oneOf(['parent', 'staff']),
     name: blankAsAbsent(Text),
-    childIds: z.array(Id),
+    childIds: z.array(Id).optional(),
     officeSchoolIds: blankAsAbsent(z.array(Id)),
   })
   .refine(
     ({ password, passwordHash }) => !(password && passwordHash),
     'has both a password and a passwordHash',
-  );
+  )
+  .refine(({ role, childIds }) => childIds || role === 'staff', { path: ['childIds'], error: 'is missing' })
+  .transform(({ childIds = [], ...account }) => ({ ...account, childIds }));
 
 export const SchoolFile = z.strictObject({
   schools: z.array(School).min(1, 'is empty'),

@@ -7,6 +7,7 @@ import { keepDroppingOldKeys } from '../db/oldKeys.js';
 import { createSqliteStore } from '../db/store.js';
 import { writesNothing } from '../schemas/calls.schema.js';
 import { createBudget } from './budget.service.js';
+import { startDueYears } from './import/nextYear.js';
 import { createMailer } from './mail.service.js';
 import { startDelivery } from './mailDelivery.service.js';
 import { withMail } from './mailQueue.service.js';
@@ -39,6 +40,7 @@ export function openBuiltInPlatform(settings) {
   const oldKeys = keepDroppingOldKeys({ db, write, now, log });
 
   async function call(name, input, { session, language }) {
+    startDueYears(db, now());
     if (accountCalls[name]) return accountCalls[name](input, session);
     delivery?.noteLanguage(session.accountId, language);
     if (writesNothing(name)) return read(() => platform[name](session.accountId, input));

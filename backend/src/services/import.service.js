@@ -1,71 +1,54 @@
-import { randomUUID } from 'node:crypto';
-import { createContext } from '@school-pickup/core/platform/context';
-import { importRoutine } from '@school-pickup/core/platform/importRoutine';
-import { createAccountTable } from '../db/accounts.js';
+import { validRoutine } from '@school-pickup/core/platform/routines';
 import { createRosterTable } from '../db/roster.js';
-import { createSqliteStore } from '../db/store.js';
-import { hashPassword, passwordMatches } from './password.service.js';
+import { spelledGrade } from '../utils/grades.js';
+import { startDueYears } from './import/nextYear.js';
+import { hashPasswords } from './import/passwords.js';
+import { runImport } from './import/runImport.js';
+import { SchoolFileError } from './schoolFile.service.js';
 
-async function hashFor({ password, passwordHash }, stored, bcryptCost) {
-  if (!password || stored?.passwordChanged) return passwordHash;
-  // A fresh hash of the same password would end the parent's sessions.
-  if (stored && (await passwordMatches(password, stored.passwordHash))) return stored.passwordHash;
-  return hashPassword(password, bcryptCost);
+/** The file's children with their routines as they will be saved. */
+function childrenToSave({ schools, children }) {
+  const schoolsById = new Map(schools.map((school) => [school.id, school]));
+  return children?.map((given) => {
+    const school = schoolsById.get(given.schoolId);
+    const child = { ...given, grade: spelledGrade(school, given.grade) };
+    const saved = (entry) => ({ weekday: entry.weekday, ...validRoutine({ child, school }, entry) });
+    return { ...child, routine: child.routine?.map(saved) };
+  });
 }
 
-/** The slow part, done before the database is locked. */
-function hashPasswords(file, accounts, { bcryptCost, onProgress }) {
-  const stored = file.accounts.map(({ email }) => accounts.byEmail(email));
-  let done = 0;
-  return Promise.all(
-    file.accounts.map(async (account, index) => {
-      const hash = await hashFor(account, stored[index], bcryptCost);
-      onProgress?.(++done, file.accounts.length);
-      return hash;
+/** In a file with no children, accounts name children who are already enrolled at its schools. */
+function checkEnrolled(file, schoolIds, roster) {
+  const faults = (file.accounts ?? []).flatMap(({ childIds }, index) =>
+    childIds.flatMap((id, position) => {
+      const stored = roster.children.get(id);
+      if (stored?.enrolled && schoolIds.includes(stored.record.schoolId)) return [];
+      return { path: ['accounts', index, 'childIds', position], message: `unknown child "${id}"` };
     }),
   );
+  if (faults.length) throw new SchoolFileError(file, faults);
 }
 
-/**
- * Loads a checked school file, all or nothing. The file speaks for the schools that it lists: their
- * children who are not in it are withdrawn, and accounts that are not in it lose those schools' children.
- * Nothing that parents saved is deleted, so importing the right file undoes importing a wrong one.
- */
-export async function importSchoolFile(db, file, { now = Date.now, ...options }) {
-  const [store, roster, accounts] = [createSqliteStore(db), createRosterTable(db), createAccountTable(db)];
-  const hashes = file.accounts && (await hashPasswords(file, accounts, options));
-  const schools = new Map(file.schools.map((school) => [school.id, school]));
-  const schoolIds = [...schools.keys()];
-
-  function saveAccount({ email, role, childIds }, passwordHash) {
-    const stored = accounts.byEmail(email);
-    const id = stored?.id ?? randomUUID();
-    roster.putAccount({
-      id,
-      email,
-      role,
-      childIds,
-      passwordHash: passwordHash ?? stored?.passwordHash ?? '',
-    });
-    if (stored && !stored.passwordChanged && passwordHash && passwordHash !== stored.passwordHash) {
-      accounts.setPassword(id, passwordHash, { changed: false });
-    }
-  }
-
-  return store.transaction(() => {
-    const context = createContext({ store, now: now(), newId: randomUUID });
-    for (const school of file.schools) roster.putSchool(school);
-    for (const { routine, ...child } of file.children ?? []) {
-      roster.putChild(child);
-      if (routine) importRoutine(context, { child, school: schools.get(child.schoolId) }, routine);
-    }
-    const childIds = file.children?.map(({ id }) => id);
-    const withdrawn = childIds ? roster.withdrawChildrenExcept(schoolIds, childIds) : 0;
-    if (!file.accounts) return { withdrawn, closed: 0 };
-    roster.revokeAccessAt(schoolIds);
-    file.accounts.forEach((account, index) => saveAccount(account, hashes[index]));
-    const closed = roster.closeChildlessAccountsExcept(file.accounts.map(({ email }) => email));
-    roster.endSessionsOfNonParents();
-    return { withdrawn, closed };
-  });
+/** Imports a checked school file, and gives the report. `runImport` explains `dryRun` and `yes`. */
+export async function importSchoolFile(db, file, { now = Date.now, dryRun, yes, sameChildIds, ...hashing }) {
+  startDueYears(db, now());
+  const roster = createRosterTable(db).snapshot();
+  const schoolIds = file.schools.map(({ id }) => id);
+  if (!file.children) checkEnrolled(file, schoolIds, roster);
+  const load = {
+    schoolIds,
+    schools: file.schools,
+    children: childrenToSave(file),
+    accounts: file.accounts && (await hashPasswords(file.accounts, roster, hashing)),
+    sameChildIds,
+  };
+  const takenIdsError = (children) =>
+    new SchoolFileError(
+      file,
+      children.map(({ id }) => ({
+        path: ['children', file.children.findIndex((child) => child.id === id), 'id'],
+        message: 'belongs to another child, at a school that this file does not list',
+      })),
+    );
+  return runImport(db, load, { now: now(), dryRun, yes, takenIdsError });
 }

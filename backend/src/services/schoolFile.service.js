@@ -1,10 +1,10 @@
-import { readFileSync } from 'node:fs';
 import jsonc from 'jsonc-parser';
 import { z } from 'zod';
 import { crossCheck } from '../schemas/schoolFile.checks.js';
 import { SchoolFile } from '../schemas/schoolFile.schema.js';
 import { OperatorError } from '../utils/OperatorError.js';
-import { counted, oneLine } from '../utils/plainText.js';
+import { faultList } from './import/faultList.js';
+import { readText } from './import/readText.js';
 
 /** "children[3].routine[0].optionId (c4)": the path, and the id that is easier to search for. */
 function placeOf(file, path) {
@@ -15,8 +15,7 @@ function placeOf(file, path) {
 
 export class SchoolFileError extends OperatorError {
   constructor(file, faults) {
-    const lines = faults.map(({ path, message }) => oneLine(`  ${placeOf(file, path)}: ${message}`));
-    super([`Nothing was imported. The file has ${counted(faults.length, 'fault')}:`, ...lines].join('\n'));
+    super(faultList(faults.map(({ path, message }) => `${placeOf(file, path)}: ${message}`)));
   }
 }
 
@@ -32,16 +31,6 @@ export function checkSchoolFile(content) {
   const faults = [...(error?.issues ?? []), ...crossCheck(data ?? content, { parsed: Boolean(data) })];
   if (faults.length) throw new SchoolFileError(content, faults);
   return data;
-}
-
-function readText(path) {
-  const bytes = readFileSync(path);
-  try {
-    // Drops a byte-order mark, and refuses to guess at a name in another encoding.
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new OperatorError(`Nothing was imported. ${path} is not UTF-8 text. Save it as UTF-8.`);
-  }
 }
 
 function parseJson(text, path) {
@@ -61,4 +50,24 @@ function parseJson(text, path) {
   }
 }
 
-export const readSchoolFile = (path) => checkSchoolFile(parseJson(readText(path), path));
+/** JSON.parse keeps only the last of two equal keys, which would drop a whole list of special days. */
+function refuseRepeatedKeys(text) {
+  const [openObjects, faults] = [[], []];
+  jsonc.visit(text, {
+    onObjectBegin: () => void openObjects.push(new Map()),
+    onObjectEnd: () => openObjects.pop(),
+    onObjectProperty(key, _offset, _length, line) {
+      const firstLines = openObjects.at(-1);
+      if (!firstLines.has(key)) firstLines.set(key, line + 1);
+      else faults.push(`line ${line + 1}: duplicate key "${key}", first used on line ${firstLines.get(key)}`);
+    },
+  });
+  if (faults.length) throw new OperatorError(faultList(faults));
+}
+
+export function readSchoolFile(path) {
+  const text = readText(path, 'UTF-8');
+  const content = parseJson(text, path);
+  refuseRepeatedKeys(text);
+  return checkSchoolFile(content);
+}

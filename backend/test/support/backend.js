@@ -65,8 +65,10 @@ export async function startBackend({
     log: () => {},
     ...serverOptions,
   };
-  const importFile = (content) =>
-    withDatabase(dataDir, { create: true }, (db) => importSchoolFile(db, checkSchoolFile(content), settings));
+  const importFile = (content, options) =>
+    withDatabase(dataDir, { create: true }, (db) =>
+      importSchoolFile(db, checkSchoolFile(content), { ...settings, yes: true, ...options }),
+    );
   if (!settings.platformUrl) await importFile(file);
 
   let server = await startServer(settings);

@@ -40,8 +40,8 @@ export function schoolDaysBefore(school, date, count) {
 
 export const schoolToday = (school, now) => schoolClock(school, now)?.date ?? utcDate(now);
 
-/** A school year goes by the calendar year in which it starts. */
-export const schoolYearOf = (school) => school.firstDay?.slice(0, 4) ?? null;
+/** A school year goes by the calendar year in which it starts, unless an import gave it a `year`. */
+export const schoolYearOf = ({ firstDay, year = firstDay?.slice(0, 4) ?? null }) => year;
 
 /** A child is still at school until dismissal, so the day never turns over before it. */
 export const rolloverAt = (hours, rolloverTime) => latest([rolloverTime, hours.dismissalTime]);

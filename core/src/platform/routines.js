@@ -10,7 +10,7 @@ import { enrolmentsOf, offeredOption, requireEnrolment } from './family.js';
 import { authorLostAccess, authorship, newStamp, recordWrite, shownAuthor } from './history.js';
 import { newestRoutine, savedValues } from './usualPlan.js';
 
-const ALWAYS = '0000-01-01';
+export const ALWAYS = '0000-01-01';
 
 const weekOf = (rows) =>
   SCHOOL_WEEKDAYS.map((weekday) => newestRoutine(rows, weekday)).filter((row) => row?.optionId);
@@ -51,25 +51,23 @@ export function validRoutine(enrolment, routine) {
 }
 
 /** Gives a weekday new `values` from their first possible date, unless it already has them. */
-export function reviseRoutine(context, enrolment, rows, { weekday, values, byParent }) {
+function reviseRoutine(context, enrolment, rows, { weekday, values }) {
   const { child, school } = enrolment;
   const current = newestRoutine(rows, weekday);
   const unchanged =
     sameValues(current, values) && isSameOption(current?.optionLabel ?? '', values.optionLabel ?? '');
   if (unchanged && !(current && authorLostAccess(context, current))) return;
 
-  const isFirst = !current && !byParent;
   const option = offeredOption(school, values.optionId);
-  const start = isFirst ? ALWAYS : routineStart(values, option, enrolment, context.now);
+  const start = routineStart(values, option, enrolment, context.now);
   const laterStarts = rows.filter((row) => row.weekday === weekday && row.fromDate > start);
   for (const fromDate of [start, ...laterStarts.map((row) => row.fromDate)]) {
     context.store.putRoutine({
       ...{ childId: child.id, schoolId: school.id, weekday, fromDate, year: schoolYearOf(school) },
-      ...{ ...values, confirmed: false, byParent, stamp: newStamp(context) },
-      ...(!isFirst && authorship(context)),
+      ...{ ...values, confirmed: false, byParent: true, stamp: newStamp(context) },
+      ...authorship(context),
     });
   }
-  if (isFirst) return;
   recordWrite(context, child, {
     weekday,
     kind: 'routine',
@@ -90,7 +88,7 @@ export function saveRoutines(context, input) {
     return { enrolment, weekday, values };
   });
   for (const { enrolment, ...change } of checked) {
-    reviseRoutine(context, enrolment, context.store.routines(enrolment.child), { ...change, byParent: true });
+    reviseRoutine(context, enrolment, context.store.routines(enrolment.child), change);
   }
   return routines(context);
 }

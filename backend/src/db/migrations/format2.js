@@ -99,6 +99,36 @@ const ACCOUNTS = `
   CREATE INDEX outboxByDue ON outbox (dueAt);
 `;
 
+// What lets the right import undo a wrong one, and keeps any import from undoing the office.
+const IMPORTS = `
+  ALTER TABLE schools ADD COLUMN imported TEXT;
+  ALTER TABLE schools ADD COLUMN retired INTEGER NOT NULL DEFAULT 0;
+
+  -- The id that a child had until an import gave it to another.
+  ALTER TABLE children ADD COLUMN formerId TEXT;
+
+  -- The password that a file last gave: empty for none, and null where format 1 lost it.
+  ALTER TABLE accounts ADD COLUMN filePasswordHash TEXT;
+  UPDATE accounts SET filePasswordHash = passwordHash WHERE NOT passwordChanged;
+
+  CREATE TABLE formerAccess (
+    childId TEXT NOT NULL REFERENCES children,
+    accountId TEXT NOT NULL REFERENCES accounts,
+    position INTEGER NOT NULL,
+    endedBy TEXT NOT NULL,
+    PRIMARY KEY (childId, accountId)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE officeDays (
+    schoolId TEXT NOT NULL REFERENCES schools,
+    date TEXT NOT NULL,
+    record TEXT NOT NULL,
+    PRIMARY KEY (schoolId, date)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE nextYears (startsAt INTEGER NOT NULL, record TEXT NOT NULL) STRICT;
+`;
+
 // Triggers, so that no writer of the roster can forget to tell the apps that they must refresh.
 const bumpsRevision = (table) => (event) => `
   CREATE TRIGGER ${table}${event} AFTER ${event} ON ${table} BEGIN
@@ -110,4 +140,4 @@ const ROSTER_REVISION = `
   ${['schools', 'children', 'access'].flatMap((table) => ['Insert', 'Update', 'Delete'].map(bumpsRevision(table))).join('')}
 `;
 
-export const FORMAT_2 = [CHILD_RECORDS, ACCOUNTS, ROSTER_REVISION].join('');
+export const FORMAT_2 = [CHILD_RECORDS, ACCOUNTS, IMPORTS, ROSTER_REVISION].join('');
