@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readRecord, saveRecord } from '@/services/storage.service';
+import { STORE_FORMAT } from '@/services/storageMigrations.service';
 import { storedRecords } from './support/settings';
 
 const PRESETS = 'pickup/account/a1/presets';
@@ -15,7 +16,7 @@ test.each([PRESETS, `${PRESETS}.copy`])(
   'a newer format in %s is neither used nor overwritten',
   async (key) => {
     await saveRecord('presets', 'a1', presets);
-    await AsyncStorage.setItem(key, JSON.stringify({ format: 2, data: { later: true } }));
+    await AsyncStorage.setItem(key, JSON.stringify({ format: STORE_FORMAT + 1, data: { later: true } }));
     const before = await storedRecords();
     expect(await readRecord('presets', 'a1')).toBeUndefined();
     await expect(saveRecord('presets', 'a1', [])).rejects.toThrow('record_not_loaded');

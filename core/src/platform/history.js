@@ -26,7 +26,5 @@ export const authorLostAccess = (context, { by, childId }) =>
  * `before` and `after` are each `{plan}`, `{requests}` or a screening's `{status}`.
  */
 export function recordWrite(context, child, entry) {
-  const whole = { childId: child.id, schoolId: child.schoolId, ...entry, ...authorship(context) };
-  context.store.addHistory(whole);
-  context.onWrite?.(whole);
+  context.store.addHistory({ childId: child.id, schoolId: child.schoolId, ...entry, ...authorship(context) });
 }

@@ -31,7 +31,6 @@ const WRITES = {
  * A dismissal platform's behaviour over a store (`memoryStore.js` shows the interface). Each method is
  * `(accountId, input) => reply` for the call of that name in `api/calls.js`, and throws a Refusal.
  * The office passes `{office: true, childIds}` as a third argument; see `context.js`.
- * `onWrite(entry)` hears of each entry added to the history, inside the transaction.
  */
 export function createPlatform({ now = Date.now, emailAvailable = false, furtherReads, ...settings }) {
   const read =
