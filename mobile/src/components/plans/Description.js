@@ -20,7 +20,7 @@ function Detail({ detail, large }) {
     // As a picture with a label, so that every screen reader spells it out.
     return (
       <Box accessible role="img" aria-label={spokenDetail(wording, detail)}>
-        <Text variant={large ? 'hero' : 'strong'}>{text}</Text>
+        <Text variant={large ? 'section' : 'strong'}>{text}</Text>
       </Box>
     );
   }
@@ -41,7 +41,7 @@ export function Description({ description: { title, details, known }, kind, larg
         tone={known ? 'primary' : 'neutral'}
       />
       <Box className="min-h-10 flex-1 justify-center gap-0.5">
-        <Text variant={known ? 'section' : 'body'}>{title}</Text>
+        <Text variant={!known ? 'body' : large ? 'title' : 'section'}>{title}</Text>
         {details.map((detail) => (
           <Detail key={detail.field} detail={detail} large={large} />
         ))}
