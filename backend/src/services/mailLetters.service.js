@@ -70,7 +70,8 @@ function readDays(context, entries) {
 }
 
 function linesOf({ wording, t }, day) {
-  const { plan, was, requests, alerts } = describeDay(wording, day);
+  const { plan, requests, alerts } = describeDay(wording, day);
+  const was = day.was && describePlan(wording, { plan: day.was, option: day.wasOption, hours: day.hours });
   return [
     inOneLine(plan),
     was && t('before', { text: inOneLine(was) }),
