@@ -11,6 +11,7 @@ import { sameValues } from '@school-pickup/core/rules/fields';
 import {
   describeAuthor,
   describeDay,
+  describePlan,
   describeRequest,
   inOneLine,
 } from '@school-pickup/core/wording/describe';

@@ -95,7 +95,9 @@ async function checkedResults(remote, changes) {
     if (isConfirmed(result) && !stands(item, day) && !wasReplaced(change, changes.slice(index + 1), day)) {
       return { ...failure(result, { code: 'not_saved' }), ...day };
     }
-    return withReason(result.requests ? result : { ...day, ...result });
+    if (result.requests) return withReason(result);
+    // A confirmed result keeps its own plan, which a later item may have replaced.
+    return isConfirmed(result) ? { ...day, ...result } : withReason({ ...result, ...day });
   });
 }
 
