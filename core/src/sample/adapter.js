@@ -4,6 +4,7 @@ import { createPlatform } from '../platform/index.js';
 import { createMemoryStore } from '../platform/memoryStore.js';
 import { checkNewPassword, normalEmail } from '../rules/password.js';
 import { TEXT_CALLS } from '../summary/calls.js';
+import { translateStore } from './translate.js';
 
 const SESSION_MS = 365 * 86_400_000;
 
@@ -68,13 +69,14 @@ function route({ method, url, params, data }) {
 
 /**
  * An axios adapter that answers the whole API from memory. It resolves for every status, so the
- * axios instance must set `validateStatus: null`.
+ * axios instance must set `validateStatus: null`. Its `translate(file)` takes the same file in another language.
  */
 export function createSampleAdapter(file, { newId, now = Date.now, emailAvailable = true }) {
   const accounts = file.accounts.map((account, index) => ({ ...account, id: `sample-${index + 1}` }));
   const sessions = createSessions(accounts, newId, now);
+  const store = createMemoryStore({ ...file, accounts });
   const platform = createPlatform({
-    store: createMemoryStore({ ...file, accounts }),
+    store,
     newId,
     now,
     emailAvailable,
@@ -88,7 +90,7 @@ export function createSampleAdapter(file, { newId, now = Date.now, emailAvailabl
     return (sessions[name] ?? platform[name])(sessions.accountOf(token), input, token);
   }
 
-  return async (config) => {
+  const adapter = async (config) => {
     // Through JSON, as on the wire, so that callers never hold the store's own objects.
     const reply = (status, body) => ({ status, data: JSON.stringify(body), headers: {}, config });
     try {
@@ -98,4 +100,6 @@ export function createSampleAdapter(file, { newId, now = Date.now, emailAvailabl
       throw error;
     }
   };
+  adapter.translate = (translated) => translateStore(store, { ...translated, accounts });
+  return adapter;
 }

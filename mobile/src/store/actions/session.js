@@ -91,7 +91,7 @@ export const signIn = (typedEmail, password) => async (dispatch, getState) => {
 };
 
 export const startSample = () => async (dispatch, getState) => {
-  const adapter = newSampleAdapter(selectLanguage(getState()));
+  const adapter = newSampleAdapter(() => selectLanguage(getState()));
   connect({ adapter });
   const { accountId, token } = await call('signIn', SAMPLE_SIGN_IN);
   connect({ adapter, token });
