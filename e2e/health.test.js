@@ -24,7 +24,7 @@ test("every question needs an answer, and the result is the school's", async (t)
   await submit(page);
   await sees(page, 'Not cleared');
   assert.equal(await statusAt(backend), 'notCleared');
-  assert.doesNotMatch(await storedText(page), /Fever|notCleared/);
+  assert.doesNotMatch(await storedText(page), /Fever|answers/);
 });
 
 test('answers outlast a lost connection and a try at leaving, but not the day', async (t) => {
@@ -39,16 +39,17 @@ test('answers outlast a lost connection and a try at leaving, but not the day', 
 
   backend.setNow('2027-03-10T14:00:00Z');
   await submit(page);
-  await sees(page, /your answers weren't saved/);
+  await sees(page, /That school day is over/);
   await sees(page, 'Wednesday, March 10, 2027');
   assert.equal(await page.getByRole('radio', { checked: true }).count(), 0);
 });
 
 test('questions that fail to load can be tried again', async (t) => {
   const { page } = await openApp(t);
-  await page.route('**/api/health-screening', (route) => route.abort(), { times: 1 });
+  await page.route('**/api/health-screening', (route) => route.abort());
   await button(page, 'Health screening').click();
   await sees(page, "The questions couldn't be loaded");
+  await page.unrouteAll();
   await button(page, 'Try again').click();
   await sees(page, 'Fever in the last 24 hours?');
 });

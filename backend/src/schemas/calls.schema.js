@@ -146,10 +146,17 @@ export const CALL_SCHEMAS = {
     input: z.object({
       childId: z.string(),
       date: DateText.nullish(),
+      baseVersion: text.describe(
+        'The `version` that the parent saw. If it has changed since, nothing is saved.',
+      ),
       answers: z.record(z.string(), z.boolean().nullable()),
     }),
     reply: Screening,
-    refusals: { 404: 'child_unknown', 409: 'screening_disabled, screening_outdated', 422: 'answers_missing' },
+    refusals: {
+      404: 'child_unknown',
+      409: 'screening_disabled, screening_outdated, screening_changed',
+      422: 'answers_missing',
+    },
   },
   preferences: { summary: 'Which emails the account gets', input: Nothing, reply: Preferences },
   savePreferences: {

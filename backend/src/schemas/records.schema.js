@@ -152,6 +152,7 @@ export const Screening = record('Screening', {
   ...day,
   questions: z.array(z.looseObject({ id: z.string(), text: z.string() })),
   answers: z.record(z.string(), z.boolean()),
+  version: text,
   status: z.enum(['pending', 'cleared', 'notCleared']),
 });
 

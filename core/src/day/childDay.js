@@ -1,12 +1,12 @@
 import { schoolClock } from '../calendar/clock.js';
 import { hoursOn } from '../calendar/hours.js';
-import { dateInView } from '../calendar/schoolDays.js';
 import { findOption, schoolOf } from '../family.js';
 import { checkDeadline } from '../rules/deadline.js';
 import { sameValues } from '../rules/fields.js';
 import { checkSavedOption } from '../rules/option.js';
 import { routineDay } from '../rules/routine.js';
 import { findAlerts, planAlerts, withPlatformAlerts } from './alerts.js';
+import { screeningDate } from './screening.js';
 
 /** The option that a saved plan means, unless the school has dropped it or given its id to another. */
 export function savedOption(family, schoolId, plan) {
@@ -22,8 +22,9 @@ function planBefore(plan, usual) {
 
 function screeningOf({ screeningAt, now }, day) {
   if (!day.school.healthScreeningEnabled || !day.hours.open) return null;
-  const due = () => day.date === day.clock?.date || day.date === dateInView(day, now);
-  return screeningAt(day) ?? (due() ? 'pending' : null);
+  const status = screeningAt(day) ?? 'pending';
+  // Only the day that can be answered now is pending.
+  return status === 'pending' && day.date !== screeningDate(day, now) ? null : status;
 }
 
 /**

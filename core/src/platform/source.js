@@ -64,7 +64,8 @@ function childReader(context, child, range) {
       requestsOn(date)
         .map((request) => shownRequest(context, request))
         .sort(requestOrder),
-    screeningOn: (date) => screeningStatus(school, store.screenings(child, date, date)[0]),
+    screeningOn: (date) =>
+      screeningStatus(context, { child, school }, store.screenings(child, date, date)[0]),
   };
 }
 

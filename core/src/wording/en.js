@@ -158,6 +158,7 @@ export default {
     not_shown_yet: "The reply was lost, and the school doesn't show this as done so far. Try again.",
     request_unknown: 'That request is no longer saved.',
     screening_disabled: "This school doesn't use health screening.",
+    screening_changed: 'This screening has changed since you opened it. Check it, then submit again.',
     screening_outdated: 'These answers are for another day. Answer the questions again.',
     answers_missing: 'Answer every question.',
     email_unavailable: "This school's platform doesn't send email.",

@@ -161,6 +161,7 @@ export default {
       'Se perdió la respuesta y, por ahora, la escuela no lo muestra como hecho. Inténtalo de nuevo.',
     request_unknown: 'Esa solicitud ya no está guardada.',
     screening_disabled: 'Esta escuela no usa el control de salud.',
+    screening_changed: 'Este control cambió desde que lo abriste. Revísalo y envíalo de nuevo.',
     screening_outdated: 'Estas respuestas son de otro día. Responde de nuevo.',
     answers_missing: 'Responde todas las preguntas.',
     email_unavailable: 'La plataforma de esta escuela no envía correos.',

@@ -1,15 +1,12 @@
 import { Screenings } from '@/components/health/Screenings';
-import { FamilyGate } from '@/components/plans/FamilyGate';
-import { Screen } from '@/components/ui';
+import { FamilyScreen } from '@/components/plans/FamilyScreen';
 import { useText } from '@/hooks/useText';
 
 export default function HealthScreening() {
   const { t } = useText();
   return (
-    <Screen title={t('health.title')}>
-      <FamilyGate>
-        <Screenings />
-      </FamilyGate>
-    </Screen>
+    <FamilyScreen title={t('health.title')}>
+      <Screenings />
+    </FamilyScreen>
   );
 }

@@ -1,6 +1,11 @@
-import { findChild } from '@school-pickup/core/family';
+import {
+  followScreening,
+  hasUnsentAnswers,
+  startScreeningForm,
+} from '@school-pickup/core/editor/screeningForm';
+import { dayId, findChild } from '@school-pickup/core/family';
 import { useState } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { LeaveDialog } from '@/components/ui';
 import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useKeepOnExpiry } from '@/hooks/useInterruption';
@@ -12,35 +17,25 @@ const ABOVE_THE_FOLD = 3;
 
 export const HEALTH_HREF = '/parent/health';
 
-/** Answers that were `kept` hold only while their screening's day, questions and result are the same. */
-function startingDrafts(loaded, kept) {
-  const unchanged = new Set(kept?.screenings.map((screening) => JSON.stringify(screening)));
-  const resumed = loaded
-    .filter((screening) => unchanged.has(JSON.stringify(screening)) && kept.drafts[screening.childId])
-    .map(({ childId }) => [childId, kept.drafts[childId]]);
-  if (resumed.length) return Object.fromEntries(resumed);
-  const first = loaded.find(({ status }) => status === 'pending');
-  return first ? { [first.childId]: first.answers } : {};
+function firstUnansweredOpen(screenings) {
+  const first = screenings.find(({ status }) => status === 'pending');
+  return first ? { [first.childId]: startScreeningForm(first) } : {};
 }
 
-/** The `loaded` screenings and the answers given since. The first unanswered one starts open. */
-export function ScreeningList({ loaded, kept, onOutdated, onSaved }) {
+/** Each child's screening and open form. `kept` holds the forms that an expired session interrupted. */
+export function ScreeningList({ screenings, kept, onSaved, onOutdated }) {
   const family = useSelector(selectFamily);
-  const [screenings, setScreenings] = useState(loaded);
-  const [drafts, setDrafts] = useState(() => startingDrafts(loaded, kept));
-  const setDraft = (childId, draft) => setDrafts((all) => ({ ...all, [childId]: draft }));
-  const unsent = screenings.some(
-    ({ childId, answers }) => drafts[childId] && !shallowEqual(drafts[childId], answers),
-  );
+  const [forms, setForms] = useState(() => kept ?? firstUnansweredOpen(screenings));
+  const formOf = (screening) => followScreening(forms[screening.childId], screening);
+  const setForm = (childId, form) => setForms((all) => ({ ...all, [childId]: form }));
+  // Forget a form that the school's answers have closed, or a later change would open it again.
+  const closed = screenings.find((screening) => forms[screening.childId] && !formOf(screening));
+  if (closed) setForm(closed.childId, null);
+  const unsent = screenings.map(formOf).some((form) => form && hasUnsentAnswers(form));
   const leaving = useLeaveGuard(unsent);
-  useKeepOnExpiry(HEALTH_HREF, () => unsent && { screenings, drafts });
+  useKeepOnExpiry(HEALTH_HREF, () => unsent && forms);
   const drawn = useFirstThenAll(screenings, ABOVE_THE_FOLD);
 
-  function keep(saved) {
-    setScreenings((all) => all.map((other) => (other.childId === saved.childId ? saved : other)));
-    setDraft(saved.childId, null);
-    onSaved();
-  }
   return (
     <>
       {drawn.map((screening) => {
@@ -48,11 +43,10 @@ export function ScreeningList({ loaded, kept, onOutdated, onSaved }) {
         return (
           child && (
             <ScreeningCard
-              key={child.id}
-              {...{ child, screening, onOutdated }}
-              draft={drafts[child.id]}
-              onDraft={(draft) => setDraft(child.id, draft)}
-              onSaved={keep}
+              key={dayId(screening)}
+              {...{ child, screening, onSaved, onOutdated }}
+              form={formOf(screening)}
+              onForm={(form) => setForm(child.id, form)}
             />
           )
         );
