@@ -4,6 +4,7 @@ import { Provider, useSelector } from 'react-redux';
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { PlainStack } from '@/components/PlainStack';
 import { TextProvider } from '@/components/TextProvider';
+import { WaitingLink } from '@/components/WaitingLink';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { createAppStore, runStore } from '@/store';
 import '@/utils/browserExit';
@@ -11,7 +12,13 @@ import '@/utils/browserExit';
 function Screens() {
   const fontsReady = useAppFonts();
   const started = useSelector((state) => state.session.status !== 'starting');
-  return fontsReady && started ? <PlainStack /> : null;
+  if (!fontsReady || !started) return null;
+  return (
+    <>
+      <PlainStack />
+      <WaitingLink />
+    </>
+  );
 }
 
 export default function App() {

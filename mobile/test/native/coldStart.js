@@ -12,5 +12,13 @@ export async function reopen(link, { settings, ...accountRecords } = {}) {
   // With no address of its own, the router asks the system for the link, as it does on a phone.
   jest.spyOn(require('expo-linking'), 'getLinkingURL').mockReturnValue(link);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
+  jest.spyOn(require('expo-linking'), 'addEventListener').mockClear();
   launch(null);
+}
+
+/** Opens a link just after `reopen`. The system keeps it, but its event is lost unless `isHeard`. */
+export function openWhileStarting(link, { isHeard }) {
+  const { addEventListener, getLinkingURL } = require('expo-linking');
+  getLinkingURL.mockReturnValue(link);
+  if (isHeard) addEventListener.mock.lastCall[1]({ url: link });
 }

@@ -1,10 +1,11 @@
 // The links that Siri's intents and Android's shortcuts open, each from a cold start.
 import { answerPath, appLink, changePath, routinePath } from '@school-pickup/core/links';
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import LINKS from '../../../native-test/support/voiceLinks.json';
 import SHORTCUTS from '../../plugins/shortcuts.json';
 import { launchSignedIn, press, sees, startBackend } from '../support/app';
-import { reopen } from './coldStart';
+import { openWhileStarting, reopen } from './coldStart';
 
 const PARENT = 'parent@example.org';
 const presets = [
@@ -115,3 +116,25 @@ test.each([
   expect(await sees(text)).toBeOnTheScreen();
   await expectNothingSent();
 });
+
+test("a spoken routine's Edit routines opens that child's", async () => {
+  await reopen(appLink(answerPath({ topic: 'routine', childId: 'c2' })));
+  await press('Edit routines');
+  await sees('Routines');
+  expect(screen.getAllByRole('radio', { name: 'Theo' }).at(-1)).toBeChecked();
+});
+
+if (Platform.OS === 'ios') {
+  // Siri opens the app first and the link after it, while the JavaScript may still be starting.
+  test.each([
+    ['before the router listens', false],
+    ['before the first screen', true],
+  ])("Siri's link is followed when it comes %s", async (_moment, isHeard) => {
+    const link = appLink(changePath({ ...LINKS.dismissal, review: true }));
+    await reopen(null);
+    openWhileStarting(link, { isHeard });
+    expect(await screen.findByRole('button', { name: /^Confirm/ })).toBeEnabled();
+    expect(await sees('Note: Tía & co + %41 #1&option=o3')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: /^Confirm/, includeHiddenElements: true })).toHaveLength(1);
+  });
+}
