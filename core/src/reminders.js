@@ -2,8 +2,10 @@ import { instantAt } from './calendar/clock.js';
 import { datesFrom } from './calendar/dates.js';
 import { hoursOn } from './calendar/hours.js';
 import { familyToday } from './calendar/schoolDays.js';
+import { schoolOf } from './family.js';
 import { groupBy } from './lists.js';
 import { closingText } from './summary/days.js';
+import { namesIn } from './wording/formErrors.js';
 
 export const LEAD_MINUTES = [15, 30, 60, 120];
 
@@ -12,28 +14,29 @@ export const MOST_REMINDERS = 64;
 
 const DAYS_AHEAD = 366;
 
-/** Each school's deadline on `date`, with the children whose plans for that day are loaded. */
+/** The deadlines on `date`, by each child's own hours. Siblings whose changes close together share one. */
 function deadlinesOn(date, { family, planAt, leadMinutes }) {
-  return family.schools.flatMap((school) => {
-    const hours = hoursOn(school, date);
-    if (!hours.open || !hours.cutoffTime) return [];
-    const children = family.children.filter(
-      ({ id, schoolId }) => schoolId === school.id && planAt({ childId: id, date }),
-    );
-    if (!children.length) return [];
+  const days = family.children
+    .map((child) => {
+      const school = schoolOf(family, child);
+      return { child, school, hours: hoursOn(school, date, child) };
+    })
+    .filter(({ child, hours }) => hours.open && hours.cutoffTime && planAt({ childId: child.id, date }));
+  return [...groupBy(days, ({ school, hours }) => hours.cutoffTime + school.id).values()].map((siblings) => {
+    const [{ school, hours }] = siblings;
     return {
       school,
       hours,
-      children,
+      siblings,
       fireAt: instantAt(school, date, hours.cutoffTime) - leadMinutes * 60_000,
     };
   });
 }
 
-// It gives the closing time, because phones deliver late, and no plan, which could be outdated by then.
+// A reminder gives the closing time, since phones deliver late. It gives no plan, which could change by then.
 const detailLine = ({ wording, timezone }, deadline) =>
   wording.t('reminder.detail', {
-    names: wording.list(deadline.children.map(({ name }) => name)),
+    names: namesIn(wording, deadline.siblings),
     deadline: closingText({ wording, timezone, now: deadline.fireAt }, deadline),
   });
 

@@ -40,6 +40,29 @@ test('reminders follow weekday hours, special days, weekends and the change to s
   ]);
 });
 
+test("reminders follow each child's grade hours and enrolment, and a make-up Saturday", () => {
+  const reminders = remindersFor({
+    time: '2027-03-12T12:00Z',
+    privateText: false,
+    edit(file) {
+      mapleOnly(file);
+      file.schools[0].gradeHours = [{ grades: ['K'], dismissalTime: '14:00', cutoffTime: '13:00' }];
+      file.schools[0].specialDays.push({ date: '2027-03-13', dismissalTime: '12:00', follows: 5 });
+      Object.assign(file.children[1], { grade: 'K', lastDay: '2027-03-13' });
+    },
+  }).slice(0, 4);
+  assert.deepEqual(moments(reminders), ['03-12T17:30', '03-12T18:30', '03-13T16:30', '03-15T17:30']);
+  assert.deepEqual(
+    reminders.map(({ text }) => text),
+    [
+      'Theo · Changes close at 1:00 PM',
+      'Ana · Changes close at 2:00 PM',
+      'Ana and Theo · Changes close at 12:00 PM',
+      'Ana · Changes close at 2:00 PM',
+    ],
+  );
+});
+
 test('a closed day has none, and neither has a day after the school year', () => {
   assert.ok(!moments(remindersFor({ edit: mapleOnly })).some((moment) => moment.startsWith('03-26')));
   assert.deepEqual(moments(remindersFor({ edit: mapleOnly, time: '2027-06-17T12:00Z' })), ['06-17T17:30']);

@@ -4,6 +4,13 @@ import { sampleNotifier } from '@/services/memoryNotifier.service';
 import { launch, launchSignedIn, press, sees, setOnline, startBackend } from './support/app';
 import { leaveAccount, openSettings, settle } from './support/settings';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-constants', () => {
+  const real = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'schoolpickup', android: { package: 'org.example.pickup' } };
+  return { ...real, __esModule: true, default: { ...real.default, expoConfig } };
+});
+
 const center = global.notifications;
 const realNow = Date.now;
 const HALF_PAST_ONE = '2027-03-09T18:30:00.000Z';
@@ -79,6 +86,26 @@ test('a new lead time and a refresh reschedule, and turning them off cancels', a
   await waitFor(() => expect(pending()).toEqual([]));
 });
 
+test('a refresh that moves no deadline rewrites no reminder', async () => {
+  const { backend } = await turnRemindersOn();
+  await allScheduled();
+  center.writes = 0;
+  await press('Back');
+  await press('Back');
+  const item = { key: 'k', childId: 'c1', date: '2027-03-09', kind: 'dismissal', optionId: 'o3' };
+  await backend.call('coparent@example.org', 'submitChanges', { items: [item] });
+  const updatedAt = () => screen.getByText(/^Last updated/).props.children;
+  for (const time of ['2027-03-09T14:10:00Z', '2027-03-09T14:20:00Z']) {
+    const before = updatedAt();
+    await backend.setNow(time);
+    setDeviceClock(time);
+    await waitFor(() => expect(updatedAt()).not.toEqual(before));
+  }
+  await sees('Bus 21');
+  await settle();
+  expect([center.writes, center.pending.size]).toEqual([0, 64]);
+});
+
 test('a new day schedules the next ones, with no refresh', async () => {
   await turnRemindersOn();
   await allScheduled();
@@ -107,6 +134,19 @@ test('a denied permission is explained, and allowing it later is enough', async 
   comeToFront();
   await firstIsAt(HALF_PAST_ONE);
   await screen.findByRole('switch', { name: /^Remind me/, checked: true });
+});
+
+test('Android 14 is asked for exact alarms, and reminders are scheduled again once it may have allowed them', async () => {
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  await turnRemindersOn();
+  await allScheduled();
+  const asked = ['android.settings.REQUEST_SCHEDULE_EXACT_ALARM', { data: 'package:org.example.pickup' }];
+  if (Platform.OS === 'android') await press('Check that setting');
+  expect(center.openedSettings).toEqual(Platform.OS === 'android' ? [asked, asked] : []);
+  center.writes = 0;
+  comeToFront();
+  await waitFor(() => expect(center.writes).toBeGreaterThanOrEqual(64));
+  version.mockRestore();
 });
 
 test('switching account while reminders are being scheduled leaves none', async () => {

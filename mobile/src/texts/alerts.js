@@ -14,6 +14,9 @@ export default {
       denied: 'Enable notifications in system settings',
       openSettings: 'Open system settings',
       leaveOff: 'Leave reminders off',
+      alarmsNext: 'Android will open “Alarms & reminders”. Allow it, or a reminder can come an hour late.',
+      alarmsNeeded: 'Reminders come on time only while “Alarms & reminders” is allowed for this app.',
+      openAlarms: 'Check that setting',
       caveat: 'Reminders depend on loaded plans and on your notification settings. They can arrive late.',
       sample: 'The sample family sends no notifications.',
     },
@@ -41,6 +44,10 @@ export default {
       denied: 'Activa las notificaciones en los ajustes del sistema',
       openSettings: 'Abrir los ajustes del sistema',
       leaveOff: 'Dejarlos desactivados',
+      alarmsNext:
+        'Android abrirá «Alarmas y recordatorios». Permítelo, o un aviso puede llegar una hora tarde.',
+      alarmsNeeded: 'Los avisos solo llegan a tiempo si esta app tiene permitido «Alarmas y recordatorios».',
+      openAlarms: 'Revisar ese ajuste',
       caveat:
         'Los recordatorios dependen de los planes cargados y de tus ajustes de notificaciones. Pueden llegar tarde.',
       sample: 'La familia de ejemplo no envía notificaciones.',

@@ -53,6 +53,11 @@ jest.mock('expo-notifications/build/NotificationsHandlerModule', () =>
   mockEmitter({ handleNotificationAsync: async (_id, behavior) => mockCenter.delivered.push(behavior) }),
 );
 
+// Android's "Alarms & reminders" page is opened through this module.
+globalThis.expo.modules.ExpoIntentLauncher = {
+  startActivity: async (...intent) => mockCenter.openedSettings.push(intent),
+};
+
 beforeEach(() =>
   Object.assign(mockCenter, {
     permission: 'undetermined',
@@ -60,6 +65,7 @@ beforeEach(() =>
     pending: new Map(),
     delivered: [],
     writes: 0,
+    openedSettings: [],
     channels: {},
     listeners: {},
     beforeScheduling: null,

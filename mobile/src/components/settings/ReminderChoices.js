@@ -32,6 +32,18 @@ export function ReminderChoices() {
             />
           </Banner>
         )}
+        {reminders.mayBeLate && !reminders.denied && (
+          <Banner message={t(reminders.on ? 'reminders.alarmsNeeded' : 'reminders.alarmsNext')}>
+            {reminders.on && (
+              <Button
+                small
+                variant="outline"
+                title={t('reminders.openAlarms')}
+                onPress={reminders.openAlarmSettings}
+              />
+            )}
+          </Banner>
+        )}
         {error && <Banner alert tone="danger" message={explain({ code: 'unexpected' })} />}
       </Card>
       <Card>

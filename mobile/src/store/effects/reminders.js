@@ -11,17 +11,21 @@ import { selectFamily, selectLanguage, selectPlanAt, selectToday, serverNow } fr
 
 const MINUTE_MS = 60_000;
 
+// The offset includes the last reply's travel time, which should not move a reminder.
+const selectOffset = (state) => Math.round(state.plans.clockOffset / MINUTE_MS) * MINUTE_MS;
+
 const causeChanged = changed(
   (state) => state.session.status,
   (state) => state.session.accountId,
-  (state) => state.plans.fetchedAt,
   (state) => state.settings,
+  selectFamily,
+  selectPlanAt,
+  selectOffset,
   selectToday,
 );
 
 function remindersOnDeviceClock(state) {
-  // The offset includes the last reply's travel time, which should not move a reminder.
-  const offset = Math.round(state.plans.clockOffset / MINUTE_MS) * MINUTE_MS;
+  const offset = selectOffset(state);
   return upcomingReminders({
     family: selectFamily(state),
     planAt: selectPlanAt(state),
@@ -37,18 +41,28 @@ function remindersOnDeviceClock(state) {
 export function reminders(store) {
   let queue = Promise.resolve();
   let latest;
+  // What the system is known to hold, so that a refresh which moves no reminder rewrites none.
+  let scheduled = null;
+
+  async function wanted(state) {
+    if (!state.settings.remindersEnabled || !state.plans.family) return [];
+    return (await store.dispatch(checkPermission())) === 'granted' ? remindersOnDeviceClock(state) : [];
+  }
 
   async function replaceAll(state, isLatest) {
+    const list = isLatest() ? await wanted(state) : [];
+    const description = JSON.stringify([state.session.accountId, list]);
+    if (description === scheduled) return;
+    scheduled = null;
     const notifier = notifierFor(state);
     await notifier.cancelAll();
     // Leaving the sample clears its list too.
     await sampleNotifier.cancelAll();
-    if (!isLatest() || !state.settings.remindersEnabled || !state.plans.family) return;
-    if ((await store.dispatch(checkPermission())) !== 'granted') return;
-    for (const { id, fireAt, text } of remindersOnDeviceClock(state)) {
+    for (const { id, fireAt, text } of list) {
       if (!isLatest()) return;
       await notifier.schedule(id, fireAt, text);
     }
+    if (isLatest()) scheduled = description;
   }
 
   // One run at a time, so that a sign-out's cancelling comes after anything that was being scheduled.
@@ -62,8 +76,12 @@ export function reminders(store) {
   }
 
   const stopWatching = store.dispatch(addListener({ predicate: causeChanged, effect: reschedule }));
-  // Permission may have been given in the system's settings meanwhile.
-  const appState = AppState.addEventListener('change', (state) => state === 'active' && reschedule());
+  // The parent may have allowed notifications or exact alarms meanwhile, which only new reminders get.
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    scheduled = null;
+    reschedule();
+  });
   return () => {
     latest = null;
     stopWatching();
