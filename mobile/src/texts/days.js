@@ -2,7 +2,13 @@ export default {
   en: {
     calendar: {
       title: 'Calendar',
-      legend: { open: 'School day', closed: 'No school', changed: 'Has changes', today: 'Today' },
+      legend: {
+        open: 'School day',
+        closed: 'No school',
+        changed: 'Has changes',
+        unusual: 'Unusual hours',
+        today: 'Today',
+      },
       tapHint: 'Tap a day to see its plans.',
       loading: 'Loading the plans for these dates…',
       notLoaded: "The plans for these dates aren't loaded",
@@ -25,7 +31,13 @@ export default {
   es: {
     calendar: {
       title: 'Calendario',
-      legend: { open: 'Día de clases', closed: 'No hay clases', changed: 'Con cambios', today: 'Hoy' },
+      legend: {
+        open: 'Día de clases',
+        closed: 'No hay clases',
+        changed: 'Con cambios',
+        unusual: 'Horario especial',
+        today: 'Hoy',
+      },
       tapHint: 'Toca un día para ver sus planes.',
       loading: 'Cargando los planes de estas fechas…',
       notLoaded: 'Los planes de estas fechas no están cargados',

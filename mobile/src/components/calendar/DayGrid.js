@@ -1,109 +1,58 @@
-import { SCHOOL_WEEKDAYS, addDays, datesFrom } from '@school-pickup/core/calendar/dates';
-import { hoursOn } from '@school-pickup/core/calendar/hours';
+import { datesFrom, weekdayOf } from '@school-pickup/core/calendar/dates';
+import { chunks } from '@school-pickup/core/lists';
 import { memo } from 'react';
-import { useSelector } from 'react-redux';
-import { Box, Row, Text, Touchable } from '@/components/ui';
+import { Box, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
-import { selectChangedDates, selectToday } from '@/store/selectors';
+import { DayCell, useDateFacts } from './DayCell';
 
-const DayCell = memo(function DayCell({
-  date,
-  selected,
-  closed,
-  disabled,
-  changed,
-  isToday,
-  role,
-  inert,
-  onPress,
-}) {
-  const { t, wording } = useText();
-  const facts = [
-    isToday && t('days.today'),
-    closed && t('days.closed'),
-    changed && t('days.changed'),
-    selected && role !== 'checkbox' && t('days.selected'),
-  ];
-  return (
-    <Touchable
-      role={role}
-      aria-label={[wording.date(date), ...facts.filter(Boolean)].join(', ')}
-      aria-checked={role === 'checkbox' ? selected : undefined}
-      disabled={disabled || inert}
-      onPress={() => onPress(date)}
-      className={[
-        'flex-1 items-center justify-center rounded-xl border-2 border-transparent pt-1',
-        !closed && !disabled && 'bg-gray-100',
-        isToday && 'border-indigo-600',
-        selected && 'bg-indigo-600',
-      ]}
-    >
-      <Text
-        variant="strong"
-        className={[
-          (closed || disabled) && 'font-normal text-gray-500',
-          closed && 'line-through',
-          selected && 'text-white',
-        ]}
-      >
-        {Number(date.slice(8))}
-      </Text>
-      <Box className={['h-1.5 w-1.5 rounded-full', changed && (selected ? 'bg-white' : 'bg-indigo-600')]} />
-    </Touchable>
-  );
-});
-
-// No change falls on a weekend, and five columns keep each day a thumb wide on the smallest phone.
-export const WeekdayNames = memo(function WeekdayNames() {
+const WeekdayName = memo(function WeekdayName({ weekday }) {
   const { wording } = useText();
   return (
-    <Row aria-hidden className="gap-1">
-      {SCHOOL_WEEKDAYS.map((weekday) => (
-        <Text key={weekday} variant="caption" className="flex-1 text-center">
-          {wording.weekday(weekday, 'weekdayShort')}
-        </Text>
-      ))}
-    </Row>
+    <Text variant="caption" className="flex-1 text-center">
+      {wording.weekday(weekday, 'weekdayShort')}
+    </Text>
   );
 });
 
 /**
- * `weeks` rows of school days from the Monday `first`. A day is closed when all of `schools` are.
- * With `month`, days of other months are blank. `onPress` should keep its identity between draws.
+ * `weeks` rows of dates from the Monday `first`, under their weekdays' names. With `month`, dates of other
+ * months are blank. `childIds` keeps to some children's school days. `onPress` should keep its identity.
  */
-export function DayGrid({
-  first,
-  weeks,
-  month,
-  schools,
-  selected = [],
-  isDisabled,
-  role = 'button',
-  inert,
-  onPress,
-}) {
-  const today = useSelector(selectToday);
-  const changedDates = useSelector(selectChangedDates);
+export function DayGrid(props) {
+  const { first, weeks, month, childIds, selected = [], isDisabled, role = 'button', inert, onPress } = props;
+  const factsOn = useDateFacts(childIds);
+  const dates = datesFrom(first, weeks * 7);
+  const isShown = (date) => !month || date.startsWith(month.slice(0, 7));
+  // A weekend gets a column only when it has school, which keeps each date a thumb wide on the smallest phone.
+  const openWeekends = dates.filter((date) => weekdayOf(date) > 5 && isShown(date) && !factsOn(date).closed);
+  const hasColumn = (date) => weekdayOf(date) <= 5 || openWeekends.map(weekdayOf).includes(weekdayOf(date));
+  const rows = chunks(dates, 7)
+    .map((week) => week.filter(hasColumn))
+    .filter((week) => week.some(isShown));
+
   const cell = (date) =>
-    month && !date.startsWith(month.slice(0, 7)) ? (
-      <Box key={date} className="flex-1 border-2 border-transparent" />
-    ) : (
+    isShown(date) ? (
       <DayCell
         key={date}
-        {...{ date, role, inert, onPress }}
+        {...factsOn(date)}
+        {...{ role, inert, onPress }}
         selected={selected.includes(date)}
-        closed={!schools.some((school) => hoursOn(school, date).open)}
         disabled={isDisabled?.(date)}
-        changed={changedDates.has(date)}
-        isToday={date === today}
       />
+    ) : (
+      <Box key={date} className="flex-1 p-0.5" />
     );
   return (
-    <Box className="gap-1">
-      {Array.from({ length: weeks }, (_, week) => (
-        <Row key={week} className="items-stretch gap-1">
-          {datesFrom(addDays(first, week * 7), SCHOOL_WEEKDAYS.length).map(cell)}
-        </Row>
+    <Box>
+      <Box aria-hidden className="flex-row pb-0.5">
+        {rows[0].map(weekdayOf).map((weekday) => (
+          <WeekdayName key={weekday} weekday={weekday} />
+        ))}
+      </Box>
+      {rows.map((week) => (
+        <Box key={week[0]} className="flex-row">
+          {week.map(cell)}
+        </Box>
       ))}
     </Box>
   );

@@ -1,4 +1,4 @@
-import { Box, Row, Text, Wrap } from '@/components/ui';
+import { Box, Icon, Row, Text, Wrap } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 
 const MARKS = {
@@ -9,6 +9,7 @@ const MARKS = {
     </Text>
   ),
   changed: <Box className="h-1.5 w-1.5 rounded-full bg-indigo-600" />,
+  unusual: <Icon name="time" size={15} ink="amber-700" />,
   today: <Box className="h-4 w-4 rounded border-2 border-indigo-600" />,
 };
 

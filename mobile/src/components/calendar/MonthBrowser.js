@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 import { Card } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectShownDate } from '@/store/selectors';
-import { WeekdayNames } from './DayGrid';
 import { Legend } from './Legend';
 import { MonthGrid } from './MonthGrid';
 import { PeriodBar } from './PeriodBar';
@@ -34,8 +33,7 @@ export function MonthBrowser({ selected, onPress }) {
           onEarlier={hasEarlier ? () => setViewed(monthStart(month, -1)) : null}
           onLater={hasLater ? () => setViewed(next) : null}
         />
-        <WeekdayNames />
-        <MonthGrid month={month} schools={schools} selected={selected} onPress={onPress} />
+        <MonthGrid month={month} selected={selected} onPress={onPress} />
         <Legend />
       </Card>
       <RangeLoader from={month} to={addDays(next, -1)} />

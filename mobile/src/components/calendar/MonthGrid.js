@@ -1,10 +1,9 @@
-import { addDays, daysBetween, mondayOf, monthStart } from '@school-pickup/core/calendar/dates';
+import { daysBetween, mondayOf, monthStart } from '@school-pickup/core/calendar/dates';
 import { DayGrid } from './DayGrid';
 
 /** The school weeks of the month that starts on `month`. Other props are DayGrid's. */
 export function MonthGrid({ month, ...props }) {
-  // A month that starts on a weekend has no school day in its first week.
-  const first = mondayOf(addDays(month, 2));
+  const first = mondayOf(month);
   const weeks = Math.ceil(daysBetween(first, monthStart(month, 1)) / 7);
   return <DayGrid first={first} weeks={weeks} month={month} {...props} />;
 }

@@ -7,7 +7,7 @@ import { unique } from '@school-pickup/core/lists';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { useCallback, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { DayGrid, WeekdayNames } from '@/components/calendar/DayGrid';
+import { DayGrid } from '@/components/calendar/DayGrid';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { PeriodBar, spanTitle } from '@/components/calendar/PeriodBar';
 import { Box, Card, FieldLine, IconButton } from '@/components/ui';
@@ -74,7 +74,6 @@ export function DatePicker({ form, source }) {
           />
         )}
       </PeriodBar>
-      <WeekdayNames />
       {byMonth ? <MonthGrid month={first} {...grid} /> : <DayGrid first={first} weeks={1} {...grid} />}
       {(missing || form.dates.length > 1) && (
         <Box className="px-2 py-1">

@@ -1,12 +1,10 @@
 import { addDays, daysBetween, mondayOf } from '@school-pickup/core/calendar/dates';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { DayGrid, WeekdayNames } from '@/components/calendar/DayGrid';
+import { DayGrid } from '@/components/calendar/DayGrid';
 import { PeriodBar, spanTitle } from '@/components/calendar/PeriodBar';
 import { Card, Pager } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { useUnfolded } from '@/hooks/useUnfolded';
-import { selectFamily } from '@/store/selectors';
 
 const WEEKS_BACK = 4;
 const WEEKS_IN_ALL = 52;
@@ -14,7 +12,6 @@ const WEEKS_IN_ALL = 52;
 /** One week, or four when unfolded, starting around `home`. */
 export function WeekStrip({ home, selected, onSelect }) {
   const { wording } = useText();
-  const { schools } = useSelector(selectFamily);
   const weeks = useUnfolded() ? 4 : 1;
   const [viewed, setViewed] = useState(home);
   const origin = addDays(mondayOf(home), -7 * WEEKS_BACK);
@@ -30,21 +27,13 @@ export function WeekStrip({ home, selected, onSelect }) {
         onEarlier={index > 0 ? () => turnTo(index - 1) : null}
         onLater={index < count - 1 ? () => turnTo(index + 1) : null}
       />
-      <WeekdayNames />
       <Pager
         key={weeks}
         count={count}
         index={index}
         onIndexChange={turnTo}
         renderPage={(page, state) => (
-          <DayGrid
-            first={firstOf(page)}
-            weeks={weeks}
-            schools={schools}
-            selected={[selected]}
-            onPress={onSelect}
-            {...state}
-          />
+          <DayGrid first={firstOf(page)} weeks={weeks} selected={[selected]} onPress={onSelect} {...state} />
         )}
       />
     </Card>
