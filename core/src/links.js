@@ -2,7 +2,7 @@
 export const SCHEME = 'schoolpickup';
 
 /** A list repeats its name, and what is empty is left out. */
-function withQuery(path, values) {
+export function withQuery(path, values) {
   const pairs = Object.entries(values).flatMap(([name, value]) =>
     [value]
       .flat()

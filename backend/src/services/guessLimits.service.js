@@ -23,8 +23,7 @@ const RELAYED_CHECKS_AT_ONCE = 500;
 function refuseUntil(...waitsMs) {
   const waitMs = Math.max(...waitsMs);
   if (!waitMs) return;
-  const minutes = Math.ceil(waitMs / MINUTE_MS);
-  const refusal = new Refusal(429, 'too_many_attempts', { minutes, count: minutes });
+  const refusal = new Refusal(429, 'too_many_attempts', { minutes: Math.ceil(waitMs / MINUTE_MS) });
   throw Object.assign(refusal, { retryAfter: Math.ceil(waitMs / 1000) });
 }
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { OnwardRedirect } from '@/components/auth/OnwardRedirect';
 import { SignInForm } from '@/components/auth/SignInForm';
 import { SignOutDialog } from '@/components/auth/SignOutDialog';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { signIn, switchAccount } from '@/store/actions/session';
-import { savedPlansViewed } from '@/store/slices/sessionSlice';
+import { savedPlansViewed, selectIsInside } from '@/store/slices/sessionSlice';
 import { goBack } from '@/utils/navigation';
 
 export default function SignIn() {
@@ -15,8 +16,10 @@ export default function SignIn() {
   const email = useSelector((state) => state.session.email);
   const hasPlans = useSelector((state) => Boolean(state.plans.family));
   const unconfirmed = useSelector((state) => state.drafts.length);
+  const isInside = useSelector(selectIsInside);
   const [forgetting, setForgetting] = useState(false);
   const [forgotten, setForgotten] = useState(false);
+  if (isInside) return <OnwardRedirect />;
 
   function forget() {
     dispatch(switchAccount());

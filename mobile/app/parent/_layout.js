@@ -4,13 +4,14 @@ import { useSelector } from 'react-redux';
 import { PlainStack } from '@/components/PlainStack';
 import { useRememberScreen } from '@/hooks/useReturnLink';
 import { onReminderTapped } from '@/services/notifier.service';
+import { selectIsInside } from '@/store/slices/sessionSlice';
 
 // A link opens its screen on top of Today.
 export const unstable_settings = { anchor: 'index' };
 
-function selectRedirect({ session: { status, viewingSaved, entrance } }) {
-  if (status === 'active' || viewingSaved) return null;
-  return status === 'expired' ? '/auth/sign-in' : entrance;
+function selectRedirect(state) {
+  if (selectIsInside(state)) return null;
+  return state.session.status === 'expired' ? '/auth/sign-in' : state.session.entrance;
 }
 
 export default function ParentLayout() {

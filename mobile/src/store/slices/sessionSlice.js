@@ -50,3 +50,6 @@ export const {
   editInterrupted,
   editResumed,
 } = sessionSlice.actions;
+
+/** Whether the parent's screens are open: signed in, in the sample, or looking at the saved plans. */
+export const selectIsInside = ({ session }) => session.status === 'active' || session.viewingSaved;
