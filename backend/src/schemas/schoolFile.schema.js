@@ -117,7 +117,7 @@ export const Email = z
   .string()
   .overwrite(normalEmail)
   .max(254)
-  .regex(/^[^\s\p{C}@,;<>"]+@[^\s\p{C}@,;<>"]+$/u, 'must be one email address');
+  .regex(/^[^\s\p{C}@,:;<>"]+@[^\s\p{C}@,;<>"]+$/u, 'must be one email address');
 
 const Password = z.string().refine((password) => !checkNewPassword(password), {
   error: ({ input }) => wordingFor('en').problem(checkNewPassword(input)),

@@ -4,6 +4,7 @@ import { unique } from '@school-pickup/core/lists';
 import { createSchoolTable } from '../../db/schools.js';
 import { namedGrades } from '../../utils/grades.js';
 import { counted } from '../../utils/plainText.js';
+import { nextYearSchools } from './nextYear.js';
 
 function* calendarNotes(db, school, stored, today) {
   if (school.lastDay < today) yield `its year ended on ${school.lastDay}.`;
@@ -24,6 +25,9 @@ function* schoolNotes(db, id, { before, after }, load, now) {
   const [stored, school] = [before.schools.get(id), after.schools.get(id)];
   const inFile = load.schools.find((listed) => listed.id === id);
   if (inFile) yield* calendarNotes(db, inFile, stored, schoolToday(school, now));
+  const waiting = nextYearSchools(db).find((next) => next.id === id);
+  if (waiting)
+    yield `a file for the year from ${waiting.firstDay} is waiting, and takes over after this one.`;
   if (stored && schoolYearOf(stored) !== schoolYearOf(school)) {
     yield 'this is a new school year, so parents are asked to confirm their routines again.';
   }

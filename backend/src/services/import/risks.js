@@ -65,8 +65,12 @@ function* childRisks({ id }, { before, after, matches }) {
     : [];
   if (!newcomers.length) return;
   const emails = newcomers.map(({ email }) => email).join(', ');
-  const stays = (old) =>
-    now.guardians.some((account) => account.id === old.id || similarAccount(account, old));
+  const sameFirstPassword = (a, b) =>
+    Boolean(a.filePasswordHash) && a.filePasswordHash === b.filePasswordHash;
+  const hasNewAddress = (old) =>
+    after.accounts.get(old.email).role === 'closed' &&
+    newcomers.some((account) => similarAccount(account, old) || sameFirstPassword(account, old));
+  const stays = (old) => now.guardians.some((account) => account.id === old.id) || hasNewAddress(old);
   if (was.removedGuardians.length) {
     yield risk(
       'guardian_after_removal',

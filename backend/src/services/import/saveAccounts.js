@@ -48,13 +48,12 @@ export function saveAccounts({ writes, access, signIns, before }, load, roster) 
 
   function savePassword(id, listed, stored) {
     const { passwordHash } = listed;
-    if (!passwordHash || stored?.passwordChanged || stored?.passwordHash === passwordHash) return;
+    if (!passwordHash || stored?.passwordChanged || stored?.filePasswordHash === passwordHash) return;
     // A first password that its owner has replaced must not work again under another address.
     // Format 1 did not keep it, and then any password could be that one.
     const wasFirst = (old) => old.passwordChanged && (old.filePasswordHash ?? passwordHash) === passwordHash;
-    const spent = !stored && replacedBy(listed).some(wasFirst);
-    signIns.setPassword(id, spent ? '' : passwordHash, { changed: spent });
-    if (spent) needPassword.push(listed.email);
+    if (!stored && replacedBy(listed).some(wasFirst)) needPassword.push(listed.email);
+    else signIns.setPassword(id, passwordHash, { changed: false });
   }
 
   function saveAccess(account, listed, held) {

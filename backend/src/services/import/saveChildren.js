@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { importRoutine, startRoutine } from '@school-pickup/core/platform/importRoutine';
+import { similarSchool } from './likeness.js';
 
 const withoutBlanks = (record) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));
@@ -23,11 +24,21 @@ function reassignIds({ writes, before, matches }, children) {
   for (const [stored, id] of retiredIds) if (newIds.has(stored)) writes.changeChildId(id, newIds.get(stored));
 }
 
+/** The schools that the load lists under another id: it brings in their twin, and moves their children to it. */
+function supersededSchoolIds({ before, matches }, load) {
+  const added = load.schools.filter(({ id }) => !before.schools.has(id));
+  const sources = new Set([...matches.values()].map(({ record }) => record.schoolId));
+  return [...before.schools.values()]
+    .filter((school) => sources.has(school.id) && added.some((twin) => similarSchool(twin, school)))
+    .map(({ id }) => id);
+}
+
 function withdrawOthers({ writes, access, before, matches }, load) {
+  const schoolIds = [...load.schoolIds, ...supersededSchoolIds({ before, matches }, load)];
   const staying = new Set(matches.values());
   const [listedIds, keptIds] = [new Set(load.children.map(({ id }) => id)), new Set(load.keptChildIds)];
   for (const stored of before.children.values()) {
-    const dropped = !load.add && load.schoolIds.includes(stored.record.schoolId) && !keptIds.has(stored.id);
+    const dropped = !load.add && schoolIds.includes(stored.record.schoolId) && !keptIds.has(stored.id);
     if (!stored.enrolled || staying.has(stored) || !(dropped || listedIds.has(stored.id))) continue;
     writes.withdraw(stored.id);
     for (const { id } of stored.guardians) access.end(id, stored.id, 'withdrawal');

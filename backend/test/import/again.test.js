@@ -3,18 +3,11 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import bcrypt from 'bcryptjs';
-import { withDatabase } from '../src/db/database.js';
-import { exampleSchool } from './support/backend.js';
-import { COPARENT, NEIGHBOUR, PARENT, dismissal, late, planOf, submit, verdicts } from './support/items.js';
-import { backendFor } from './support/platforms.js';
-
-function edited(edit) {
-  const file = exampleSchool();
-  edit(file);
-  return file;
-}
-
-const childrenOf = async (call) => (await call('family')).children.map(({ id }) => id);
+import { withDatabase } from '../../src/db/database.js';
+import { exampleSchool } from '../support/backend.js';
+import { childrenOf, edited } from '../support/imports.js';
+import { COPARENT, NEIGHBOUR, PARENT, dismissal, late, planOf, submit, verdicts } from '../support/items.js';
+import { backendFor } from '../support/platforms.js';
 
 test("importing again keeps parents' changes, requests, routines, passwords and sessions", async (t) => {
   const backend = await backendFor(t);

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { checkSchoolFile, readSchoolFile } from '../src/services/schoolFile.service.js';
-import { exampleSchool, tempDir } from './support/backend.js';
+import { checkSchoolFile, readSchoolFile } from '../../src/services/schoolFile.service.js';
+import { exampleSchool, tempDir } from '../support/backend.js';
 
 const folder = tempDir();
 after(() => rmSync(folder, { recursive: true }));
@@ -64,6 +64,38 @@ const FAULTS = {
     file.accounts[0].childIds.push('c9'),
   'accounts[0].password (parent@example.org): Use at least 8': (file) =>
     (file.accounts[0].password = 'short'),
+  'schools[0].cutoffTime (maple): 02:00 is in the night; for the afternoon, write 14:00': (file) =>
+    (file.schools[0].cutoffTime = '02:00'),
+  'schools[0].specialDays[0].date (maple): 2026-03-11 is outside the school year; did you mean 2027-03-11?': (
+    file,
+  ) => (file.schools[0].specialDays[0].date = '2026-03-11'),
+  'schools[0].specialDays[1].date (maple): duplicate date': (file) =>
+    (file.schools[0].specialDays[1].date = '2027-03-11'),
+  'schools[0].specialDays[1].endDate (maple): is before date': (file) =>
+    (file.schools[0].specialDays[1].endDate = '2027-03-25'),
+  'schools[0].specialDays[1].endDate (maple): makes a run of over': (file) =>
+    (file.schools[0].specialDays[1].endDate = '2028-03-30'),
+  'schools[0].specialDays[0].cancelledOptions[0] (maple): unknown option "chess"': (file) =>
+    (file.schools[0].specialDays[0].cancelledOptions = ['chess']),
+  'schools[0].specialDays[2].follows (maple): the day is closed': (file) =>
+    file.schools[0].specialDays.push({ date: '2027-03-13', follows: 5 }),
+  'schools[0].gradeHours[1].grades (maple): repeats a grade of gradeHours[0]': (file) =>
+    (file.schools[0].gradeHours = [{ grades: ['K', '1'] }, { grades: ['k'] }]),
+  'schools[0].gradeHours[0] (maple): dismissal at 07:30 is not after': (file) =>
+    (file.schools[0].gradeHours = [{ grades: ['K'], dismissalTime: '07:30' }]),
+  'schools[0] (maple): one grade is written as "3" and "03"': (file) =>
+    (file.schools[0].options[2].grades = [3, '03']),
+  'schools[0].options[2].time (maple): 06:00 is not after the start': (file) =>
+    (file.schools[0].options[2].time = '06:00'),
+  'children[0].routine[0].optionId (c1): Offered only to': (file) => {
+    file.schools[0].options[2].grades = ['5'];
+    file.children[0].routine[0].optionId = 'o3';
+  },
+  'children[0].lastDay (c1): is before firstDay': (file) =>
+    Object.assign(file.children[0], { firstDay: '2027-04-12', lastDay: '2027-04-09' }),
+  'accounts[0].childIds (parent@example.org): is missing': (file) => delete file.accounts[0].childIds,
+  'accounts[3].officeSchoolIds[0] (staff@example.org): unknown school "oak"': (file) =>
+    (file.accounts[3].officeSchoolIds = ['oak']),
 };
 
 for (const [fault, spoil] of Object.entries(FAULTS)) {
@@ -95,6 +127,48 @@ test('a file as people save it loads like a clean one', () => {
   file.children[0].firstName = 'Ana ';
   const saved = `\ufeff${JSON.stringify(file, null, '\t').replaceAll('\n', '\r\n')}\r\n`;
   assert.deepEqual(read(saved), checkSchoolFile(exampleSchool()));
+});
+
+test("schools' published rules load together", () => {
+  const faults = faultsAfter(({ schools: [maple], children }) => {
+    Object.assign(maple, { cutoffTime: '08:00', lateCutoffTime: '11:00' });
+    maple.gradeHours = [{ grades: ['K'], dismissalTime: '14:00', cutoffTime: '13:00' }];
+    maple.specialDays.push(
+      { date: '2027-03-13', label: 'Make-up day', dismissalTime: '12:00', follows: 5 },
+      { date: '2027-03-20', label: 'Make-up day', dismissalTime: '12:00' },
+      { date: '2027-03-09', label: 'Storm', dismissalTime: '12:00', cancelledOptions: ['o7'] },
+      { date: '2027-03-11', grades: ['K'], closed: true },
+      { date: '2027-04-05', endDate: '2027-04-09', closed: true },
+    );
+    maple.options.push(
+      { id: 'late', label: 'Late bus', kind: 'bus', time: '16:40', weekdays: [2, 3, 4] },
+      { id: 'pass', label: 'Bus pass', kind: 'bus', noticeDays: 1 },
+      { id: 'friend', label: 'With a friend', kind: 'other', requiresCollectedBy: true, grades: ['K'] },
+    );
+    children[0].firstDay = '2027-04-12';
+    children[1].grade = 'Kindergarten';
+    children[1].routine[0] = { weekday: 1, optionId: 'friend', collectedBy: 'Dana Roe' };
+  });
+  assert.deepEqual(faults, []);
+});
+
+test('a zone gets its current name, and never an old alias', () => {
+  const zoneOf = (timezone) =>
+    checkSchoolFile({ schools: [{ ...exampleSchool().schools[0], timezone }] }).schools[0].timezone;
+  for (const name of [
+    'America/Indiana/Indianapolis',
+    'Asia/Kolkata',
+    'Europe/Kyiv',
+    'America/Detroit',
+    'UTC',
+  ])
+    assert.equal(zoneOf(name), name);
+  assert.equal(zoneOf('US/East-Indiana'), 'America/Indiana/Indianapolis');
+});
+
+test('a repeated key is named with its lines', () => {
+  const text = JSON.stringify(exampleSchool()).replace('"options"', '\n"specialDays": [],"options"');
+  assert.throws(() => read(text), /line 2: duplicate key "specialDays", first used on line 1/);
 });
 
 test('a file that is not UTF-8 JSON says why', () => {
