@@ -1,12 +1,15 @@
+import { earliest } from '../calendar/clock.js';
+import { addDays } from '../calendar/dates.js';
+import { schoolDayFrom } from '../calendar/schoolDays.js';
 import { childDay } from '../day/childDay.js';
-import { dayId } from '../family.js';
+import { dayId, schoolOf } from '../family.js';
 import { groupBy } from '../lists.js';
 import { checkDeadline } from '../rules/deadline.js';
-import { chosenChildren } from './form.js';
+import { chosenChildren, toggleDate } from './form.js';
 
 /** The form's days. Each is `blocked` by the deadline for the form's kind of change. */
 export function daysOf(form, source) {
-  const leftOut = new Set(form.leftOut.map(dayId));
+  const leftOut = new Set([...form.leftOut, ...(form.repeat?.skipped ?? [])].map(dayId));
   return chosenChildren(form, source.family)
     .flatMap((child) => form.dates.map((date) => childDay(source, child, date)))
     .filter((day) => !leftOut.has(dayId(day)))
@@ -34,6 +37,33 @@ export function noteVersions(form, { planAt }) {
 /** The days that still take a change, of some `children` or of all. */
 export const openDaysOf = (days, children) =>
   days.filter(({ blocked, child }) => !blocked && (!children || children.includes(child)));
+
+/** Ticks or unticks a date. Dates that take no change give way to the first one that is ticked after them. */
+export function tickDate(form, date, source) {
+  const days = form.dates.includes(date) ? [] : daysOf(form, source);
+  const allBlocked = days.length > 0 && !openDaysOf(days).length;
+  return toggleDate(allBlocked ? { ...form, dates: [] } : form, date);
+}
+
+const DATES_OFFERED = 4;
+const DAYS_AHEAD = 350;
+
+/** The app loads plans for a little less than a year ahead, and a change needs its day's plan. */
+export const lastDateToOffer = (today) => addDays(today, DAYS_AHEAD);
+
+/** The children's next school days from `home`, or from the `firstDate` ticked when that is not among them. */
+export function datesToOffer({ family, childIds, home, firstDate }) {
+  const children = childIds.length ? chosenChildren({ childIds }, family) : family.children;
+  const after = (date) =>
+    earliest(children.map((child) => schoolDayFrom(schoolOf(family, child), addDays(date, 1), child)));
+  function startingOn(first) {
+    const dates = [];
+    for (let date = first; date && dates.length < DATES_OFFERED; date = after(date)) dates.push(date);
+    return dates;
+  }
+  const next = startingOn(after(addDays(home, -1)));
+  return !firstDate || next.includes(firstDate) ? next : startingOn(firstDate);
+}
 
 /**
  * Runs `check` on each day, and gives each distinct problem once as `{problem, days, partial}`.

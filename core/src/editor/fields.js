@@ -1,6 +1,8 @@
 // What the editor's typed fields mean. The live field and Review both read through here.
+import { addMinutes, latest, toTime } from '../calendar/clock.js';
 import { FIELDS } from '../rules/fields.js';
 import { missingValue } from '../rules/item.js';
+import { allowedRange, checkEarlyTime } from '../rules/timeOfDay.js';
 import { readTypedTime } from '../rules/typedTime.js';
 import { wordingFor } from '../wording/index.js';
 import { findProblems } from './days.js';
@@ -33,3 +35,12 @@ export function timeText(wording, time, days) {
   const reading = readTypedTime(text, hoursOf(days));
   return reading.value === time && !reading.neither ? text : wordingFor(wording.language, true).time(time);
 }
+
+/** The `{from, to}` that a time field takes on all of `days`, `after` another time; null when no hours are known. */
+export function timeRange(field, days, after) {
+  const range = allowedRange(days, { early: FIELDS[field].check === checkEarlyTime });
+  return range && after < range.to ? { ...range, from: latest([range.from, addMinutes(after, 1)]) } : range;
+}
+
+export const wholeHoursIn = ({ from, to }) =>
+  Array.from({ length: 24 }, (_, hour) => toTime(hour, 0)).filter((time) => time > from && time <= to);

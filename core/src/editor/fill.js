@@ -1,7 +1,7 @@
 // Filling the form from a preset, a link or a draft. Filling never sends anything.
 import { findChild, findOption } from '../family.js';
 import { OPTION_FIELDS, fieldsOf, isTimeField } from '../rules/fields.js';
-import { checkOptionSeen } from '../rules/option.js';
+import { checkSavedOption } from '../rules/option.js';
 import { readTypedField, timeText } from './fields.js';
 import {
   EVERYONE,
@@ -13,17 +13,26 @@ import {
   keepOnly,
   schoolGroupId,
   setText,
+  suggestText,
+  textOf,
 } from './form.js';
 import { optionErrors } from './review.js';
 import { openDaysOf, daysOf } from './days.js';
 
+/** The first of `errors`, unless some day is spared by them all, and so can be kept by dropping the others. */
+const onEveryDay = (errors) => errors.find(({ droppable }) => !droppable);
+
 /**
  * Puts `{kind, schoolId, fields}` into the form for its chosen children and dates, and lists what was
- * `skipped` as `{field, error}`. With `onlyWhatFits`, a value that breaks a rule is left empty; without,
- * it is entered and the editor shows its error. With `typed`, times are text as a person would type it.
+ * `skipped` as `{field, error}`. A value that breaks a rule is entered, and the editor shows its error.
+ *
+ * `context` is `childDay`'s source with a `wording`, and any of:
+ * - `onlyWhatFits`: a value that fits none of the days is left empty.
+ * - `typed`: times are text as a person would type it, and a field that is not given is left alone.
+ * - `suggestedFrom`: the texts are suggestions; see `suggestText`.
  */
 export function fillForm(start, { kind, schoolId, fields }, context) {
-  const { family, wording, onlyWhatFits, typed } = context;
+  const { family, wording, onlyWhatFits, typed, suggestedFrom } = context;
   let form = { ...start, kind };
   const skipped = [];
   const skip = (field, code, days, partial) =>
@@ -32,12 +41,14 @@ export function fillForm(start, { kind, schoolId, fields }, context) {
 
   function fillText(field, groupId, days, need) {
     const value = fields[field] ?? '';
+    if (typed && !value) return;
     let text = value && isTimeField(field) && !typed ? timeText(wording, value, days) : value;
     if (text && !need) skip(field, 'field_unsupported', days);
-    const [error] = text && need && onlyWhatFits ? readTypedField(field, text, days, need).errors : [];
+    const error = text && need && onlyWhatFits && onEveryDay(readTypedField(field, text, days, need).errors);
     if (error) skipped.push({ field, error });
     if (error || !need) text = '';
-    form = setText(form, fieldId(field, groupId), text);
+    const id = fieldId(field, groupId);
+    form = suggestedFrom ? suggestText(form, id, text, suggestedFrom) : setText(form, id, text);
   }
 
   function fillGroup({ groupId, school, children }) {
@@ -45,10 +56,12 @@ export function fillForm(start, { kind, schoolId, fields }, context) {
     // An option and a car number mean something only at their own school.
     if (school.id !== schoolId) return skip('optionId', 'option_other_school', days, days.length > 0);
     const option = findOption(family, schoolId, fields.optionId);
-    const gone = checkOptionSeen(option, fields);
-    const [error] = gone ? [{ problem: gone, days }] : optionErrors(family, school, fields, days);
-    if (!option || (error && onlyWhatFits)) {
-      skipped.push({ field: 'optionId', error });
+    const gone = checkSavedOption(option, fields);
+    const refusal = gone
+      ? { problem: gone, days }
+      : onlyWhatFits && onEveryDay(optionErrors(family, school, { optionId: option.id }, days));
+    if (refusal) {
+      skipped.push({ field: 'optionId', error: refusal });
       form = clearGroup(form, groupId);
       return;
     }
@@ -73,7 +86,8 @@ export function fillForm(start, { kind, schoolId, fields }, context) {
     const needs = Object.entries(fieldsOf(kind)).filter(([field]) => field !== 'note');
     for (const [field, need] of needs) fillText(field, EVERYONE, openDaysOf(allDays), need);
   }
-  if (fields.note) form = setText({ ...form, noteMode: 'shared' }, fieldId('note', EVERYONE), fields.note);
+  if (fields.note) form = { ...form, noteMode: 'shared' };
+  if (fields.note || !textOf(form, 'note', EVERYONE)) fillText('note', EVERYONE, [], 'optional');
   return { form, skipped };
 }
 

@@ -4,8 +4,10 @@ import { findChild } from '../family.js';
 import { unique } from '../lists.js';
 import { FIELD_NAMES } from '../rules/fields.js';
 import { CHANGE_KINDS } from '../rules/item.js';
+import { settleForm } from './amend.js';
 import { fillForm } from './fill.js';
 import { chosenChildren, emptyForm } from './form.js';
+import { applyPreset } from './preset.js';
 
 export const allOf = (param) => unique([param ?? []].flat().filter(Boolean));
 export const firstOf = (param) => allOf(param)[0];
@@ -35,12 +37,13 @@ export function formForLink(params, context) {
 
   const presetId = firstOf(params.preset);
   const preset = presets.find(({ id }) => id === presetId);
-  if (preset) return { ...fillForm(form, preset, { ...context, onlyWhatFits: true }), problems };
+  if (preset) return { ...applyPreset(form, preset, context), problems };
   if (presetId) problems.push('link_preset');
 
   const schoolIds = unique(chosenChildren(form, family).map((child) => child.schoolId));
   const schoolId = firstOf(params.school) ?? (schoolIds.length === 1 ? schoolIds[0] : null);
   const fields = Object.fromEntries(FIELD_NAMES.map((name) => [name, firstOf(params[name])]));
   fields.optionId = firstOf(params.option);
-  return { ...fillForm(form, { kind, schoolId, fields }, { ...context, typed: true }), problems };
+  const filled = fillForm(form, { kind, schoolId, fields }, { ...context, typed: true });
+  return { form: settleForm(filled.form, form, context), skipped: filled.skipped, problems };
 }

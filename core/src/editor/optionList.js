@@ -1,31 +1,39 @@
-import { groupBy } from '../lists.js';
-import { OPTION_KINDS } from '../rules/option.js';
-import { foldText, wordsOf } from '../rules/text.js';
+import { perObject } from '../memo.js';
+import { wordsOf } from '../rules/text.js';
 
-/** Up to this many options fit a glance; more get headings and a search field. */
+/** Up to this many options fit a glance; more get a search field. */
 export const SHORT_LIST = 8;
 
-const kindOf = ({ kind }) => (OPTION_KINDS.includes(kind) ? kind : 'other');
+const wordsIn = perObject(({ label, hint }) => [wordsOf(label), wordsOf(hint ?? '')]);
 
-/** The options whose label or hint has every word of `query`, in any case, spacing or order. */
-export function searchOptions(options, query) {
-  const words = wordsOf(query);
-  if (!words.length) return options;
-  return options.filter(({ label, hint }) => {
-    const text = foldText(`${label} ${hint ?? ''}`);
-    return words.every((word) => text.includes(word));
-  });
+// The ways in which a word of an option can match a word that is looked for, best first.
+const MATCHES = [
+  (word, wanted) => word === wanted || Number(word) === Number(wanted),
+  (word, wanted) => word.startsWith(wanted),
+  (word, wanted) => word.includes(wanted),
+];
+
+/** How far an option is from a wanted word: 0 for a whole word of its label, and Infinity for no match. */
+function distance(option, wanted) {
+  const found = wordsIn(option)
+    .flatMap((words) => MATCHES.map((matches) => words.some((word) => matches(word, wanted))))
+    .indexOf(true);
+  return found < 0 ? Infinity : found;
 }
 
-/** `{name, options}` sections: 'recent' first, then each kind in the school's own order. None is listed twice. */
-export function optionSections(options, recentIds) {
-  const recent = recentIds.map((id) => options.find((option) => option.id === id)).filter(Boolean);
-  const byKind = groupBy(
-    options.filter((option) => !recent.includes(option)),
-    kindOf,
-  );
-  return [
-    { name: 'recent', options: recent },
-    ...OPTION_KINDS.map((name) => ({ name, options: byKind.get(name) ?? [] })),
-  ].filter((section) => section.options.length > 0);
+/**
+ * The options whose label or hint has every word of `query`, in any case, spacing or order. The closest come
+ * first, so "bus 2" gives Bus 2, Bus 21, Bus 12. Equals keep the school's order.
+ */
+export function searchOptions(options, query) {
+  const wanted = wordsOf(query);
+  if (!wanted.length) return options;
+  const isWholeLabel = (option) => wordsIn(option)[0].join(' ') === wanted.join(' ');
+  const rankOf = (option) =>
+    isWholeLabel(option) ? -1 : wanted.reduce((sum, word) => sum + distance(option, word), 0);
+  return options
+    .map((option) => ({ option, rank: rankOf(option) }))
+    .filter(({ rank }) => rank < Infinity)
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ option }) => option);
 }

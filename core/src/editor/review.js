@@ -29,6 +29,7 @@ function selectionErrors(form, family, days) {
   const error = (code, id) => ({ problem: { code }, days: [], fieldId: id });
   if (unknownChildIds(form, family).length) return [error('child_unknown', 'children')];
   if (!form.childIds.length) return [error('children_required', 'children')];
+  if (form.repeat && !form.repeat.until) return [error('repeat_unfinished', 'dates')];
   return days.length ? [] : [error('dates_required', 'dates')];
 }
 
@@ -45,18 +46,18 @@ function startChange(form, family, day) {
 /**
  * Turns the form into `changes`: each is a day with the `item` to send for it and the `chosen` option.
  * `errors` stop it, each with the `fieldId` that leads back to its field. `conflicts` are the changes whose
- * day someone has altered since the parent began editing.
+ * day someone has altered since the parent began editing. A caller that already has the form's days may pass them.
  */
-export function reviewForm(form, source) {
+export function reviewForm(form, source, formDays = daysOf(form, source)) {
   const { family } = source;
-  const changes = daysOf(form, source).map((day) => startChange(form, family, day));
+  const changes = formDays.map((day) => startChange(form, family, day));
   const errors = selectionErrors(form, family, changes);
   const report = (id, found) => errors.push(...found.map((error) => ({ ...error, fieldId: id })));
 
   const blocks = findProblems(changes, (change) => dayProblem(form.kind, change));
   report('dates', blocks);
-  const blockedRows = new Set(blocks.flatMap(({ days }) => days));
-  const open = changes.filter((change) => !blockedRows.has(change));
+  const blocked = new Set(blocks.flatMap(({ days }) => days));
+  const open = changes.filter((change) => !blocked.has(change));
 
   if (form.kind === 'dismissal') {
     for (const [groupId, group] of groupBy(open, ({ child }) => choiceGroupId(form, child))) {
@@ -67,7 +68,7 @@ export function reviewForm(form, source) {
     }
   }
 
-  // Only the fields that a row's option takes are read, so text left in a hidden field is never sent.
+  // Only the fields that a day's option takes are read, so text left in a hidden field is never sent.
   const uses = open.flatMap((change) =>
     Object.entries(change.needs).map(([field, need]) => ({
       change,

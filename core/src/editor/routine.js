@@ -36,7 +36,7 @@ export function formForRoutine(params, child, routineOn, context) {
   const filled = fillForm(
     emptyForm({ childIds: [child.id], weekdays, seen: weekOf(routineOn) }),
     { kind: 'dismissal', schoolId: child.schoolId, fields },
-    { ...context, typed: Boolean(given.earlyTime) },
+    { ...context, typed: Boolean(given.earlyTime), suggestedFrom: 'routine' },
   );
   return { ...filled, prefilled: Object.keys(given).length > 0 };
 }

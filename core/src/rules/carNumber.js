@@ -2,12 +2,13 @@ import { isUnseen, trimUnseen } from './text.js';
 
 const MAX_LENGTH = 10;
 
-// Only decoration is offered for removal. Without its comma, "12,14" could be another family's number.
+const isDecoration = (character) => isUnseen(character) || /[#!.\u2010-\u2015-]/.test(character);
+
+/** The number without its decoration. "12-14" gets no repair, since 1214 could be another family's number. */
 function repairOf(text) {
-  const repair = [...text].filter(
-    (character) => !isUnseen(character) && !/[#!.\u2010-\u2015-]/.test(character),
-  );
-  return readPlain(repair.join('')).value ?? undefined;
+  const spaced = [...text].map((character) => (isDecoration(character) ? ' ' : character)).join('');
+  if (/\d +\d/.test(spaced)) return undefined;
+  return readPlain(spaced.replaceAll(' ', '')).value ?? undefined;
 }
 
 function readPlain(text) {

@@ -10,7 +10,8 @@ import { checkEarlyTime, checkInSchoolDay } from './timeOfDay.js';
  *
  * A time has a `check(time, day)`, and any other type a `read(text)`. `kinds` says which kinds of change take
  * the field. With 'ifSupported', an option takes `carNumber` when it has `supportsCarNumber` or
- * `requiresCarNumber`. Earlier values of a `remembered` field are offered again.
+ * `requiresCarNumber`. Earlier values of a `remembered` field are offered again. A time that must be `after`
+ * another is read again whenever that one is edited.
  */
 export const FIELDS = {
   earlyTime: { type: 'time', check: checkEarlyTime, kinds: { dismissal: 'ifSupported' } },
@@ -18,7 +19,12 @@ export const FIELDS = {
   collectedBy: { type: 'name', read: readName, kinds: { dismissal: 'ifSupported' }, remembered: true },
   arriveTime: { type: 'time', check: checkInSchoolDay, kinds: { late: 'required' } },
   leaveTime: { type: 'time', check: checkInSchoolDay, kinds: { leaveReturn: 'required' } },
-  returnTime: { type: 'time', check: checkInSchoolDay, kinds: { leaveReturn: 'required' } },
+  returnTime: {
+    type: 'time',
+    check: checkInSchoolDay,
+    kinds: { leaveReturn: 'required' },
+    after: 'leaveTime',
+  },
   reason: { type: 'text', read: readNote, kinds: { late: 'required' } },
   note: {
     type: 'text',
@@ -33,6 +39,8 @@ export const PLAN_FIELDS = FIELD_NAMES.filter((field) => FIELDS[field].kinds.dis
 
 /** The fields that only some options take. */
 export const OPTION_FIELDS = PLAN_FIELDS.filter((field) => FIELDS[field].kinds.dismissal === 'ifSupported');
+
+export const REMEMBERED_FIELDS = FIELD_NAMES.filter((field) => FIELDS[field].remembered);
 
 export const isTimeField = (field) => FIELDS[field].type === 'time';
 

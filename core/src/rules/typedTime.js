@@ -1,35 +1,44 @@
 import { earliest, latest, toMinutes, toTime } from '../calendar/clock.js';
+import { spokenTimes } from './spokenTime.js';
 import { foldText } from './text.js';
 
 const LONGEST_SPELLING = 60;
-const LEAD_IN = /^(?:at|@|a las?|al) ?/;
+const LEAD_IN = /^(?:at|@|(?:a )?las?|al) ?/;
 const NOON = /^(?:12(?::00)? ?)?(?:del )?(?:noon|midday|medio ?dia)$/;
-const CLOCK =
-  /^(?:(\d{1,2}) ?[:.,;h'’ ] ?(\d\d)(?::00)?|(\d{1,2})(\d\d)|(\d{1,2})(?: y (media|cuarto))?) ?(.*)$/;
-const SPOKEN_MINUTES = { media: 30, cuarto: 15 };
+const CLOCK = /^(?:(\d{1,2}) ?[:.,;h'’ ] ?(\d\d)(?::00)?|(\d{1,2})(\d\d)|(\d{1,2})) ?(.*)$/;
 const FILLER = /^(?:h|hs|hrs?|horas|o['’ ]?clock|en punto)\b\.? ?/;
-const MORNING = /^(?:a\.? ?(?:m\.?)?|in the morning|de la manana)$/;
-const AFTERNOON = /^(?:p\.? ?(?:m\.?)?|in the afternoon|de la tarde|del mediodia)$/;
+const MORNING = /^(?:a\.? ?m?|(?:in the|this) morning|de la manana)$/;
+const AFTERNOON = /^(?:p\.? ?m?|(?:in the|this) afternoon|de la tarde|del mediodia)$/;
 
-/** The one or two `HH:mm` that a text can mean, and whether more typing could alter them. */
-function readingsOf(text) {
-  const folded = text.replace(LEAD_IN, '');
-  if (NOON.test(folded)) return { times: ['12:00'], complete: true };
-  const match = CLOCK.exec(folded);
-  if (!match) return null;
+/** As `spokenTimes`, for a time in digits. It is `complete` when a further digit could not alter it. */
+function writtenTimes(text) {
+  const clock = text.replace(LEAD_IN, '');
+  if (NOON.test(clock)) return [{ hour: 12, minute: 0, suffix: 'pm' }];
+  const match = CLOCK.exec(clock);
+  if (!match) return [];
   const hour = Number(match[1] ?? match[3] ?? match[5]);
-  const minute = Number(match[2] ?? match[4] ?? SPOKEN_MINUTES[match[6]] ?? 0);
-  if (hour > 23 || minute > 59) return null;
+  const minute = Number(match[2] ?? match[4] ?? 0);
+  return [{ hour, minute, suffix: match[6], complete: Boolean(match[2]) || match[3]?.length === 2 }];
+}
 
-  const suffix = match[7].replace(FILLER, '');
-  const [morning, afternoon] = [toTime(hour % 12, minute), toTime((hour % 12) + 12, minute)];
-  if (MORNING.test(suffix)) return hour > 12 ? null : { times: [morning], complete: true };
-  if (AFTERNOON.test(suffix)) return hour === 0 ? null : { times: [afternoon], complete: true };
-  if (suffix) return null;
-  return {
-    times: hour >= 1 && hour <= 12 ? [morning, afternoon] : [toTime(hour, minute)],
-    complete: Boolean(match[2]) || match[3]?.length === 2,
-  };
+/** The one or two `HH:mm` that a time's parts can mean, or null when they mean none. */
+function readingsOf({ hour, minute, suffix, complete }) {
+  if (hour > 23 || minute > 59 || minute < -30) return null;
+  const at = (whole) => (minute < 0 ? toTime((whole + 23) % 24, 60 + minute) : toTime(whole, minute));
+  const [morning, afternoon] = [at(hour % 12), at((hour % 12) + 12)];
+  const half = suffix.replace(FILLER, '');
+  // "Quarter to twelve in the morning" is before noon, not before midnight.
+  if (MORNING.test(half))
+    return hour > 12 ? null : { times: [earliest([morning, afternoon])], complete: true };
+  if (AFTERNOON.test(half)) return hour === 0 ? null : { times: [afternoon], complete: true };
+  if (half) return null;
+  return { times: hour >= 1 && hour <= 12 ? [morning, afternoon].sort() : [at(hour)], complete };
+}
+
+function readText(text) {
+  // Dictation ends a sentence with a full stop.
+  const plain = text.replace(/\.$/, '');
+  return [...writtenTimes(plain), ...spokenTimes(plain)].map(readingsOf).find(Boolean);
 }
 
 function minutesOutside(time, days) {
@@ -46,7 +55,7 @@ function minutesOutside(time, days) {
 export function readTypedTime(typed, days) {
   const text = typed.length > LONGEST_SPELLING ? typed : foldText(typed);
   if (!text) return { value: null };
-  const readings = text.length <= LONGEST_SPELLING && readingsOf(text);
+  const readings = text.length <= LONGEST_SPELLING && readText(text);
   if (!readings) return { problem: { code: 'time_unreadable' } };
 
   const { times, complete } = readings;

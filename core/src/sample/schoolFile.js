@@ -44,13 +44,21 @@ export function sampleSchoolFile({ now, timezone, language = 'en' }) {
       option('o2', text('carLine'), 'car', timeAndCar),
       option('o3', text('bus', { number: 21 }), 'bus'),
       option('o4', text('walker'), 'walk'),
-      option('o5', text('office'), 'other', { supportsEarlyTime: true, requiresEarlyTime: true }),
+      option('o5', text('office'), 'other', {
+        supportsEarlyTime: true,
+        requiresEarlyTime: true,
+        supportsCollectedBy: true,
+      }),
       option('o6', text('carpool'), 'car', {
         supportsCarNumber: true,
         requiresCarNumber: true,
         hint: text('tag'),
       }),
-      option('o7', text('chess'), 'other', { weekdays: [2], requiresNote: true, hint: text('collector') }),
+      option('o7', text('chess'), 'other', {
+        weekdays: [2],
+        requiresCollectedBy: true,
+        hint: text('collector'),
+      }),
       option('o8', text('absent'), 'absent', { cutoffTime: '08:00' }),
     ],
   };

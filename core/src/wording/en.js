@@ -7,8 +7,8 @@ export default {
   list: '{{first}} and {{last}}',
   neither: 'Neither {{morning}} nor {{afternoon}} is in the school day.',
   affected: '{{names}}, {{dates}}: {{sentence}}',
-  moreDates_one: '1 more date',
-  moreDates_other: '{{count}} more dates',
+  manyDates: '{{total}} dates from {{first}} to {{last}}',
+  manyWeekdays: '{{total}} {{weekdays}} from {{first}} to {{last}}',
   run: {
     span: '{{pattern}}, {{first}} to {{last}}: {{days}}\u00a0days',
     every: { all: 'Every school day', some: '{{weekdays}}' },
@@ -101,6 +101,7 @@ export default {
     restore_not_allowed: "This school doesn't allow restoring the usual plan. Choose an option instead.",
     children_required: 'Choose at least one child.',
     dates_required: 'Choose at least one date.',
+    repeat_unfinished: 'Choose when the repeat ends.',
     plan_not_loaded: "That day's plan isn't loaded yet. Refresh and try again.",
 
     option_required: 'Choose a dismissal option.',

@@ -7,8 +7,8 @@ export default {
   list: '{{first}} y {{last}}',
   neither: 'Ni {{morning}} ni {{afternoon}} están dentro del horario escolar.',
   affected: '{{names}}, {{dates}}: {{sentence}}',
-  moreDates_one: '1 fecha más',
-  moreDates_other: '{{count}} fechas más',
+  manyDates: '{{total}} fechas del {{first}} al {{last}}',
+  manyWeekdays: '{{total}} {{weekdays}} del {{first}} al {{last}}',
   run: {
     span: '{{pattern}}, del {{first}} al {{last}}: {{days}}\u00a0días',
     every: { all: 'Cada día de clases', some: 'Los {{weekdays}}' },
@@ -102,6 +102,7 @@ export default {
     restore_not_allowed: 'Esta escuela no permite restablecer el plan habitual. Elige una opción.',
     children_required: 'Elige al menos un estudiante.',
     dates_required: 'Elige al menos una fecha.',
+    repeat_unfinished: 'Elige cuándo termina la repetición.',
     plan_not_loaded: 'El plan de ese día aún no se ha cargado. Actualiza e inténtalo de nuevo.',
 
     option_required: 'Elige una opción de salida.',

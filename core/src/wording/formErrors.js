@@ -1,3 +1,4 @@
+import { weekdayOf } from '../calendar/dates.js';
 import { unique } from '../lists.js';
 
 const MOST_DATES_NAMED = 4;
@@ -10,9 +11,13 @@ export function datesIn(wording, days) {
     return wording.list(days.map(({ hours }) => wording.weekday(hours.weekday)));
   const dates = unique(days.map(({ date }) => date)).sort();
   if (dates.length === 1) return wording.date(dates[0]);
-  const named = dates.slice(0, MOST_DATES_NAMED).map((date) => wording.date(date, 'day'));
-  const more = dates.length - named.length;
-  return wording.list(more ? [...named, wording.t('moreDates', { count: more })] : named);
+  const short = (date) => wording.date(date, 'day');
+  if (dates.length <= MOST_DATES_NAMED) return wording.list(dates.map(short));
+  const [weekday, other] = unique(dates.map(weekdayOf));
+  const span = { total: dates.length, first: short(dates[0]), last: short(dates.at(-1)) };
+  return other
+    ? wording.t('manyDates', span)
+    : wording.t('manyWeekdays', { ...span, weekdays: wording.t(`run.weekdays.${weekday}`) });
 }
 
 /** An error's sentence. Where only some children or dates are affected, it names them first. */

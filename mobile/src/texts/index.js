@@ -4,6 +4,7 @@ import alerts from './alerts';
 import answer from './answer';
 import auth from './auth';
 import common from './common';
+import dates from './dates';
 import days from './days';
 import editor from './editor';
 import fields from './fields';
@@ -23,6 +24,7 @@ const AREAS = [
   answer,
   auth,
   common,
+  dates,
   days,
   editor,
   fields,

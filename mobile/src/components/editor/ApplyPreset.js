@@ -1,9 +1,10 @@
-import { fillForm } from '@school-pickup/core/editor/fill';
+import { applyPreset } from '@school-pickup/core/editor/preset';
 import { memo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Button, Dialog, ListRow } from '@/components/ui';
-import { KIND_ICONS } from '@/components/plans/Description';
-import { useEdit, useFormStore } from '@/hooks/useEditorForm';
+import { PresetSummary } from '@/components/presets/PresetSummary';
+import { Dialog, Icon, Text, Touchable } from '@/components/ui';
+import { useChoose } from '@/hooks/useChoose';
+import { useFormStore } from '@/hooks/useEditorForm';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
 
@@ -12,40 +13,33 @@ export const ApplyPreset = memo(function ApplyPreset({ onApplied }) {
   const { t, wording } = useText();
   const source = usePlans();
   const presets = useSelector((state) => state.presets);
-  const store = useFormStore();
-  const edit = useEdit();
+  const formStore = useFormStore();
+  const choose = useChoose();
   const [choosing, setChoosing] = useState(false);
   if (!presets.length) return null;
 
   function apply(preset) {
-    const { form, skipped } = fillForm(store.getState(), preset, {
-      ...source,
-      wording,
-      onlyWhatFits: true,
-    });
-    edit(() => form);
+    const { form, skipped } = applyPreset(formStore.getState(), preset, { ...source, wording });
+    choose(() => form);
     onApplied({ skipped });
     setChoosing(false);
   }
 
   return (
     <>
-      <Button
-        small
-        variant="tinted"
-        icon="bookmark-outline"
-        title={t('editor.applyPreset')}
+      <Touchable
+        aria-label={t('editor.applyPreset')}
+        className="items-center justify-center rounded-xl bg-indigo-50 px-2"
         onPress={() => setChoosing(true)}
-      />
+      >
+        <Icon name="bookmark-outline" size={18} ink="indigo-700" />
+        <Text variant="caption" className="text-indigo-700">
+          {t('editor.preset')}
+        </Text>
+      </Touchable>
       <Dialog visible={choosing} title={t('editor.applyPreset')} onCancel={() => setChoosing(false)}>
         {presets.map((preset) => (
-          <ListRow
-            key={preset.id}
-            icon={KIND_ICONS[preset.kind] ?? 'bookmark-outline'}
-            title={preset.name}
-            subtitle={t(`editor.kinds.${preset.kind}`)}
-            onPress={() => apply(preset)}
-          />
+          <PresetSummary key={preset.id} preset={preset} onPress={() => apply(preset)} />
         ))}
       </Dialog>
     </>

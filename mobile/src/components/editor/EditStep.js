@@ -1,60 +1,76 @@
-import { openDaysOf, daysOf } from '@school-pickup/core/editor/days';
-import { isRequestKind } from '@school-pickup/core/rules/item';
+import { daysOf } from '@school-pickup/core/editor/days';
+import { EVERYONE } from '@school-pickup/core/editor/form';
+import { fieldsOf } from '@school-pickup/core/rules/fields';
+import { checkDay, isRequestKind } from '@school-pickup/core/rules/item';
 import { datesIn, namesIn } from '@school-pickup/core/wording/formErrors';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { DatePicker } from '@/components/dates/DatePicker';
 import { ConnectionNotice } from '@/components/plans/Freshness';
-import { Button, Columns, Screen } from '@/components/ui';
+import { Box, Button, Columns, Screen } from '@/components/ui';
 import { useFormShape } from '@/hooks/useEditorForm';
 import { useText } from '@/hooks/useText';
 import { selectDaySource } from '@/store/selectors';
 import { ApplyPreset } from './ApplyPreset';
 import { ChildChips } from './ChildChips';
-import { DatePicker } from './DatePicker';
+import { DayFacts } from './DayFacts';
+import { DayNotices } from './DayNotices';
 import { DismissalFields } from './DismissalFields';
 import { FillNotice } from './FillNotice';
-import { KindChips } from './KindChips';
+import { GroupFields } from './FormField';
+import { KindTabs } from './KindTabs';
 import { NoteFields } from './NoteFields';
 import { PreviewStrip } from './PreviewStrip';
-import { RequestFields } from './RequestFields';
-import { DayNotices } from './DayNotices';
 
-export function EditStep({ filled, onFilled, onReview }) {
+/** The form's `days`, and those that are `open`. They keep their identity while options are chosen. */
+function useDays({ kind, childIds, dates, leftOut, repeat }, source) {
+  return useMemo(() => {
+    const days = daysOf({ kind, childIds, dates, leftOut, repeat }, source);
+    return { days, open: days.filter((day) => !checkDay(kind, day)) };
+  }, [kind, childIds, dates, leftOut, repeat, source]);
+}
+
+/** `filled` says what a link or preset could not fill in. Children are notices for the top of the screen. */
+export function EditStep({ filled, onFilled, onReview, children }) {
   const { t, wording } = useText();
   const form = useFormShape();
   const source = useSelector(selectDaySource);
+  const { days, open } = useDays(form, source);
   const { family } = source;
-  const days = useMemo(() => daysOf(form, source), [form, source]);
-  const open = openDaysOf(days);
+  const { kind, childIds, dates, repeat, leftOut, splitSchoolIds } = form;
+  const when = dates.length > 1 ? t('dates.count', { count: dates.length }) : datesIn(wording, days);
+  const reviewTitle = days.length > 1 ? t('editor.reviewAll', { count: days.length }) : t('editor.review');
 
   return (
     <Screen
       wide
-      title={t('editor.title')}
-      subtitle={days.length > 0 && `${namesIn(wording, days)} · ${datesIn(wording, days)}`}
-      footer={<Button title={t('editor.review')} icon="arrow-forward" onPress={onReview} />}
+      title={t(isRequestKind(kind) ? 'editor.requestTitle' : 'editor.title')}
+      subtitle={days.length > 0 && `${namesIn(wording, days)} · ${when}`}
+      actions={<ApplyPreset onApplied={onFilled} />}
+      footer={<Button title={reviewTitle} icon="arrow-forward" onPress={onReview} />}
     >
+      {children}
       <ConnectionNotice offlineMessage={t('editor.offline')} />
+      <FillNotice {...filled} />
       <Columns
         side={
-          <>
-            <ChildChips family={family} childIds={form.childIds} />
-            <DatePicker form={form} source={source} />
-          </>
+          <Box className="-mb-1.5 -mt-1 gap-2">
+            <ChildChips family={family} childIds={childIds} />
+            <DatePicker {...{ family, childIds, dates, repeat, days }} />
+            <DayFacts kind={kind} days={open} />
+          </Box>
         }
       >
-        <DayNotices form={form} days={days} />
-        {open.length > 0 && (
-          <>
-            <KindChips kind={form.kind} />
-            <ApplyPreset onApplied={onFilled} />
-          </>
-        )}
-        <FillNotice {...filled} />
-        {form.kind === 'dismissal' && <DismissalFields form={form} family={family} days={days} />}
-        {open.length > 0 && isRequestKind(form.kind) && <RequestFields kind={form.kind} days={open} />}
-        {open.length > 0 && form.kind !== 'restore' && <NoteFields form={form} family={family} days={open} />}
-        <PreviewStrip />
+        <Box className="gap-3">
+          <KindTabs kind={kind} />
+          <DayNotices {...{ family, kind, days, leftOut }} />
+          {kind === 'dismissal' && <DismissalFields {...{ family, childIds, splitSchoolIds }} days={open} />}
+          {open.length > 0 && isRequestKind(kind) && (
+            <GroupFields needs={fieldsOf(kind)} groupId={EVERYONE} days={open} />
+          )}
+          {open.length > 0 && fieldsOf(kind).note && <NoteFields family={family} days={open} />}
+          {open.length > 0 && <PreviewStrip family={family} days={open} />}
+        </Box>
       </Columns>
     </Screen>
   );

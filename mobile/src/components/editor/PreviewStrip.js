@@ -1,50 +1,37 @@
+import { hasEdits } from '@school-pickup/core/editor/form';
 import { reviewForm } from '@school-pickup/core/editor/review';
 import { groupBy } from '@school-pickup/core/lists';
-import { describeItem, inOneLine } from '@school-pickup/core/wording/describe';
+import { planValues } from '@school-pickup/core/rules/fields';
+import { describeChange, inOneLine } from '@school-pickup/core/wording/describe';
 import { datesIn, namesIn } from '@school-pickup/core/wording/formErrors';
-import { memo, useEffect, useState } from 'react';
+import { memo, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Banner } from '@/components/ui';
-import { useFormStore } from '@/hooks/useEditorForm';
-import { usePlans } from '@/hooks/usePlans';
+import { useFormSelector } from '@/hooks/useEditorForm';
 import { useText } from '@/hooks/useText';
 
-const PAUSE_MS = 300;
+const MOST_LINES = 8;
 
-/** The form as it stood at the last pause, which keeps this work out of the way of typing. */
-function useFormAtPause() {
-  const store = useFormStore();
-  const [form, setForm] = useState(null);
-  useEffect(() => {
-    let timer;
-    const restart = () => {
-      clearTimeout(timer);
-      timer = setTimeout(() => setForm(store.getState()), PAUSE_MS);
-    };
-    restart();
-    const unsubscribe = store.subscribe(restart);
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [store]);
-  return form;
+function linesOf({ t, wording }, form, family, days) {
+  const restoring = form.kind === 'restore';
+  if (!restoring && !hasEdits(form)) return [];
+  const { changes, errors } = reviewForm(form, { family }, days);
+  // The strip keeps its place meanwhile, or the page would jump with each half-typed time.
+  if (errors.length) return restoring ? [] : [t('editor.notReady')];
+  const alike = groupBy(changes, ({ school, item, usual }) =>
+    JSON.stringify([school.id, planValues(restoring ? usual : { ...item, note: null })]),
+  );
+  const lines = [...alike.values()].slice(0, MOST_LINES).map((same) => {
+    const change = { ...same[0], item: { ...same[0].item, note: null }, plan: undefined, hours: {} };
+    return `${namesIn(wording, same)}, ${datesIn(wording, same)}: ${inOneLine(describeChange(wording, change))}`;
+  });
+  return alike.size > MOST_LINES ? [...lines, t('editor.moreInReview')] : lines;
 }
 
-/** What Review will show, in a line for each distinct change, once the form is whole. */
-export const PreviewStrip = memo(function PreviewStrip() {
-  const { wording } = useText();
-  const form = useFormAtPause();
-  const plans = usePlans();
-  if (!form) return null;
-  const { changes, errors } = reviewForm(form, plans);
-  if (errors.length) return null;
-  const byChoice = groupBy(changes, ({ school, item }) =>
-    JSON.stringify([school.id, item.optionId, item.earlyTime, item.carNumber]),
-  );
-  const lines = [...byChoice.values()].map((same) => {
-    const { item, chosen: option } = same[0];
-    const change = inOneLine(describeItem(wording, { item: { ...item, note: null }, option, hours: {} }));
-    return `${namesIn(wording, same)}, ${datesIn(wording, same)}: ${change}`;
-  });
-  return <Banner icon="eye-outline" lines={lines} />;
+/** What Review will show, in a line for each distinct change. */
+export const PreviewStrip = memo(function PreviewStrip({ family, days }) {
+  const text = useText();
+  const select = useMemo(() => (form) => linesOf(text, form, family, days), [text, family, days]);
+  const lines = useFormSelector(select, shallowEqual);
+  return lines.length ? <Banner icon="eye-outline" lines={lines} /> : null;
 });

@@ -1,132 +1,97 @@
-import { SHORT_LIST, optionSections, searchOptions } from '@school-pickup/core/editor/optionList';
-import { findProblems } from '@school-pickup/core/editor/days';
-import { checkOptionOffered } from '@school-pickup/core/rules/option';
+import { SHORT_LIST, searchOptions } from '@school-pickup/core/editor/optionList';
 import { describeFormError } from '@school-pickup/core/wording/formErrors';
-import { useCallback, useDeferredValue, useId, useRef, useState } from 'react';
-import { Box, Button, Field, FieldLine, Text } from '@/components/ui';
-import { useRecent } from '@/hooks/useRecent';
+import { useCallback, useId, useMemo, useRef, useState } from 'react';
+import { Box, Button, FieldLine, Text } from '@/components/ui';
 import { useReveal } from '@/hooks/useReveal';
 import { useText } from '@/hooks/useText';
 import { DropButtons } from './DropButtons';
 import { OptionRow } from './OptionRow';
-
-function availability(wording, option, days) {
-  const errors = findProblems(days, (day) => checkOptionOffered(option, day));
-  return {
-    reason: errors.map(({ problem }) => wording.problem(problem)).join(' '),
-    disabled: errors.length > 0 && !errors[0].droppable,
-  };
-}
+import { OptionSearch } from './OptionSearch';
+import { optionFacts } from './optionFacts';
 
 /**
- * One school's `options` as a radio list that folds to the `chosen` one. `days` are the days it must be
- * offered on, `errors` the errors to show, and `marksOf(option)` whose usual or current plan it is.
- * Children are the option's fields, brought into view on choosing. `onChoose` should keep its identity.
+ * One school's `options`, in its own order, as a radio list that folds to the `chosen` one. `days` are the days
+ * that it must be offered on. Children are the option's fields, brought into view on choosing. `onChoose`
+ * should keep its identity.
  */
 export function OptionPicker(props) {
-  const {
-    label,
-    schoolId,
-    options,
-    chosen,
-    days,
-    errors = [],
-    marksOf,
-    onChoose,
-    onDrop,
-    focusRequest,
-  } = props;
-  const { t, wording } = useText();
+  const { label, options, chosen, days, errors, onChoose, onDrop, focusRequest, children } = props;
+  const text = useText();
+  const { t, wording } = text;
   const lineId = useId();
   const frameRef = useRef(null);
   const [unfoldedOn, setUnfoldedOn] = useState(null);
   const [query, setQuery] = useState('');
-  const [foldedAt, setFoldedAt] = useState(null);
-  const search = useDeferredValue(query);
-  // The order is fixed on opening, so that a refresh never moves a row from under a finger.
-  const [recentIds] = useState(useRecent(schoolId).optionIds);
+  const [revealRequest, setRevealRequest] = useState(null);
+  const factsOf = useMemo(() => optionFacts(text, days), [text, days]);
   useReveal(frameRef, { focusRequest });
-  useReveal(frameRef, { focusRequest: foldedAt, focusRef: null });
+  useReveal(frameRef, { focusRequest: revealRequest, focusRef: null });
 
-  const folded = Boolean(chosen) && unfoldedOn !== chosen.id;
-  const long = options.length > SHORT_LIST;
   const choose = useCallback(
     (option) => {
       setUnfoldedOn(null);
       setQuery('');
-      setFoldedAt({});
+      setRevealRequest({});
       onChoose(option);
     },
     [onChoose],
   );
-
   const unfold = useCallback((option) => setUnfoldedOn(option.id), []);
 
-  const row = (option) => (
-    <OptionRow
-      key={`option/${option.id}`}
-      option={option}
-      checked={option.id === chosen?.id}
-      marks={marksOf?.(option)}
-      onChoose={folded ? unfold : choose}
-      {...availability(wording, option, days)}
-      {...(folded && { reason: null, disabled: false })}
-    />
-  );
-  const heading = (name) => (
-    <Text key={name} variant="caption" className="pt-1">
-      {t(`option.section.${name}`)}
-    </Text>
-  );
-  const sections = folded ? [] : optionSections(searchOptions(options, search), recentIds);
-  // One flat list, so that the chosen row keeps its focus as the others fold away.
-  const rows = folded
-    ? [row(chosen)]
-    : sections.flatMap(({ name, options: members }) => [
-        ...(long ? [heading(name)] : []),
-        ...members.map(row),
-      ]);
-  const error = errors.map((error) => describeFormError(wording, error)).join('\n');
+  const folded = Boolean(chosen) && unfoldedOn !== chosen.id;
+  const shown = folded ? [chosen] : searchOptions(options, query);
+  const error = errors.map((each) => describeFormError(wording, each)).join('\n');
 
   return (
-    <Box ref={frameRef} className="gap-2">
+    <Box ref={frameRef} className="gap-3">
       <FieldLine id={lineId} error={error} />
       <DropButtons errors={errors} onDrop={onDrop} />
-      {long && !folded && (
-        <Field
-          label={t('option.search')}
-          icon="search-outline"
-          value={query}
-          onChangeText={setQuery}
-          hint={rows.length ? undefined : t('option.noMatch')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="off"
-          enterKeyHint="search"
-        />
-      )}
-      {rows.length > 0 && (
-        <Box
-          role="radiogroup"
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={error ? lineId : undefined}
-          className="gap-2"
-        >
-          {rows}
-        </Box>
-      )}
-      {chosen && options.length > 1 && (
-        <Button
-          small
-          variant="ghost"
-          icon={folded ? 'chevron-down' : 'chevron-up'}
-          title={folded ? t('option.showAll', { count: options.length }) : t('option.keep')}
-          aria-expanded={!folded}
-          onPress={() => setUnfoldedOn(folded ? chosen.id : null)}
-        />
-      )}
-      {props.children}
+      <Box
+        className={[
+          'rounded-2xl border',
+          folded ? 'border-indigo-600 bg-indigo-50' : 'border-gray-200 bg-white',
+          error && 'border-red-700',
+        ]}
+      >
+        {options.length > SHORT_LIST && !folded && (
+          <OptionSearch count={options.length} query={query} onChange={setQuery} />
+        )}
+        {shown.length ? (
+          <Box
+            role="radiogroup"
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            aria-describedby={error ? lineId : undefined}
+          >
+            {shown.map((option, index) => (
+              <OptionRow
+                key={option.id}
+                option={option}
+                first={index === 0}
+                checked={option.id === chosen?.id}
+                onChoose={folded ? unfold : choose}
+                {...factsOf(option)}
+                {...(folded && { reason: null, disabled: false })}
+              />
+            ))}
+          </Box>
+        ) : (
+          <Text role="alert" className="p-4">
+            {t('option.noMatch')}
+          </Text>
+        )}
+        {folded && options.length > 1 && (
+          <Button
+            small
+            variant="ghost"
+            icon="chevron-down"
+            title={t('option.showAll', { count: options.length })}
+            className="rounded-t-none rounded-b-2xl border-t border-indigo-200 bg-white"
+            onPress={() => unfold(chosen)}
+          />
+        )}
+      </Box>
+      {children}
     </Box>
   );
 }

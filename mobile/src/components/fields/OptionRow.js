@@ -4,30 +4,27 @@ import { KIND_ICONS } from '@/components/plans/Description';
 import { Box, Icon, Text, Touchable } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 
-function asksFor(t, wording, option) {
-  const fields = Object.entries(fieldsOf('dismissal', option));
-  const phrase = (need, names) => {
-    const parts = names.map(([field]) => t(`option.asks.${field}`));
-    return parts.length ? t(`option.${need}`, { fields: wording.list(parts) }) : null;
-  };
-  return [
-    phrase(
-      'required',
-      fields.filter(([, need]) => need === 'required'),
-    ),
-    phrase(
-      'optional',
-      fields.filter(([field, need]) => need === 'optional' && field !== 'note'),
-    ),
-  ];
+/** "Needs a car number", and "Can take a time". Every option can take a note, so that is not said. */
+function asksFor({ t, wording }, option) {
+  const needs = Object.entries(fieldsOf('dismissal', option));
+  return ['required', 'optional'].map((wanted) => {
+    const parts = needs
+      .filter(([field, need]) => need === wanted && (need === 'required' || field !== 'note'))
+      .map(([field]) => t(`option.asks.${field}`));
+    return parts.length > 0 && t(`option.${wanted}`, { fields: wording.list(parts) });
+  });
 }
 
-/** `marks` says whose usual or current plan it is; `reason` says why it cannot be had on some dates. */
-export const OptionRow = memo(function OptionRow({ option, checked, marks, reason, disabled, onChoose }) {
-  const { t, wording } = useText();
-  const closes =
-    option.cutoffTime && !reason && t('option.closes', { time: wording.time(option.cutoffTime) });
-  const about = [option.hint, ...asksFor(t, wording, option), closes].filter(Boolean).join(' · ');
+/**
+ * `marks` says whose usual or current plan it is, `closes` when its own deadline is, and `reason` why it
+ * cannot be had on some dates. All are text, so that a row redraws only when its words change.
+ */
+export const OptionRow = memo(function OptionRow(props) {
+  const { option, first, checked, marks, closes, reason, disabled, onChoose } = props;
+  const text = useText();
+  const leaves = option.time && text.wording.t('plan.leavesAt', { time: text.wording.time(option.time) });
+  const facts = disabled ? [] : [leaves, option.hint, ...asksFor(text, option), closes];
+  const about = facts.filter(Boolean).join(' · ');
   return (
     <Touchable
       role="radio"
@@ -35,19 +32,15 @@ export const OptionRow = memo(function OptionRow({ option, checked, marks, reaso
       aria-label={[option.label, marks, about, reason].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={() => onChoose(option)}
-      className={[
-        'flex-row items-center gap-3 rounded-xl border-[1.5px] px-3 py-2',
-        checked ? 'border-indigo-600 bg-indigo-50' : 'border-gray-200 bg-white',
-        disabled && 'bg-gray-100',
-      ]}
+      className={['flex-row items-center gap-3 px-3 py-1.5', !first && 'border-t border-gray-200']}
     >
       <Icon
         name={KIND_ICONS[option.kind] ?? KIND_ICONS.other}
-        size={24}
-        ink={disabled ? 'gray-500' : 'indigo-600'}
+        size={22}
+        ink={disabled ? 'gray-400' : 'indigo-600'}
       />
       <Box className="flex-1">
-        <Text variant="strong" className={disabled && 'text-gray-600'}>
+        <Text variant="strong" className={disabled && 'font-normal text-gray-600'}>
           {option.label}
         </Text>
         {marks ? (
@@ -63,9 +56,9 @@ export const OptionRow = memo(function OptionRow({ option, checked, marks, reaso
         ) : null}
       </Box>
       <Icon
-        name={checked ? 'radio-button-on' : 'radio-button-off'}
+        name={checked ? 'checkmark-circle' : disabled ? 'lock-closed-outline' : 'radio-button-off'}
         size={22}
-        ink={checked ? 'indigo-600' : 'gray-500'}
+        ink={checked ? 'indigo-600' : disabled ? 'gray-400' : 'gray-500'}
       />
     </Touchable>
   );

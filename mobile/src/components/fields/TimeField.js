@@ -1,42 +1,52 @@
-import { timeText } from '@school-pickup/core/editor/fields';
-import { allowedRange } from '@school-pickup/core/rules/timeOfDay';
+import { timeRange, timeText, wholeHoursIn } from '@school-pickup/core/editor/fields';
+import { unique } from '@school-pickup/core/lists';
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { Field, IconButton } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { useTypedField } from '@/hooks/useTypedField';
+import { useZoneNote } from '@/hooks/useZoneNote';
 import { DropButtons } from './DropButtons';
+import { Tile, Tiles } from './Tile';
 import { TimePicker } from './TimePicker';
+import { hourTitle } from './hourTitle';
 
 // Digits first, with letters a tap away for AM and PM. Only iOS has such a keyboard.
 const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
-/** A time of the school day, typed or picked. See useTypedField for the props; `zone` names a distant zone. */
-export function TimeField({ onDrop, zone, ...props }) {
-  const { field, days, need, onChangeText } = props;
+/** Names the schools' clock where it is not the device's. */
+function useZone(days) {
+  const { t } = useText();
+  const zones = unique(unique(days.map(({ school }) => school)).map(useZoneNote()));
+  return zones.length > 1 ? t('editor.eachSchoolsTime') : zones[0];
+}
+
+/** A time of the school day: typed, dictated or picked. See useTypedField for the props. */
+export function TimeField(props) {
+  const { field, days, need, after, onChangeText, onDrop } = props;
   const { t, wording } = useText();
   const { value, errors, fieldProps } = useTypedField(props);
   const [picking, setPicking] = useState(false);
-  const early = field === 'earlyTime';
+  const zone = useZone(days);
+  const range = useMemo(() => timeRange(field, days, after), [field, days, after]);
+  const someTimeFits = range && range.from <= range.to;
+  const enter = (time) => onChangeText(timeText(wording, time, days));
 
-  const { range, limits } = useMemo(() => {
-    const allowed = allowedRange(days, { early });
-    const span = !allowed
-      ? t('field.noHours')
-      : allowed.from > allowed.to
-        ? t('field.noTimeFits')
-        : t('field.range', { from: wording.time(allowed.from), to: wording.time(allowed.to) });
-    return { range: allowed, limits: zone ? `${span} (${zone})` : span };
-  }, [days, early, zone, t, wording]);
-
+  const span = someTimeFits
+    ? t('field.range', { from: wording.time(range.from), to: wording.time(range.to) })
+    : t(range ? 'field.noTimeFits' : 'field.noHours');
+  const hint = [zone ? `${span} (${zone})` : span, need === 'optional' && t(`field.hint.${field}`)];
+  const reading = value && [
+    t(`field.reading.${field}`, { value: wording.time(value) }),
+    zone,
+    !range && t('field.noHours'),
+  ];
   const pickButton = useMemo(
     () => (
       <IconButton icon="alarm-outline" label={t(`field.pick.${field}`)} onPress={() => setPicking(true)} />
     ),
     [t, field],
   );
-  const understood = value && t(`field.reading.${field}`, { time: wording.time(value) });
-  const hint = early && need !== 'required' ? `${limits} · ${t('field.emptyIsNormal')}` : limits;
 
   return (
     <Field
@@ -47,20 +57,34 @@ export function TimeField({ onDrop, zone, ...props }) {
       autoCorrect={false}
       autoComplete="off"
       enterKeyHint="done"
-      hint={hint}
-      reading={understood && [understood, zone, !range && t('field.noHours')].filter(Boolean).join(' · ')}
+      hint={hint.filter(Boolean).join(' · ')}
+      reading={reading?.filter(Boolean).join(' · ')}
       accessory={pickButton}
     >
+      {props.children}
       <DropButtons errors={errors} onDrop={onDrop} />
+      {need === 'required' && !props.text && someTimeFits && (
+        <Tiles>
+          {wholeHoursIn(range).map((time) => (
+            <Tile
+              key={time}
+              title={hourTitle(wording, time)}
+              aria-label={`${hourTitle(wording, time)}, ${fieldProps.label}`}
+              className="grow-0"
+              onPress={() => enter(time)}
+            />
+          ))}
+        </Tiles>
+      )}
       {picking && (
         <TimePicker
           title={fieldProps.label}
           value={value}
-          range={range?.from <= range?.to ? range : null}
+          range={someTimeFits ? range : null}
           onCancel={() => setPicking(false)}
           onPick={(time) => {
             setPicking(false);
-            onChangeText(timeText(wording, time, days));
+            enter(time);
           }}
         />
       )}

@@ -1,8 +1,10 @@
 import { toTime } from '@school-pickup/core/calendar/clock';
 import { unique } from '@school-pickup/core/lists';
 import { useState } from 'react';
-import { ChipGroup, Dialog, Text } from '@/components/ui';
+import { Dialog, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
+import { Tile, Tiles } from './Tile';
+import { hourTitle } from './hourTitle';
 
 const STEP_MINUTES = 5;
 const EVERY_STEP = Array.from({ length: (24 * 60) / STEP_MINUTES }, (_, index) =>
@@ -10,44 +12,63 @@ const EVERY_STEP = Array.from({ length: (24 * 60) / STEP_MINUTES }, (_, index) =
 );
 
 const hourOf = (time) => time.slice(0, 2);
+const minuteOf = (time) => time.slice(2);
 
-/** An hour and then a minute, offering only times in `range`. Any other minute can be typed. */
+function Choices({ label, choices, onChoose }) {
+  return (
+    <>
+      <Text variant="label">{label}</Text>
+      <Tiles role="radiogroup" aria-label={label}>
+        {choices.map(({ time, ...tile }) => (
+          <Tile
+            key={tile.title}
+            role="radio"
+            className="min-w-[25%] grow-0"
+            faceClassName="px-0.5"
+            onPress={() => onChoose(time)}
+            {...tile}
+          />
+        ))}
+      </Tiles>
+    </>
+  );
+}
+
+/**
+ * An hour and a minute, offering only times in `range`; any other minute can be typed. Minutes that do not fit
+ * are disabled and never removed, so that nothing moves under a finger.
+ */
 export function TimePicker({ title, value, range, onPick, onCancel }) {
   const { t, wording } = useText();
-  const inRange = EVERY_STEP.filter((time) => !range || (time >= range.from && time <= range.to));
+  const inRange = EVERY_STEP.filter((step) => !range || (step >= range.from && step <= range.to));
   const times = unique([...(inRange.length ? inRange : [range.from]), ...(value ? [value] : [])]).sort();
-  const [time, setTime] = useState(value);
-  const firstIn = (hour) => times.find((candidate) => hourOf(candidate) === hour);
-  const hourTitle = (hour) => (wording.hour12 ? wording.time(`${hour}:00`).replace(':00', '') : hour);
+  const [time, setTime] = useState(value ?? (times.includes('12:00') ? '12:00' : times[0]));
+
+  const hours = unique(times.map(hourOf)).map((hour) => ({
+    title: hourTitle(wording, hour),
+    checked: hour === hourOf(time),
+    time: times.includes(hour + minuteOf(time))
+      ? hour + minuteOf(time)
+      : times.find((other) => hourOf(other) === hour),
+  }));
+  const minutes = unique([...EVERY_STEP, ...times].map(minuteOf))
+    .sort()
+    .map((minute) => ({
+      title: minute,
+      checked: minute === minuteOf(time),
+      time: hourOf(time) + minute,
+      disabled: !times.includes(hourOf(time) + minute),
+    }));
 
   return (
     <Dialog
       title={title}
-      confirmTitle={time ? t('field.use', { value: wording.time(time) }) : t('common.done')}
-      disabled={!time}
+      confirmTitle={t('field.use', { value: wording.time(time) })}
       onConfirm={() => onPick(time)}
       onCancel={onCancel}
     >
-      <Text variant="label">{t('field.hour')}</Text>
-      <ChipGroup
-        label={t('field.hour')}
-        choices={unique(times.map(hourOf)).map((hour) => ({ value: hour, title: hourTitle(hour) }))}
-        value={time && hourOf(time)}
-        onChange={(hour) => setTime(firstIn(hour))}
-      />
-      {time ? (
-        <>
-          <Text variant="label">{t('field.minute')}</Text>
-          <ChipGroup
-            label={t('field.minute')}
-            choices={times
-              .filter((candidate) => hourOf(candidate) === hourOf(time))
-              .map((candidate) => ({ value: candidate, title: candidate.slice(2) }))}
-            value={time}
-            onChange={setTime}
-          />
-        </>
-      ) : null}
+      <Choices label={t('field.hour')} choices={hours} onChoose={setTime} />
+      <Choices label={t('field.minute')} choices={minutes} onChoose={setTime} />
     </Dialog>
   );
 }

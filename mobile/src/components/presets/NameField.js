@@ -1,11 +1,13 @@
-import { PRESET_NAME_LIMIT, readPresetName } from '@school-pickup/core/editor/preset';
 import { EVERYONE } from '@school-pickup/core/editor/form';
-import { FormField } from '@/components/editor/FormField';
+import { PRESET_NAME_LIMIT, readPresetName } from '@school-pickup/core/editor/preset';
+import { useFormText } from '@/components/editor/FormField';
 import { Field } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 
-function Input({ text, onChangeText, checked, focusRequest, others }) {
+/** `others` are the presets whose names are taken. */
+export function NameField({ others }) {
   const { t, wording } = useText();
+  const { text, onChangeText, checked, focusRequest } = useFormText('name', EVERYONE);
   const { problem } = readPresetName(text, others);
   // A name that is empty or taken may only be unfinished.
   const due = problem && (checked || problem.code === 'text_too_long');
@@ -23,8 +25,3 @@ function Input({ text, onChangeText, checked, focusRequest, others }) {
     />
   );
 }
-
-/** `others` are the presets whose names are taken. */
-export const NameField = ({ others }) => (
-  <FormField as={Input} field="name" groupId={EVERYONE} others={others} />
-);

@@ -1,10 +1,17 @@
-import { atSchool, formForPreset, presetDays, readPreset } from '@school-pickup/core/editor/preset';
+import {
+  PRESET_KINDS,
+  atSchool,
+  formForPreset,
+  presetDays,
+  presetWeek,
+  readPreset,
+} from '@school-pickup/core/editor/preset';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { FillNotice } from '@/components/editor/FillNotice';
 import { CheckContext } from '@/components/editor/FormField';
-import { KindChips } from '@/components/editor/KindChips';
+import { KindTabs } from '@/components/editor/KindTabs';
 import { WriteFailure } from '@/components/plans/WriteFailure';
 import { WriteNotice } from '@/components/plans/WriteNotice';
 import { Button, Card, ChipGroup, Screen, Text } from '@/components/ui';
@@ -64,7 +71,7 @@ function Fields({ preset, start, href }) {
         <Card>
           <NameField others={saving.busy || done ? [] : others} />
           <Text variant="label">{t('editor.kind')}</Text>
-          <KindChips kind={form.kind} />
+          <KindTabs kind={form.kind} kinds={PRESET_KINDS} />
           {family.schools.length > 1 && (
             <>
               <Text variant="label">{t('presets.school')}</Text>
@@ -77,7 +84,7 @@ function Fields({ preset, start, href }) {
             </>
           )}
         </Card>
-        <UndatedFields form={form} family={family} days={days} />
+        <UndatedFields form={form} family={family} days={days} listDays={presetWeek(form, family)} />
         {preset && <DeletePreset preset={preset} disabled={readOnly} onDeleted={() => setDone(true)} />}
       </Screen>
       <UnsavedGuard href={href} start={start} saved={done} />

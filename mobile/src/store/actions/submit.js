@@ -1,6 +1,7 @@
 import { LIMITS } from '@school-pickup/core/api/calls';
 import { dayId, findChild } from '@school-pickup/core/family';
 import { groupBy } from '@school-pickup/core/lists';
+import { REMEMBERED_FIELDS } from '@school-pickup/core/rules/fields';
 import { matchOutcomes } from '@school-pickup/core/rules/outcome';
 import { shallowEqual } from 'react-redux';
 import { call } from '@/services/api.service';
@@ -15,7 +16,7 @@ import {
   outcomesReceived,
   targetOf,
 } from '../slices/draftsSlice';
-import { choicesUsed } from '../slices/profileSlice';
+import { valuesUsed } from '../slices/profileSlice';
 import { storeRecord } from './records';
 import { refresh } from './refresh';
 
@@ -56,16 +57,17 @@ async function sendBatch(items) {
 
 const turnedAway = (items, code) => items.map(({ key }) => ({ key, status: 'failed', code, unsent: true }));
 
-const rememberChoices = (outcomes) => (dispatch, getState) => {
+const rememberValues = (outcomes) => (dispatch, getState) => {
   const family = selectFamily(getState());
-  const choices = outcomes
-    .filter(({ status, item }) => status === 'confirmed' && item.kind === 'dismissal')
-    .map(({ item: { childId, optionId, carNumber } }) => ({
-      schoolId: findChild(family, childId)?.schoolId,
-      optionId,
-      carNumber,
-    }));
-  if (choices.length) dispatch(choicesUsed(choices));
+  const used = outcomes
+    .filter(({ status }) => status === 'confirmed')
+    .flatMap(({ item }) =>
+      REMEMBERED_FIELDS.filter((field) => item[field]).map((field) => ({
+        schoolId: findChild(family, item.childId)?.schoolId,
+        [field]: item[field],
+      })),
+    );
+  if (used.length) dispatch(valuesUsed(used));
 };
 
 /**
@@ -107,7 +109,7 @@ export const submitItems = (unkeyed) => async (dispatch, getState) => {
     all.push(...outcomes);
   }
 
-  dispatch(rememberChoices(all));
+  dispatch(rememberValues(all));
   feelOutcome(all.every(({ status }) => status === 'confirmed'));
   const refreshed = dispatch(refresh());
   // The outcome of an earlier try tells of the past, so it is shown only beside the day as it is now.

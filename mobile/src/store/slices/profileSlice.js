@@ -1,4 +1,4 @@
-import { unique } from '@school-pickup/core/lists';
+import { groupBy } from '@school-pickup/core/lists';
 import { createAccountSlice } from './accountSlice';
 
 const MOST_RECENT = 5;
@@ -8,7 +8,7 @@ const initialState = {
   avatars: {},
   /** Null shows every child. */
   widgetChildIds: null,
-  /** Newest first: `{schoolId, optionId, carNumber}` of confirmed changes. */
+  /** The remembered fields of confirmed changes, such as `{schoolId, carNumber}`. Each field's newest is first. */
   recent: [],
 };
 
@@ -23,15 +23,14 @@ export const profileSlice = createAccountSlice({
     widgetChildrenChosen(state, { payload }) {
       state.widgetChildIds = payload;
     },
-    choicesUsed(state, { payload: choices }) {
-      const all = unique([...choices, ...state.recent].map((choice) => JSON.stringify(choice))).map((text) =>
-        JSON.parse(text),
+    valuesUsed(state, { payload: used }) {
+      const distinct = new Map([...used, ...state.recent].map((entry) => [JSON.stringify(entry), entry]));
+      const lists = groupBy(distinct.values(), (entry) =>
+        JSON.stringify([entry.schoolId, Object.keys(entry)]),
       );
-      state.recent = unique(all.map(({ schoolId }) => schoolId)).flatMap((id) =>
-        all.filter(({ schoolId }) => schoolId === id).slice(0, MOST_RECENT),
-      );
+      state.recent = [...lists.values()].flatMap((list) => list.slice(0, MOST_RECENT));
     },
   },
 });
 
-export const { avatarChosen, widgetChildrenChosen, choicesUsed } = profileSlice.actions;
+export const { avatarChosen, widgetChildrenChosen, valuesUsed } = profileSlice.actions;
