@@ -46,10 +46,12 @@ test('answers outlast a lost connection and a try at leaving, but not the day', 
 
 test('questions that fail to load can be tried again', async (t) => {
   const { page } = await openApp(t);
+  // A refresh that ended would fetch the questions again by itself.
+  await page.route('**/api/snapshot*', () => {});
   await page.route('**/api/health-screening', (route) => route.abort());
   await button(page, 'Health screening').click();
   await sees(page, "The questions couldn't be loaded");
-  await page.unrouteAll();
+  await page.unroute('**/api/health-screening');
   await button(page, 'Try again').click();
   await sees(page, 'Fever in the last 24 hours?');
 });
