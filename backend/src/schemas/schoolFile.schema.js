@@ -7,7 +7,7 @@ import { checkNewPassword, normalEmail } from '@school-pickup/core/rules/passwor
 import { wordingFor } from '@school-pickup/core/wording/index';
 import { z } from 'zod';
 import { canonicalZone } from '../utils/zones.js';
-import { DateText, TimeText, Weekday } from './values.schema.js';
+import { DateText, TimeText, Weekday as WeekdayNumber } from './values.schema.js';
 
 // Objects are strict: a misspelt "cutofTime" must not pass as a day with no cutoff of its own.
 const Text = z.string().trim().min(1, 'is empty');
@@ -25,6 +25,8 @@ const listOf = (schema, whenLeftOut) =>
 
 // A grade or homeroom is text, but people write 3 as often as "3".
 const Grade = z.preprocess((value) => (Number.isInteger(value) ? String(value) : value), Id);
+
+const Weekday = z.preprocess((value) => (typeof value === 'string' ? Number(value) : value), WeekdayNumber);
 
 // Nothing at a school happens at 02:00, so such a time is an afternoon on the 12-hour clock.
 const DayTime = TimeText.refine((time) => !/^0[1-5]:[0-5]\d$/.test(time), {

@@ -5,7 +5,7 @@ import { foldText } from '@school-pickup/core/rules/text';
 export const gradeKey = perKey((grade) =>
   foldText(grade)
     .replace(/^grade | grade$/, '')
-    .replace(/^0*(\d+)(st|nd|rd|th|\.0+)?$/, '$1')
+    .replace(/^0*(\d+)(st|nd|rd|th)?$/, '$1')
     .replace(/^(kindergarten|kinder|kg|0)$/, 'k')
     .replace(/^pre[- ]?k(indergarten)?$/, 'pk'),
 );

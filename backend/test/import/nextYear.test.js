@@ -120,6 +120,26 @@ test("next year's spreadsheet waits with next year's file", async (t) => {
   assert.equal((await planOf(parent, 'c2', FIRST_MONDAY)).optionLabel, 'Car line');
 });
 
+test('a waiting file takes nothing from children who were enrolled after it', async (t) => {
+  const backend = await backendFor(t, { now: MAY });
+  const load = (row, options) =>
+    withDatabase(backend.dataDir, {}, (db) =>
+      importRoster(db, `ID,First name,Parent email\n${row}`, {
+        now: () => Date.parse(MAY),
+        add: true,
+        ...options,
+      }),
+    );
+  const accounts = [{ email: 'staff@example.org', role: 'staff', officeSchoolIds: ['maple'] }];
+  await backend.importFile({ schools: nextYear().schools, accounts });
+  await load(`c9,Noor,${COPARENT}`, { schoolId: 'lakeside', nextYear: true });
+  await load(`c9,Ivo,${NEIGHBOUR}`, { schoolId: 'maple' });
+
+  backend.setNow(JULY);
+  assert.deepEqual(await childrenOf(await backend.signIn(NEIGHBOUR)), ['c4', 'c9']);
+  assert.deepEqual(await childrenOf(await backend.signIn(COPARENT)), ['c1', 'c2']);
+});
+
 test("correcting this year's dates keeps routines confirmed, and a new year in the same calendar year does not", async (t) => {
   const backend = await backendFor(t, { now: MAY });
   const parent = await backend.signIn(PARENT);

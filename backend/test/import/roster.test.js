@@ -84,6 +84,7 @@ test('a spreadsheet reads the same however it was saved', () => {
     allQuoted: csv(eachCell((cell) => `"${cell}"`)),
     padded: csv(eachCell((cell) => ` ${cell}\u00a0`)),
     quotedAfterSpace: csv(eachCell((cell) => ` "${cell}"`)),
+    wholeNumbersWithPoint: CLEAN.replace(/^\d+/gm, '$&.0'),
     decomposed: CLEAN.normalize('NFD'),
     reordered: csv(ROWS.map((cells) => cells.toReversed())),
     otherHeaders: csv([ROWS[0].map((header) => header.toLowerCase().replace(' ', '_')), ...ROWS.slice(1)]),
@@ -92,6 +93,8 @@ test('a spreadsheet reads the same however it was saved', () => {
     pupilOnFirstRowOnly: CLEAN.replace('Peña,Inés,K,Room 2,bus 12,Luis', ',,,,,Luis'),
   };
   for (const [name, text] of Object.entries(forms)) assert.deepEqual(preview(text), preview(CLEAN), name);
+  const remarked = `${csv(ROWS.map((cells) => [...cells, 'Remark']))}\n,,,,,,,,,Remark`;
+  assert.deepEqual(preview(remarked), { ...preview(CLEAN), ignoredColumns: ['Remark'] });
 });
 
 test('what is unclear is refused with its row and cause', () => {

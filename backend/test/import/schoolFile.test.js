@@ -125,6 +125,7 @@ test('a file as people save it loads like a clean one', () => {
   file.schools[0].timezone = 'US/Eastern';
   file.accounts[0].role = 'Parent ';
   file.children[0].firstName = 'Ana ';
+  file.children[0].routine[0].weekday = '1';
   const saved = `\ufeff${JSON.stringify(file, null, '\t').replaceAll('\n', '\r\n')}\r\n`;
   assert.deepEqual(read(saved), checkSchoolFile(exampleSchool()));
 });

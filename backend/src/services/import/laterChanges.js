@@ -1,8 +1,10 @@
 // Next year's file may wait for months. What the school changes in that time is newer, so it stands.
 import { unique } from '@school-pickup/core/lists';
-import { matchChildren } from './matchChildren.js';
+import { childrenWithTakenIds, matchChildren } from './matchChildren.js';
 
 const RIGHTS = ['childIds', 'officeSchoolIds'];
+
+const hasRights = (account) => RIGHTS.some((right) => account[right]?.length);
 
 /** Who is enrolled at some schools, and each account's rights there, in a form that can be stored. */
 export function rosterMark(roster, schoolIds) {
@@ -19,8 +21,6 @@ export function rosterMark(roster, schoolIds) {
   };
 }
 
-const hasRights = (account) => RIGHTS.some((right) => account[right]?.length);
-
 const byEmail = (accounts) => new Map(accounts.map((account) => [account.email, account]));
 
 function accountsNow(load, roster, marks, idsInLoad) {
@@ -35,6 +35,8 @@ function accountsNow(load, roster, marks, idsInLoad) {
       const notLost = (given?.[right] ?? []).filter((id) => has.includes(id) || !had.includes(id));
       account[right] = unique([...notLost, ...has.filter((id) => !had.includes(id))]);
     }
+    // A file with no children leaves access alone, but for the accounts whose children it names.
+    if (!load.children && !given?.childIds.length) account.childIds = [];
     return hasRights(account) || (given && !hasRights(given)) ? account : [];
   });
 }
@@ -44,13 +46,15 @@ export function withLaterChanges({ load, waitsFor, mark }, roster) {
   const markNow = rosterMark(roster, waitsFor);
   const [enrolledThen, enrolledNow] = [mark, markNow].map(({ childIds }) => new Set(childIds));
   const atSchool = (schoolId) => load.schoolIds.includes(schoolId);
+  const matches = matchChildren(load, roster);
   const newIds = new Map(
     load.children
-      ? [...matchChildren(load, roster)].map(([id, stored]) => [stored.id, id])
+      ? [...matches].map(([id, stored]) => [stored.id, id])
       : rosterMark(roster, load.schoolIds).childIds.map((id) => [id, id]),
   );
   const left = new Set(mark.childIds.filter((id) => !enrolledNow.has(id)).map((id) => newIds.get(id)));
-  const children = load.children?.filter(({ id }) => !left.has(id));
+  const taken = childrenWithTakenIds(load, roster, matches);
+  const children = load.children?.filter((child) => !left.has(child.id) && !taken.includes(child));
   const childIds = new Set(children ? children.map(({ id }) => id) : newIds.keys());
   const idsInLoad = {
     childIds: (id) => newIds.get(id) ?? [],

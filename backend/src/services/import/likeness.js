@@ -39,5 +39,5 @@ export function similarAccount(a, b) {
 
 export const similarSchool = (a, b) => sameText(a.id, b.id) || sameText(a.name, b.name);
 
-/** A spreadsheet turns the id 00417 into 417 or 417.0. */
-export const idKey = (id) => folded(id).replace(/^0*(\d+)(\.0+)?$/, '$1');
+/** A spreadsheet turns the id 00417 into 417. */
+export const idKey = (id) => folded(id).replace(/^0*(\d+)$/, '$1');

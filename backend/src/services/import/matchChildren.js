@@ -6,7 +6,8 @@ import { sameName, sameText, similarAccount, similarName } from './likeness.js';
  * proves nothing, since schools reuse and renumber them, so names and guardians must agree with it.
  * A child with no match starts with no records.
  */
-export function matchChildren({ children = [], accounts = [], sameChildIds = [] }, roster) {
+export function matchChildren(load, roster) {
+  const { children = [], accounts = [], sameChildIds = [] } = load;
   const listedEmails = new Set(accounts.map(({ email }) => email));
   const grants = accounts.flatMap((account) => account.childIds.map((childId) => ({ childId, account })));
   const grantsByChild = groupBy(grants, ({ childId }) => childId);
@@ -61,7 +62,8 @@ export function matchChildren({ children = [], accounts = [], sameChildIds = [] 
   const taken = new Set();
   for (const [candidates, holds] of rules) {
     for (const child of children.filter(({ id }) => !matches.has(id))) {
-      const found = candidates(child).find((stored) => !taken.has(stored) && holds(child, stored));
+      const inReach = (stored) => !taken.has(stored) && (!load.onlySchool || sameSchool(child, stored));
+      const found = candidates(child).find((stored) => inReach(stored) && holds(child, stored));
       if (!found) continue;
       matches.set(child.id, found);
       taken.add(found);
@@ -69,3 +71,11 @@ export function matchChildren({ children = [], accounts = [], sameChildIds = [] 
   }
   return matches;
 }
+
+/** The load's children whose ids are another school's to give. An office may not even move a child. */
+export const childrenWithTakenIds = (load, roster, matches) =>
+  (load.children ?? []).filter(({ id }) => {
+    const [holder, match] = [roster.children.get(id), matches.get(id)];
+    if (!holder || load.schoolIds.includes(holder.record.schoolId)) return false;
+    return load.onlySchool || (holder.enrolled && holder !== match && !match?.formerId);
+  });

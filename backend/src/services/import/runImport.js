@@ -7,27 +7,27 @@ import { createSqliteStore } from '../../db/store.js';
 import { withMail } from '../mailQueue.service.js';
 import { applyLoad } from './applyLoad.js';
 import { compare } from './compare.js';
+import { childrenWithTakenIds } from './matchChildren.js';
 import { daysWithAlerts, describeMisfits, savedDates, withNewAlertsOnly } from './misfits.js';
 import { keepForNextYear, reschedule, splitByYear, startDueYears } from './nextYear.js';
 import { findNotes } from './notes.js';
 import { findRisks } from './risks.js';
 
-/** The load's children whose ids are another school's to give. An office may not even move a child. */
-function childrenWithTakenIds({ before, matches }, load) {
-  return (load.children ?? []).filter(({ id }) => {
-    const [holder, match] = [before.children.get(id), matches.get(id)];
-    if (!holder || load.schoolIds.includes(holder.record.schoolId)) return false;
-    return load.onlySchool || (holder.enrolled && holder !== match && !match?.formerId);
-  });
+function applyChecked(db, load, now, takenIdsError) {
+  const outcome = applyLoad(db, load, now);
+  const taken = childrenWithTakenIds(load, outcome.before, outcome.matches);
+  if (taken.length) throw takenIdsError(taken);
+  return outcome;
 }
 
 /** What a load would do, found by doing it and rolling back. */
 function tryLoad(db, load, now, takenIdsError) {
   const store = createSqliteStore(db);
   const { outcome, changes, alertDays } = rolledBack(db, () => {
-    const outcome = { ...applyLoad(db, load, now), after: createRosterTable(db).snapshot() };
-    const taken = childrenWithTakenIds(outcome, load);
-    if (taken.length) throw takenIdsError(taken);
+    const outcome = {
+      ...applyChecked(db, load, now, takenIdsError),
+      after: createRosterTable(db).snapshot(),
+    };
     const children = load.schoolIds.flatMap(createRosterTable(db).childrenAt);
     return {
       outcome,
@@ -90,7 +90,8 @@ export function runImport(db, load, { now, dryRun, yes, takenIdsError }) {
 
   const backup = keepBackup(db, 'import');
   db.transaction(() => {
-    if (current) withMail(db, now, () => applyLoad(db, parts.current, now), current.newAlertDays);
+    if (current)
+      withMail(db, now, () => applyChecked(db, parts.current, now, takenIdsError), current.newAlertDays);
     if (next) keepForNextYear(db, parts.next);
     else reschedule(db);
   }).immediate();

@@ -17,7 +17,12 @@ const CSV = {
 };
 
 const refusal = (message, row) => new RosterError([{ row, message }]);
-const tidy = (cell = '') => trimUnseen(cell.normalize()).replace(/[^\S\r\n]+/g, ' ');
+
+/** A cell without stray spaces, or the ".0" that some exports add to whole numbers. */
+const tidy = (cell = '') =>
+  trimUnseen(cell.normalize())
+    .replace(/[^\S\r\n]+/g, ' ')
+    .replace(/^(\d+)\.0$/, '$1');
 
 /** The row and the separator that give the most known headers. */
 function findHeader(text) {
@@ -81,12 +86,12 @@ export function readTable(text) {
   const lines = records
     .map((cells, place) => ({ row: place + 1, cells }))
     .slice(index + 1)
-    // A report that was made for printing repeats its headers on each page.
-    .filter(({ cells }) => cells.some(tidy) && tidy(cells[columns.id]) !== headers[columns.id])
     .map((line) => ({
       ...line,
       values: Object.fromEntries(places.map(([column, place]) => [column, tidy(line.cells[place])])),
-    }));
+    }))
+    // A report that was made for printing repeats its headers on each page.
+    .filter(({ values }) => Object.values(values).some(Boolean) && values.id !== headers[columns.id]);
   if (!lines.length) throw refusal('there are no pupils below the headers', index + 1);
 
   const narrowest = lines.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
