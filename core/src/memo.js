@@ -10,11 +10,11 @@ export function perObject(compute) {
 const MOST_REMEMBERED = 2000;
 
 /** Remembers `compute(key)` by its key, and starts afresh when full so that memory stays bounded. */
-export function perKey(compute) {
+export function perKey(compute, most = MOST_REMEMBERED) {
   const results = new Map();
   return (key) => {
     if (!results.has(key)) {
-      if (results.size >= MOST_REMEMBERED) results.clear();
+      if (results.size >= most) results.clear();
       results.set(key, compute(key));
     }
     return results.get(key);

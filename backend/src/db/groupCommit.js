@@ -6,6 +6,8 @@ const LOCK_RETRY_MS = 20;
  * together share one commit, and so one wait for the disk. One that throws is rolled back alone.
  */
 export function createGroupCommit(db) {
+  // SQLite would otherwise write a large savepoint's undo log to a temporary file.
+  db.pragma('temp_store = MEMORY');
   const inSavepoint = db.transaction((work) => work());
   let waiting = [];
 

@@ -1,5 +1,4 @@
 import { ALL_CALLS } from '@school-pickup/core/api/calls';
-import compression from 'compression';
 import cors from 'cors';
 import { Router } from 'express';
 import { answerCall, health } from '../controllers/api.controller.js';
@@ -16,7 +15,7 @@ function neverCached(_request, response, next) {
 export function apiRoutes({ platform, corsOrigins, log }) {
   const router = Router();
 
-  router.use(requestLog(log), neverCached, compression());
+  router.use(requestLog(log), neverCached);
   if (corsOrigins.length) router.use(cors({ origin: corsOrigins }));
 
   router.get('/health', health(platform));

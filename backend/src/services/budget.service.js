@@ -6,14 +6,13 @@ export const WRITE_BUDGETS = {
   parent: { size: 30_000, perDay: 1000 },
   office: { size: 300_000, perDay: 20_000 },
 };
-const BYTES_PER_CHANGE = 1024;
-
-// A reply shows what was stored, so its size makes changes with long notes count for more.
-const costOf = (reply) =>
-  Math.max(reply.results?.length ?? 1, Buffer.byteLength(JSON.stringify(reply)) / BYTES_PER_CHANGE);
+// A call counts as its items, or as one change for each 2 KB that it adds to the database if that is more.
+const BYTES_PER_CHANGE = 2048;
 
 /** Gives `withinBudget(session, work)`, which runs a write unless the account has stored too much lately. */
-export function createBudget({ now, writeBudgets = WRITE_BUDGETS }) {
+export function createBudget({ db, now, writeBudgets = WRITE_BUDGETS }) {
+  const pageCount = db.prepare('PRAGMA page_count').pluck();
+  const changesPerPage = db.pragma('page_size', { simple: true }) / BYTES_PER_CHANGE;
   const parents = createAllowance(writeBudgets.parent, now);
   const offices = createAllowance(writeBudgets.office, now);
 
@@ -22,8 +21,10 @@ export function createBudget({ now, writeBudgets = WRITE_BUDGETS }) {
     const wait = allowance.waitFor(accountId);
     if (wait)
       throw Object.assign(new Refusal(429, 'too_many_changes'), { retryAfter: Math.ceil(wait / 1000) });
+    const pagesBefore = pageCount.get();
     const reply = work();
-    allowance.spend(accountId, costOf(reply));
+    const growth = (pageCount.get() - pagesBefore) * changesPerPage;
+    allowance.spend(accountId, Math.max(reply.results?.length ?? 1, growth));
     return reply;
   };
 }

@@ -27,15 +27,15 @@ export function openBuiltInPlatform(settings) {
   const sessions = createSessions({ db, write, now, bcryptCost });
   const passwordLinks = createPasswordLinks({ ...settings, db, write, mailer });
   const accountCalls = { ...sessions.calls, ...passwordLinks.calls };
-  const store = createSqliteStore(db);
   const platform = createPlatform({
-    store,
+    // `write` already gives each call a transaction.
+    store: { ...createSqliteStore(db), transaction: (work) => work() },
     furtherReads: TEXT_CALLS,
     newId: randomUUID,
     now,
     emailAvailable: Boolean(mailer),
   });
-  const withinBudget = createBudget(settings);
+  const withinBudget = createBudget({ ...settings, db });
   const delivery = startDelivery({ db, write, mailer, now, log });
   const oldKeys = keepDroppingOldKeys({ db, write, now, log });
 

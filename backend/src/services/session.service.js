@@ -1,5 +1,6 @@
 import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
 import { Refusal } from '@school-pickup/core/api/Refusal';
+import { perKey } from '@school-pickup/core/memo';
 import { checkNewPassword, normalEmail } from '@school-pickup/core/rules/password';
 import jwt from 'jsonwebtoken';
 import { createAccountTable } from '../db/accounts.js';
@@ -8,6 +9,7 @@ import { digest } from '../utils/digest.js';
 import { decoyHash, hashPassword, passwordMatches } from './password.service.js';
 
 const SESSION_SECONDS = 90 * 86_400;
+const TOKENS_REMEMBERED = 20_000;
 
 /**
  * Sign-in for the built-in platform. A token is a signed JWT that names a row in `sessions`. The row holds
@@ -30,6 +32,15 @@ export function createSessions({ db, write, now, bcryptCost }) {
     } catch {
       throw new Refusal(401, 'session_expired');
     }
+  }
+
+  // Every open app refreshes each minute, so a token's signature is checked only the first time.
+  const idHashOf = perKey((token) => digest(claimsOf(token).jti), TOKENS_REMEMBERED);
+
+  function authenticate(token) {
+    const session = liveSession(idHashOf(token));
+    if (session.expiresAt <= now()) throw new Refusal(401, 'session_expired');
+    return session;
   }
 
   function open({ id: accountId }, office) {
@@ -74,7 +85,7 @@ export function createSessions({ db, write, now, bcryptCost }) {
   }
 
   return {
-    authenticate: (token) => liveSession(digest(claimsOf(token).jti)),
+    authenticate,
     liveSession,
     /** Changes whenever the password for `email` does. */
     passwordVersion: (email) => digest(hashOf(email)),

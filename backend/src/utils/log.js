@@ -8,4 +8,15 @@ export const describeError = (error) =>
       .filter((line) => line.startsWith('    at ')),
   ].join('\n');
 
-export const logToStdout = (line) => process.stdout.write(`${new Date().toISOString()} ${line}\n`);
+let unwritten = '';
+
+function writeLines() {
+  process.stdout.write(unwritten);
+  unwritten = '';
+}
+
+/** Lines that are logged together share one write. */
+export function logToStdout(line) {
+  if (!unwritten) setImmediate(writeLines);
+  unwritten += `${new Date().toISOString()} ${line}\n`;
+}

@@ -4,6 +4,7 @@ import { isDate } from '../calendar/dates.js';
 import { childDay } from '../day/childDay.js';
 import { isOutdated } from '../day/items.js';
 import { dayId, findOption } from '../family.js';
+import { perKey, perObject } from '../memo.js';
 import { ITEM_KINDS, checkItem } from '../rules/item.js';
 import { wordingFor } from '../wording/index.js';
 import { enrolmentOf } from './family.js';
@@ -77,10 +78,19 @@ export function checkItemCount(items) {
     throw new Refusal(413, 'too_many_items', { max: LIMITS.itemsPerCall });
 }
 
+/** No item alters a school, a child or a routine, so a call reads each of those once. */
+const withRosterKept = (store) => ({
+  ...store,
+  school: perKey(store.school),
+  child: perKey(store.child),
+  routines: perObject(store.routines),
+});
+
 export function submitChanges(context, { items }) {
   checkItemCount(items);
+  const batch = { ...context, store: withRosterKept(context.store) };
   const firstVersions = new Map();
-  return { results: items.map((item) => submitItem(context, item, firstVersions)) };
+  return { results: items.map((item) => submitItem(batch, item, firstVersions)) };
 }
 
 export function lookUpChanges(context, { keys }) {

@@ -29,7 +29,8 @@ export const NAME_LIMIT = 60;
 /** Text into `{value}` (null when empty), or `{problem}` when it is longer than `max`. It is never cut. */
 export function readWithin(text, max) {
   const value = trimUnseen(text);
-  const length = [...value].length;
+  // An emoji counts as one character. Spreading the text into a list would be slow for a huge one.
+  const length = value.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '.').length;
   return length > max ? { problem: { code: 'text_too_long', length, max } } : { value: value || null };
 }
 
