@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { COPARENT, journey } from './support/journey.js';
+import { COPARENT, eventually, journey } from './support/journey.js';
 
 async function typeCarNumber(app) {
   await app.press(/^Change .*Ana/);
@@ -60,4 +60,19 @@ journey('a form outlasts folding and the background, but not the cutoff', async 
   await app.has('button', /^Confirm/, { disabled: true });
   await app.sees(/Contact the school/);
   assert.deepEqual(network.sent('POST /changes'), []);
+});
+
+journey("the tutorial's pages turn, and stay put on unfolding", { email: null }, async ({ app }) => {
+  const titles = () => app.names('heading');
+  await app.has('button', 'Try sample family');
+  const first = await titles();
+  await app.press(/^Next/);
+  await eventually(async () => {
+    const now = await titles();
+    assert.equal(now.length, first.length);
+    assert.notDeepEqual(now, first);
+  });
+  const second = await titles();
+  await app.unfold();
+  await eventually(async () => assert.deepEqual(await titles(), second));
 });

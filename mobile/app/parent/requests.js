@@ -1,25 +1,51 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { findChild } from '@school-pickup/core/family';
+import { requestOrder } from '@school-pickup/core/rules/requests';
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { FamilyScreen } from '@/components/plans/FamilyScreen';
 import { useCanWrite } from '@/components/plans/WriteNotice';
-import { RequestList } from '@/components/requests/RequestList';
-import { Banner, Button } from '@/components/ui';
+import { RemovalOutcome } from '@/components/requests/RemovalOutcome';
+import { RequestCard } from '@/components/requests/RequestCard';
+import { Button, ChipGroup, Dialog, EmptyState } from '@/components/ui';
+import { useRequestRemoval } from '@/hooks/useRequestRemoval';
 import { useText } from '@/hooks/useText';
+import { selectDaySource, selectToday } from '@/store/selectors';
 import { openEditor } from '@/utils/navigation';
+
+const PERIODS = ['upcoming', 'past'];
+
+/** The family's requests in a period, those nearest to today first. */
+function useRequests(family, period) {
+  const today = useSelector(selectToday);
+  const all = useSelector((state) => state.plans.requests);
+  return useMemo(() => {
+    const own = all.filter(({ childId }) => findChild(family, childId)).sort(requestOrder);
+    return period === 'past'
+      ? own.filter(({ date }) => date < today).reverse()
+      : own.filter(({ date }) => date >= today);
+  }, [all, family, period, today]);
+}
 
 export default function Requests() {
   const { t } = useText();
   const canWrite = useCanWrite();
-  const [removed, setRemoved] = useState(null);
-  // On coming back from the editor, the same request may be saved again.
-  useFocusEffect(useCallback(() => () => setRemoved(null), []));
+  const source = useSelector(selectDaySource);
+  const [period, setPeriod] = useState('upcoming');
+  const requests = useRequests(source.family, period);
+  const removal = useRequestRemoval();
 
   return (
     <FamilyScreen
       title={t('requests.title')}
+      list={{
+        data: requests,
+        renderItem: ({ item }) => (
+          <RequestCard request={item} source={source} onRemove={canWrite && removal.ask} />
+        ),
+      }}
       footer={
         <>
-          {removed && <Banner alert tone="success" title={t('requests.removed')} message={removed} />}
+          {removal.outcome && <RemovalOutcome {...removal.outcome} />}
           <Button
             icon="add"
             title={t('requests.add')}
@@ -29,7 +55,31 @@ export default function Requests() {
         </>
       }
     >
-      <RequestList onRemoved={setRemoved} />
+      <ChipGroup
+        label={t('requests.period')}
+        choices={PERIODS.map((value) => ({ value, title: t(`requests.periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      {!requests.length && (
+        <EmptyState
+          icon="alarm-outline"
+          title={t(`requests.none.${period}`)}
+          message={t('requests.noneMessage')}
+        />
+      )}
+      {removal.asked && (
+        <Dialog
+          danger
+          title={t('requests.askTitle')}
+          message={`${removal.asked.summary}\n\n${t('requests.askMessage')}`}
+          confirmTitle={t('requests.remove')}
+          cancelTitle={t('requests.keep')}
+          busy={removal.busy}
+          onConfirm={removal.confirm}
+          onCancel={removal.cancel}
+        />
+      )}
     </FamilyScreen>
   );
 }

@@ -14,6 +14,10 @@ export default {
       removed: 'Request removed',
       notRemoved: 'Not removed',
     },
+    error: {
+      request_replaced:
+        'That request was replaced from another device. The newer one is in the list and still stands.',
+    },
   },
   es: {
     requests: {
@@ -30,6 +34,10 @@ export default {
       askMessage: 'El plan de salida no cambia.',
       removed: 'Solicitud quitada',
       notRemoved: 'No se quitó',
+    },
+    error: {
+      request_replaced:
+        'Esa solicitud se reemplazó desde otro dispositivo. La nueva está en la lista y sigue vigente.',
     },
   },
 };

@@ -39,8 +39,8 @@ body {
   unicode-bidi: plaintext;
 }
 .text,
-.input-frame > input,
-.input-frame > textarea {
+.box > input,
+.box > textarea {
   font-family: Inter, system-ui, sans-serif;
 }
 .pressable {
@@ -64,50 +64,13 @@ body {
   content: attr(data-glyph);
 }
 
-.stacked {
-  position: absolute;
-  inset: 0;
-  display: flex;
-  flex-direction: column;
-  contain: strict;
-}
-/* Unlike display: none, this keeps a covered screen's layout, so going back to it only paints. */
-.stacked[aria-hidden='true'] {
-  content-visibility: hidden;
-}
-@supports not (content-visibility: hidden) {
-  .stacked[aria-hidden='true'] {
-    visibility: hidden;
-  }
-}
-
 .safe-area {
   padding: env(safe-area-inset-top) env(safe-area-inset-right) env(safe-area-inset-bottom)
     env(safe-area-inset-left);
 }
 
-/* A screen's sections each keep their paint, so a keystroke repaints only its own. */
-main > *,
-.gap-4 > * {
-  isolation: isolate;
-}
-
-.input-frame {
-  flex: 1;
-  min-width: 0;
-}
-/* Contained, so that a keystroke lays out and paints the input alone. */
-.input-frame > input {
-  display: block;
-  width: 100%;
-  height: 48px;
-  padding-block: 0;
-  contain: strict;
-  will-change: transform;
-}
-.input-frame > textarea {
-  display: block;
-  width: 100%;
+textarea {
+  field-sizing: content;
 }
 
 :focus-visible {

@@ -43,6 +43,7 @@ jest.mock('expo-haptics', () => ({
 }));
 
 require('./notifications');
+require('react-native-gesture-handler/jestSetup');
 
 // The native half of Android's time dialog; the library's JavaScript runs for real.
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({

@@ -7,13 +7,10 @@ import { dayId, findChild } from '@school-pickup/core/family';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { LeaveDialog } from '@/components/ui';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useKeepOnExpiry } from '@/hooks/useInterruption';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { selectFamily } from '@/store/selectors';
 import { ScreeningCard } from './ScreeningCard';
-
-const ABOVE_THE_FOLD = 3;
 
 export const HEALTH_HREF = '/parent/health';
 
@@ -34,11 +31,10 @@ export function ScreeningList({ screenings, kept, onSaved, onOutdated }) {
   const unsent = screenings.map(formOf).some((form) => form && hasUnsentAnswers(form));
   const leaving = useLeaveGuard(unsent);
   useKeepOnExpiry(HEALTH_HREF, () => unsent && forms);
-  const drawn = useFirstThenAll(screenings, ABOVE_THE_FOLD);
 
   return (
     <>
-      {drawn.map((screening) => {
+      {screenings.map((screening) => {
         const child = findChild(family, screening.childId);
         return (
           child && (

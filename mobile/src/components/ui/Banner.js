@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { announce } from '@/utils/focus';
 import { TONES } from '@/utils/theme';
-import { Box, Row, Wrap } from './Box';
+import { Box, Row } from './Box';
+import { ButtonRow } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -33,7 +34,7 @@ export function Banner({ tone = 'primary', icon, title, message, lines = [], ale
           ))}
         </Box>
       </Row>
-      {children ? <Wrap>{children}</Wrap> : null}
+      {children ? <ButtonRow>{children}</ButtonRow> : null}
     </Box>
   );
 }

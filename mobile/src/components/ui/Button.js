@@ -1,5 +1,7 @@
-import { ActivityIndicator } from 'react-native';
+import { createContext, useContext } from 'react';
+import { ActivityIndicator, Dimensions } from 'react-native';
 import { color } from '@/utils/theme';
+import { Wrap } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,8 +15,20 @@ const VARIANTS = {
   disabled: { frame: 'bg-gray-200', ink: 'gray-600' },
 };
 
+const RowShare = createContext(null);
+
+/** The Buttons inside share each line evenly, and stack where two do not fit or the text is large. */
+export const ButtonRow = ({ className, ...props }) => (
+  <RowShare
+    value={['shrink grow', Dimensions.get('window').fontScale > 1.3 ? 'basis-full' : 'basis-[140px]']}
+  >
+    <Wrap className={['w-full items-stretch', className]} {...props} />
+  </RowShare>
+);
+
 export function Button({ title, icon, variant = 'primary', small, busy, disabled, className, ...props }) {
   const { frame, ink } = VARIANTS[disabled ? 'disabled' : variant];
+  const share = useContext(RowShare);
   return (
     <Touchable
       disabled={disabled || busy}
@@ -23,6 +37,7 @@ export function Button({ title, icon, variant = 'primary', small, busy, disabled
         'max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2',
         small ? 'px-3' : 'min-h-[52px] px-4',
         frame,
+        share,
         className,
       ]}
       {...props}

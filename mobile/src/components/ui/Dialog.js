@@ -2,7 +2,7 @@ import { Modal, ScrollView } from 'react-native';
 import { useText } from '@/hooks/useText';
 import { cn } from '@/utils/theme';
 import { Box } from './Box';
-import { Button } from './Button';
+import { Button, ButtonRow } from './Button';
 import { Text } from './Text';
 
 /** Asks before doing something. Escape and Android's back button cancel. */
@@ -33,19 +33,18 @@ export function Dialog({ visible = true, title, message, children, ...props }) {
             </Text>
             {message ? <Text>{message}</Text> : null}
             {children}
-            <Box className="flex-row flex-wrap gap-2">
-              <Button title={cancelTitle} variant="outline" className="grow" onPress={onCancel} />
+            <ButtonRow>
+              <Button title={cancelTitle} variant="outline" onPress={onCancel} />
               {onConfirm && (
                 <Button
                   title={confirmTitle}
                   variant={danger ? 'danger' : 'primary'}
-                  className="grow"
                   busy={busy}
                   disabled={disabled}
                   onPress={onConfirm}
                 />
               )}
-            </Box>
+            </ButtonRow>
           </ScrollView>
         </Box>
       </Box>

@@ -1,11 +1,10 @@
 import { useEffect, useId, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { useReveal } from '@/hooks/useReveal';
 import { announce } from '@/utils/focus';
 import { cn, color } from '@/utils/theme';
 import { Box, Row } from './Box';
 import { Icon } from './Icon';
-import { Input } from './Input';
 import { Text } from './Text';
 
 /** The line under a control: its error, or else what was understood, or else its hint. */
@@ -29,7 +28,8 @@ export function FieldLine({ id, error, reading, hint }) {
 
 /**
  * A labelled text input. `accessory` sits beside it and children go below. `focusRequest` takes the
- * focus each time it becomes a new truthy value. Other props go to the TextInput.
+ * focus each time it becomes a new truthy value. Other props go to the TextInput; a `multiline` one grows
+ * with its text.
  */
 export function Field(props) {
   const {
@@ -68,15 +68,24 @@ export function Field(props) {
         <Row
           className={[
             'flex-1 gap-2 rounded-xl border-[1.5px] border-gray-400 bg-gray-50 pl-3',
+            input.multiline && 'items-start',
             focused && 'border-indigo-600 bg-white',
             error && (focused ? 'border-red-700 bg-white' : 'border-red-700 bg-red-50'),
           ]}
         >
-          {icon && <Icon name={icon} size={18} ink={error ? 'red-700' : 'gray-500'} />}
-          <Input
+          {icon && (
+            <Box className="py-3.5">
+              <Icon name={icon} size={18} ink={error ? 'red-700' : 'gray-500'} />
+            </Box>
+          )}
+          <TextInput
             aria-label={label}
             placeholderTextColor={color('gray-500')}
-            style={cn('min-h-12 min-w-0 flex-1 py-3 pr-3 text-[16px] font-normal text-gray-900')}
+            style={cn(
+              'min-h-12 min-w-0 flex-1 py-3 pr-3 text-[16px] font-normal text-gray-900',
+              input.multiline && 'min-h-[68px]',
+            )}
+            textAlignVertical={input.multiline ? 'top' : undefined}
             {...semantics}
             {...input}
             ref={inputRef}

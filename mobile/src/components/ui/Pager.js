@@ -1,41 +1,22 @@
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Dimensions, Platform } from 'react-native';
+import { Measured } from './Measured';
+import { useGestures } from './useGestures';
 
-let loadedCarousel = null;
-
-/** The carousel brings the animation engine, which the first paint should not wait for. */
-function useCarousel() {
-  const [carousel, setCarousel] = useState(loadedCarousel);
-  useEffect(() => {
-    if (carousel) return undefined;
-    const timer = setTimeout(async () => {
-      // Without it, as when offline, the pages still turn by their buttons.
-      loadedCarousel = await import('./SwipePages').catch(() => null);
-      setCarousel(loadedCarousel);
-    }, 400);
-    return () => clearTimeout(timer);
-  }, [carousel]);
-  return carousel?.SwipePages;
-}
+// A phone corrects this guess before it paints. A browser measures later, so it starts with the plain page.
+const firstSize = () => (Platform.OS === 'web' ? null : { width: Dimensions.get('window').width, height: 0 });
 
 /** Shows page `index` of `count`, and lets the parent swipe to its neighbours. */
-export function Pager({ count, index, onIndexChange, renderPage }) {
-  const SwipePages = useCarousel();
-  const [size, setSize] = useState(null);
-  const measure = ({ nativeEvent: { layout } }) => {
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-  };
+export function Pager(props) {
+  const gestures = useGestures();
+  const [size, setSize] = useState(firstSize);
   return (
-    <View onLayout={measure}>
-      {SwipePages && size ? (
-        <SwipePages
-          {...{ count, index, onIndexChange, renderPage }}
-          width={size.width}
-          firstHeight={size.height}
-        />
+    <Measured onSize={setSize}>
+      {gestures && size ? (
+        <gestures.SwipePages {...props} width={size.width} firstHeight={size.height} />
       ) : (
-        renderPage(index)
+        props.renderPage(props.index)
       )}
-    </View>
+    </Measured>
   );
 }

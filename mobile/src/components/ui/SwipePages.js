@@ -1,7 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
+import { Measured } from './Measured';
+
+// Out of the flow, so that a page takes the height that it needs and not the carousel's.
+const OWN_HEIGHT = { position: 'absolute', top: 0, left: 0, right: 0 };
 
 // Up-and-down drags belong to the screen's own scrolling.
 function leaveVerticalDrags(gesture) {
@@ -18,29 +21,26 @@ export function SwipePages({ count, index, onIndexChange, renderPage, width, fir
     if (carousel.current?.getCurrentIndex() !== index) carousel.current?.scrollTo({ index, animated: false });
   }, [index]);
 
-  const measure = (page) => (event) => {
-    const { height } = event.nativeEvent.layout;
-    if (height > 0) setHeights((known) => (known[page] === height ? known : { ...known, [page]: height }));
-  };
+  const keepHeight = (page, height) =>
+    setHeights((known) => (known[page] === height ? known : { ...known, [page]: height }));
 
   return (
-    <GestureHandlerRootView style={{ width: '100%', overflow: 'hidden' }}>
-      <Carousel
-        key={width}
-        ref={carousel}
-        data={pages}
-        defaultIndex={index}
-        loop={false}
-        renderWindowSize={3}
-        style={{ width, height: heights[index] ?? firstHeight }}
-        onConfigurePanGesture={leaveVerticalDrags}
-        onSnapToItem={onIndexChange}
-        renderItem={({ item: page }) => (
-          <View aria-hidden={page !== index} onLayout={measure(page)}>
+    <Carousel
+      ref={carousel}
+      data={pages}
+      defaultIndex={index}
+      loop={false}
+      renderWindowSize={3}
+      style={{ width, maxWidth: '100%', height: heights[index] ?? firstHeight }}
+      onConfigurePanGesture={leaveVerticalDrags}
+      onSnapToItem={onIndexChange}
+      renderItem={({ item: page }) => (
+        <View aria-hidden={page !== index} style={{ flex: 1 }}>
+          <Measured style={OWN_HEIGHT} onSize={({ height }) => keepHeight(page, height)}>
             {renderPage(page, { inert: page !== index })}
-          </View>
-        )}
-      />
-    </GestureHandlerRootView>
+          </Measured>
+        </View>
+      )}
+    />
   );
 }

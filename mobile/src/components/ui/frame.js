@@ -1,30 +1,32 @@
 import { KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { cn, color } from '@/utils/theme';
 
-/** Keeps a screen clear of the system's bars and the keyboard. */
+/** Keeps a screen clear of the system's bars and the keyboard, and lets its parts be swiped. */
 export const SafeFrame = ({ children }) => (
-  // From Android 15 on, the window no longer shrinks for the keyboard, so both platforms pad.
-  <KeyboardAvoidingView behavior="padding" style={cn('flex-1 bg-white')}>
-    <SafeAreaView role="main" style={cn('flex-1')}>
-      {children}
-    </SafeAreaView>
-  </KeyboardAvoidingView>
+  <GestureHandlerRootView>
+    {/* From Android 15 on, the window no longer shrinks for the keyboard, so both platforms pad. */}
+    <KeyboardAvoidingView behavior="padding" style={cn('flex-1 bg-white')}>
+      <SafeAreaView role="main" style={cn('flex-1')}>
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  </GestureHandlerRootView>
 );
 
-/** `className` is its content's. With `onRefresh`, it can be pulled down. */
-export const Scroller = ({ ref, className, onRefresh, refreshing = false, children }) => (
-  <ScrollView
-    ref={ref}
-    style={cn('flex-1 bg-gray-50')}
-    contentContainerStyle={cn(className)}
-    keyboardShouldPersistTaps="handled"
-    refreshControl={
-      onRefresh ? (
-        <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={color('indigo-600')} />
-      ) : undefined
-    }
-  >
+/** The props of a screen's ScrollView or list. `className` is its content's; `onRefresh` lets it be pulled down. */
+export const scrollProps = ({ className, onRefresh, refreshing = false }) => ({
+  style: cn('flex-1 bg-gray-50'),
+  contentContainerStyle: cn(className),
+  keyboardShouldPersistTaps: 'handled',
+  refreshControl: onRefresh ? (
+    <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={color('indigo-600')} />
+  ) : undefined,
+});
+
+export const Scroller = ({ ref, children, ...props }) => (
+  <ScrollView ref={ref} {...scrollProps(props)}>
     {children}
   </ScrollView>
 );

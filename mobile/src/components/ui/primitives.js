@@ -6,7 +6,13 @@ import { cn } from '@/utils/theme';
 
 /** Screens describe themselves in ARIA. React Native lacks some of it, and says "selected" for the current item. */
 function forPhones(props) {
-  const { 'aria-current': current, 'aria-invalid': _invalid, 'aria-describedby': _line, ...known } = props;
+  const {
+    'aria-current': current,
+    'aria-invalid': _invalid,
+    'aria-describedby': _line,
+    inert: _inert,
+    ...known
+  } = props;
   return current ? { ...known, 'aria-selected': true } : known;
 }
 

@@ -1,16 +1,31 @@
-import { call, callForLists } from '@/services/api.service';
+import { isReplacedBy } from '@school-pickup/core/rules/requests';
+import { ApiError, call, callForLists } from '@/services/api.service';
 import { requestRemoved } from '../slices/plansSlice';
 import { checkedWrite } from './checkedWrite';
 import { refresh } from './refresh';
 
-/** Resolves once the school no longer has the request, and otherwise throws an ApiError. */
-export const removeRequest = (id) => async (dispatch) => {
-  const isGone = async () =>
-    !(await callForLists('requests', ['requests'])).requests.some((request) => request.id === id);
-  const send = async () => (await call('removeRequest', { id })).status === 'removed' || isGone();
+/** Resolves once the school has neither the request nor one in its place, and otherwise throws an ApiError. */
+export const removeRequest = (request) => async (dispatch) => {
+  const { id } = request;
+  let standing;
+  async function isGone() {
+    const { requests } = await callForLists('requests', ['requests']);
+    standing =
+      requests.find((saved) => saved.id === id) ?? requests.find((saved) => isReplacedBy(request, saved));
+    return !standing;
+  }
+  async function send() {
+    const reply = await call('removeRequest', { id }).catch((error) => {
+      if (error.code !== 'request_unknown') throw error;
+    });
+    return reply?.status === 'removed' || isGone();
+  }
+
   try {
     await dispatch(checkedWrite({ send, read: isGone, isDone: Boolean }));
     dispatch(requestRemoved(id));
+  } catch (error) {
+    throw standing && standing.id !== id ? new ApiError('request_replaced', { status: 409 }) : error;
   } finally {
     // Another parent may have put a new request in its place.
     dispatch(refresh());

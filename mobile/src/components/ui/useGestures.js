@@ -1,0 +1,3 @@
+import * as gestures from './gestures';
+
+export const useGestures = () => gestures;
