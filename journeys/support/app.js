@@ -20,9 +20,9 @@ const fits = (state, wanted) =>
 export function appOn(device) {
   const patiently = (check) =>
     eventually(check).catch(async (error) => {
-      const frames = error.stack.slice(error.stack.indexOf('\n    at '));
+      const frames = error.stack.split('\n').filter((line) => /^ +at .*\.test\.js/.test(line));
       error.message += `\nThe screen shows: ${await device.screenText()}`;
-      throw Object.assign(error, { stack: `Error: ${error.message}${frames}` });
+      throw Object.assign(error, { stack: [`Error: ${error.message}`, ...frames].join('\n') });
     });
 
   const usable = (role, name, nth) =>

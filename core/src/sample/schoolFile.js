@@ -60,6 +60,7 @@ export function sampleSchoolFile({ now, timezone, language = 'en' }) {
         hint: text('collector'),
       }),
       option('o8', text('absent'), 'absent', { cutoffTime: '08:00' }),
+      ...[24, 30, 33, 38, 45, 52].map((number) => option(`b${number}`, text('bus', { number }), 'bus')),
     ],
   };
   const lakeside = {

@@ -13,9 +13,7 @@ export default {
       askMessage: 'The dismissal plan stays as it is.',
       removed: 'Request removed',
       notRemoved: 'Not removed',
-    },
-    error: {
-      request_replaced:
+      replaced:
         'That request was replaced from another device. The newer one is in the list and still stands.',
     },
   },
@@ -34,9 +32,7 @@ export default {
       askMessage: 'El plan de salida no cambia.',
       removed: 'Solicitud quitada',
       notRemoved: 'No se quitó',
-    },
-    error: {
-      request_replaced:
+      replaced:
         'Esa solicitud se reemplazó desde otro dispositivo. La nueva está en la lista y sigue vigente.',
     },
   },

@@ -14,7 +14,7 @@ export function RequestCard({ request, source, onRemove }) {
   const day = childDay(source, findChild(source.family, request.childId), request.date);
   const { child, school } = day;
   const description = describeRequest(wording, request);
-  const summary = `${day.name}, ${wording.date(request.date)}: ${description.title}`;
+  const summary = `${child.name}, ${wording.date(request.date)}: ${description.title}`;
   const closed = checkRemoval(request, day);
   const ask = onRemove && !closed ? () => onRemove({ request, school, summary }) : null;
 
