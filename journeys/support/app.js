@@ -19,11 +19,7 @@ const fits = (state, wanted) =>
 /** What a parent does and sees, on any `device`. Every step waits until it can be done. */
 export function appOn(device) {
   const patiently = (check) =>
-    eventually(check).catch(async (error) => {
-      const frames = error.stack.split('\n').filter((line) => /^ +at .*\.test\.js/.test(line));
-      error.message += `\nThe screen shows: ${await device.screenText()}`;
-      throw Object.assign(error, { stack: [`Error: ${error.message}`, ...frames].join('\n') });
-    });
+    eventually(check, async () => `\nThe screen shows: ${await device.screenText()}`);
 
   const usable = (role, name, nth) =>
     patiently(async () => {

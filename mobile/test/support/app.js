@@ -9,6 +9,9 @@ import { AppState } from 'react-native';
 const mockBackend = { url: 'http://127.0.0.1:1' };
 jest.mock('@/services/apiAddress.service', () => ({ apiAddress: () => `${mockBackend.url}/api` }));
 
+// The router's test library stubs reanimated, which would leave a carousel on its first page.
+jest.dontMock('react-native-reanimated');
+
 configure({ asyncUtilTimeout: 20_000 });
 
 export function pointAppAt(url) {
