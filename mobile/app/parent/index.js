@@ -6,6 +6,7 @@ import { ChildCard } from '@/components/plans/ChildCard';
 import { Deadlines } from '@/components/plans/Deadlines';
 import { FamilyGate } from '@/components/plans/FamilyGate';
 import { ConnectionNotice, LastUpdated } from '@/components/plans/Freshness';
+import { SendNotices } from '@/components/plans/SendNotices';
 import { QuickActions } from '@/components/today/QuickActions';
 import { WeekStrip } from '@/components/today/WeekStrip';
 import { Columns, IconButton, Screen } from '@/components/ui';
@@ -57,6 +58,7 @@ export default function Today() {
     >
       <FamilyGate>
         <ConnectionNotice />
+        <SendNotices />
         <LastUpdated />
         <Columns
           side={

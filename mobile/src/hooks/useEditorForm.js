@@ -5,7 +5,9 @@ import { createSelectorHook, createStoreHook, shallowEqual } from 'react-redux';
 // The form has a store of its own, so that a keystroke redraws one field and wakes no other screen.
 export const FormContext = createContext(null);
 
-export const createFormStore = (start) => createStore((form, { change }) => change?.(form) ?? form, start);
+/** `afterEdit(form)` is applied to the result of every edit. */
+export const createFormStore = (start, afterEdit = (form) => form) =>
+  createStore((form, { change }) => (change ? afterEdit(change(form)) : form), start);
 
 export const useFormSelector = createSelectorHook(FormContext);
 

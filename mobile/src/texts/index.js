@@ -12,6 +12,7 @@ import help from './help';
 import plans from './plans';
 import presets from './presets';
 import requests from './requests';
+import result from './result';
 import review from './review';
 import routines from './routines';
 import school from './school';
@@ -32,6 +33,7 @@ const AREAS = [
   plans,
   presets,
   requests,
+  result,
   review,
   routines,
   school,

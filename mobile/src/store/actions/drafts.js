@@ -5,8 +5,8 @@ import { findChild } from '@school-pickup/core/family';
 import { chunks } from '@school-pickup/core/lists';
 import { matchOutcomes } from '@school-pickup/core/rules/outcome';
 import { callForLists } from '@/services/api.service';
-import { selectDaySource } from '../selectors';
-import { draftsDiscarded } from '../slices/draftsSlice';
+import { selectDaySource, selectMinute } from '../selectors';
+import { draftsDiscarded, isEditable, mayStillLand } from '../slices/draftsSlice';
 
 /** Asks what became of the drafts whose replies were lost. It only reads, and gives each outcome its `draft`. */
 export async function lookUpDrafts(drafts) {
@@ -45,4 +45,13 @@ export const dropEndedDrafts = () => (dispatch, getState) => {
   }
   const ended = getState().plans.family ? getState().drafts.filter(hasEnded) : [];
   if (ended.length) dispatch(draftsDiscarded(ended.map(({ item }) => item.key)));
+};
+
+/** A draft can be forgotten only when the school does not have it and it can no longer arrive. */
+export const canDiscard = (draft, now) => isEditable(draft) && !mayStillLand(draft, now);
+
+export const discardSend = (sendId) => (dispatch, getState) => {
+  const now = selectMinute(getState());
+  const unwanted = getState().drafts.filter((draft) => draft.sendId === sendId && canDiscard(draft, now));
+  if (unwanted.length) dispatch(draftsDiscarded(unwanted.map(({ item }) => item.key)));
 };
