@@ -26,11 +26,17 @@ export const wordsOf = (text) => foldText(text).match(/\d+|[^\d\s.,#()/-]+/g) ??
 export const NOTE_LIMIT = 500;
 export const NAME_LIMIT = 60;
 
+/** An emoji counts as one character. Spreading the text into a list would be slow for a huge one. */
+function characterCount(text) {
+  let count = 0;
+  for (let index = 0; index < text.length; index += text.codePointAt(index) > 0xffff ? 2 : 1) count++;
+  return count;
+}
+
 /** Text into `{value}` (null when empty), or `{problem}` when it is longer than `max`. It is never cut. */
 export function readWithin(text, max) {
   const value = trimUnseen(text);
-  // An emoji counts as one character. Spreading the text into a list would be slow for a huge one.
-  const length = value.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '.').length;
+  const length = characterCount(value);
   return length > max ? { problem: { code: 'text_too_long', length, max } } : { value: value || null };
 }
 
