@@ -32,8 +32,8 @@ export async function writeServiceWorker(outDir) {
     swDest: join(outDir, 'sw.js'),
     globDirectory: outDir,
     globPatterns: ['index.html', '{_expo,assets,fonts}/**/*.{js,css,png,woff2}'],
-    // Parents need neither the office's script nor the pictures of the router's own screens.
-    globIgnores: ['_expo/**/*[Oo]ffice*', 'assets/_node_modules/**'],
+    // A parent's browser never shows the office page, the phone's app icons or the router's own screens.
+    globIgnores: ['_expo/**/*[Oo]ffice*', 'assets/assets/icons/**', 'assets/_node_modules/**'],
     // These names hold a hash, so the browser's own cache can supply what the page has just loaded.
     dontCacheBustURLsMatching: /^(_expo|assets|fonts)\//,
     maximumFileSizeToCacheInBytes: 10_000_000,
