@@ -18,7 +18,7 @@ export function recordMatches(item, record) {
   if (!isAbout(item, record)) return false;
   if (item.kind === 'restore') return record.isUsual === true;
   if (isRequestKind(item.kind) && record.kind !== item.kind) return false;
-  return COMPARED_FIELDS.every((field) => sentValue(item, field) === (record[field] || null));
+  return COMPARED_FIELDS.every((field) => (sentValue(item, field) ?? '') === (record[field] ?? ''));
 }
 
 /** The day as a result tells of it: its `plan` and, where the platform sends them, all its `requests`. */
@@ -50,13 +50,15 @@ function outcomeOf(item, result) {
 
 /**
  * One outcome per item, from a reply that may be anything. Results pair with items by key, and
- * "confirmed" is believed only when the saved record matches. Whatever is unclear is 'unknown'.
+ * "confirmed" is believed only when the saved record matches. Whatever is unclear is 'unknown', and so
+ * are several results for one key that lead to different outcomes. The watch's `Verdict.swift` does the same.
  */
 export function matchOutcomes(items, reply) {
   const resultsByKey = groupBy(Array.isArray(reply?.results) ? reply.results : [], (result) => result?.key);
   return items.map((item) => {
-    const results = resultsByKey.get(item.key) ?? [];
-    const agree = results.every((result) => result?.status === results[0]?.status);
-    return outcomeOf(item, agree ? results[0] : undefined);
+    const [first, ...repeats] = (resultsByKey.get(item.key) ?? [undefined]).map((result) =>
+      outcomeOf(item, result),
+    );
+    return repeats.every(({ status }) => status === first.status) ? first : outcomeOf(item, undefined);
   });
 }
