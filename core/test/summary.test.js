@@ -30,6 +30,7 @@ test('a row has the name, option, time and links of its own child', () => {
     time: 'Early, 2:30 PM',
     details: ['Car AB12'],
     requests: ['Leaves 11:00 AM, returns 12:00 PM'],
+    alerts: [],
     warning: '',
     deadline: 'Changes close at 2:00 PM',
     link: 'schoolpickup://parent/day/2027-03-09?child=c1',

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { CONFIRMATIONS } from '../../core/test/support/confirmations.js';
 import { startWatch } from './harness.js';
 
 const ANA = { childId: 'c1', date: '2027-03-09', kind: 'dismissal' };
@@ -121,6 +122,15 @@ test('"confirmed" with another bus in the record is not believed', async (t) => 
     body: (await forward()).body.replace('"o3"', '"o1"'),
   });
   assert.match(outcomesOn(await tap('confirm'))[0].failed.reason, /didn't save this change as sent/);
+});
+
+test("each reply gets the phone's outcome", async (t) => {
+  const { tap } = await startWatch(t);
+  for (const [name, reply, outcome, draft] of CONFIRMATIONS) {
+    await tap('start', { draft });
+    await tap('review');
+    assert.equal((await tap('look', { reply: JSON.stringify(reply) })).text, outcome, name);
+  }
 });
 
 test('a 401 on Confirm fails the change and asks for sign-in', async (t) => {

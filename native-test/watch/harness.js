@@ -1,12 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { startBackend, tempDir } from '../../backend/test/support/backend.js';
 
 export const PARENT = { email: 'parent@example.org', password: 'example-parent-1' };
+
+export const OLD_SUMMARY = JSON.parse(
+  readFileSync(new URL('../support/summary-0.1.0.json', import.meta.url)),
+);
 
 /**
  * The watch's network, which a test can break. `offline` drops every call. `onChanges(forward)` stands

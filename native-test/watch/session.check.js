@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { PARENT, startWatch } from './harness.js';
+import { fixture } from '../../core/test/support/school.js';
+import { OLD_SUMMARY, PARENT, startWatch } from './harness.js';
 
 const plansOn = ({ today }) => today.children.map(({ name, title }) => `${name}: ${title}`);
 const USUAL = ['Ana: Bus 12', 'Theo: Bus 12', 'Zoë: Bus 7'];
@@ -18,6 +19,25 @@ test('acceptance 12: with no phone, a refresh shows current plans through its ow
   const screen = await tap('refresh');
   assert.deepEqual(plansOn(screen), ['Ana: Bus 12', 'Theo: Bus 21', 'Zoë: Bus 7']);
   assert.deepEqual([screen.today.dateText, screen.today.status], ['Tue, Mar 9', 'Updated Mar 9, 9:00 AM']);
+});
+
+test('a plan that the school has since cancelled shows its alert', async (t) => {
+  const { backend, tap } = await startWatch(t);
+  const file = fixture('example-school');
+  file.schools[0].specialDays.push({ date: '2027-03-09', cancelledOptions: ['o1'] });
+  await backend.importFile(file);
+  const [ana, , zoe] = (await tap('refresh')).today.children;
+  assert.deepEqual([ana.alerts, zoe.alerts], [['The school has cancelled this option for that day.'], []]);
+});
+
+test('what 0.1.0 saved still shows', async (t) => {
+  const { folder, tap, relaunch } = await startWatch(t);
+  const summary = { ...OLD_SUMMARY, clockOffset: OLD_SUMMARY.fetchedAt - Date.now() };
+  const record = { format: 1, accountId: 'a', rollover: '17:00', summary, sent: [], confirmedSince: [] };
+  writeFileSync(join(folder, 'files/account.json'), JSON.stringify(record));
+  relaunch();
+  const screen = await tap('look');
+  assert.deepEqual([screen.signedIn, plansOn(screen)], [true, ['Zoë: Bus 7']]);
 });
 
 test('sign-in says why it failed', async (t) => {

@@ -1,11 +1,12 @@
 // Siri's Swift must give the very sentences and links that the app's own tests follow.
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { appLink, changePath, routinePath } from '@school-pickup/core/links';
 import { answer } from '@school-pickup/core/summary/read';
-import { startWatch } from './harness.js';
+import { busyFamily } from '../../core/test/support/busyFamily.js';
+import { OLD_SUMMARY, startWatch } from './harness.js';
 
 const LINKS = JSON.parse(readFileSync(new URL('../support/voiceLinks.json', import.meta.url)));
 const QUESTIONS = [
@@ -13,17 +14,36 @@ const QUESTIONS = [
   { topic: 'plan', childId: 'c3', date: '2027-03-13' },
   { topic: 'plan' },
   { topic: 'plan', date: '2027-06-01' },
+  ...['2027-03-05', '2027-03-08', '2027-03-09', '2027-03-26', '2027-05-14'].flatMap((date) => [
+    { topic: 'plan', date },
+    { topic: 'deadline', childId: 'c2', date },
+  ]),
   { topic: 'deadline' },
   { topic: 'deadline', childId: 'c3' },
   { topic: 'routine', childId: 'c2' },
   { topic: 'routine', childId: 'c2', weekday: 3 },
 ];
 
+/** Siri's logic over the summary that the phone has saved. */
+async function startSiri(t, summary) {
+  const { folder, tap } = await startWatch(t, { signedIn: false });
+  const file = join(folder, 'summary.json');
+  writeFileSync(file, JSON.stringify(summary));
+  return (action, values) => tap(action, { ...values, file });
+}
+
+test('a summary saved by 0.1.0 is still spoken', async (t) => {
+  const tap = await startSiri(t, OLD_SUMMARY);
+  const ask = async (date) => (await tap('answer', { topic: 'plan', date, now: OLD_SUMMARY.fetchedAt })).text;
+  assert.match(await ask('2027-03-10'), /^Zoë, Wednesday, March 10: Bus 7/);
+  assert.match(await ask('2027-05-14'), /^Nothing is saved/);
+});
+
 for (const language of ['en', 'es']) {
   test(`reading intents speak core's sentences (${language})`, async (t) => {
-    const { folder, tap } = await startWatch(t, { language });
-    const { summary } = JSON.parse(readFileSync(join(folder, 'files/account.json')));
-    for (const hours of [0, 1, 6, 10, 200]) {
+    const { summary } = busyFamily(language);
+    const tap = await startSiri(t, summary);
+    for (const hours of [0, 1, 6, 10, 50, 200]) {
       const now = summary.fetchedAt + hours * 3_600_000;
       for (const question of QUESTIONS) {
         assert.equal(
@@ -36,7 +56,7 @@ for (const language of ['en', 'es']) {
 }
 
 test("opening intents build core's links", async (t) => {
-  const { tap } = await startWatch(t);
+  const tap = await startSiri(t, busyFamily().summary);
   for (const [name, values] of Object.entries(LINKS)) {
     const path = name === 'routine' ? routinePath(values) : changePath({ ...values, review: true });
     const { text } = await tap(values.kind ? 'change' : name, {

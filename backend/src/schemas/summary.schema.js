@@ -41,6 +41,7 @@ export const Summary = z
         ...texts('id', 'name', 'title', 'time', 'warning', 'deadline', 'link', 'changeLink'),
         details: lines,
         requests: lines,
+        alerts: lines.optional().describe('What was saved and no longer fits, as sentences.'),
       }),
       sentences: z.array(Sentence),
     }),

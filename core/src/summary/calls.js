@@ -26,8 +26,7 @@ export function summaryOf(source, { language, hour12, rollover = DEFAULT_ROLLOVE
   return summarise({
     ...source,
     fetchedAt: source.now,
-    language,
-    hour12: String(hour12) !== 'false',
+    wording: wordingFor(language, String(hour12) !== 'false'),
     rolloverTime: rollover,
     timezone: canonicalZone(timezone),
   });

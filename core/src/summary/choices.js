@@ -24,11 +24,12 @@ function dateChoices(source, { child, item, date: chosen }) {
 const optionChoices = ({ wording, family }, day) =>
   optionsAt(family, day.school.id).map((option) => {
     const problem = checkOptionOffered(option, day);
+    const leaves = option.time && wording.t('plan.leavesAt', { time: wording.time(option.time) });
     return {
       id: option.id,
       version: option.version,
       label: option.label,
-      hint: problem ? wording.problem(problem) : (option.hint ?? ''),
+      hint: problem ? wording.problem(problem) : [leaves, option.hint].filter(Boolean).join(' · '),
       available: !problem,
     };
   });

@@ -8,11 +8,11 @@ import { STALE_AFTER_MS, schoolOf } from '../family.js';
 import { unique } from '../lists.js';
 import { TODAY_PATH, appLink, changePath, dayPath } from '../links.js';
 import { capitalised } from '../wording/index.js';
-import { closingText, summariseDay, fetchMoment } from './days.js';
+import { closingText, fetchMoment, lateClosingText, summariseDay } from './days.js';
 import { deadlineSentences, withFullStop } from './sentences.js';
 
 const DAYS_TRUSTED = 7;
-const TIME_FIELDS = ['earlyTime', 'dismissalTime'];
+const TIME_FIELDS = ['earlyTime', 'dismissalTime', 'hours'];
 
 /** An entry that shows no plan, only what to do. */
 export const messageEntry = (from, message) => ({
@@ -31,18 +31,21 @@ export const messageEntry = (from, message) => ({
 function childRow(source, day) {
   const { wording } = source;
   const { child, date, blocked } = day;
-  const { plan, requests, warning } = summariseDay(source, day);
-  const time = plan.details.find(({ field }) => TIME_FIELDS.includes(field));
+  const { plan, requests, alerts, warning } = summariseDay(source, day);
+  const times = TIME_FIELDS.flatMap((name) => plan.details.filter(({ field }) => field === name));
   const closed = day.hours.open ? wording.t('summary.closed') : '';
   return {
     id: child.id,
     name: child.name,
     title: plan.title,
-    time: time?.text ?? '',
-    details: plan.details.filter((detail) => detail !== time).map(({ text }) => text),
+    time: times.map(({ text }) => text).join(' · '),
+    details: plan.details.filter((detail) => !times.includes(detail)).map(({ text }) => text),
     requests: requests.map(({ title }) => title),
+    alerts,
     warning,
-    deadline: blocked ? closed : closingText(source, day),
+    deadline: [blocked ? closed : closingText(source, day), lateClosingText(source, day)]
+      .filter(Boolean)
+      .join(' · '),
     link: appLink(dayPath(date, child.id)),
     changeLink: blocked ? '' : appLink(changePath({ childIds: [child.id], dates: [date] })),
   };
@@ -52,7 +55,7 @@ function planEntry(source, from, moment) {
   const { wording, family, fetchedAt, rolloverTime } = source;
   const date = shownDate(family, from, rolloverTime);
   const days = family.children.map((child) => childDay({ ...source, now: from }, child, date));
-  const stale = from - fetchedAt > STALE_AFTER_MS;
+  const stale = Boolean(source.outdated) || from - fetchedAt > STALE_AFTER_MS;
   const freshness = stale ? 'stale' : 'updated';
   return {
     ...messageEntry(from, ''),
@@ -71,8 +74,10 @@ function turningPoints({ family, now, rolloverTime }) {
     const school = schoolOf(family, child);
     return datesFrom(schoolToday(school, now), DAYS_TRUSTED + 1).flatMap((date) => {
       const hours = hoursOn(school, date, child);
-      const times = ['00:00', hours.cutoffTime, rolloverAt(hours, rolloverTime)].filter(Boolean);
-      return times.map((time) => instantAt(school, date, time));
+      const times = ['00:00', hours.cutoffTime, hours.lateCutoffTime, rolloverAt(hours, rolloverTime)].filter(
+        Boolean,
+      );
+      return unique(times).map((time) => instantAt(school, date, time));
     });
   });
 }

@@ -1,12 +1,14 @@
 import { datesFrom } from '../calendar/dates.js';
-import { DEFAULT_ROLLOVER, familyToday } from '../calendar/schoolDays.js';
+import { familyToday } from '../calendar/schoolDays.js';
+import { childDay } from '../day/childDay.js';
 import { optionsAt } from '../family.js';
 import { callLink } from '../links.js';
 import { unique } from '../lists.js';
 import { wordingFor } from '../wording/index.js';
+import { withRememberedTexts } from './days.js';
 import { messageEntry, timeline } from './entries.js';
 import { SUMMARY_FORMAT } from './read.js';
-import { planSentences, routineSentences } from './sentences.js';
+import { planSentence, routineSentences } from './sentences.js';
 
 const DAYS_SPOKEN = 14;
 
@@ -26,26 +28,22 @@ export function emptySummary({ language, now, reason = 'signedOut' }) {
 }
 
 /**
- * Finished text for widgets, voice and the watch. Instants are epoch milliseconds on the server's clock,
- * and `timezone` is the device's. It takes a source for `childDay`, with `routines`, `fetchedAt` and `isUnsure(day)`.
+ * Finished text for widgets, voice and the watch. It takes a source for `childDay`, with `wording`, `routines`,
+ * `fetchedAt`, `rolloverTime` and the device's `timezone`. The app adds `isUnsure(day)`, and `outdated` while
+ * it awaits newer plans. Instants are epoch milliseconds on the server's clock.
  */
-export function summarise({
-  language,
-  hour12,
-  rolloverTime = DEFAULT_ROLLOVER,
-  isUnsure = () => false,
-  ...data
-}) {
-  const { family, fetchedAt, now } = data;
-  const source = { ...data, rolloverTime, isUnsure, wording: wordingFor(language, hour12) };
+export function summarise(given) {
+  const source = withRememberedTexts(given);
+  const { wording, family, fetchedAt, now } = source;
   const entries = timeline(source);
   const shownDates = entries.map(({ date }) => date).filter(Boolean);
   const spokenDates = unique([...datesFrom(familyToday(family.schools, now), DAYS_SPOKEN), ...shownDates]);
+  const days = spokenDates.flatMap((date) => family.children.map((child) => childDay(source, child, date)));
   return {
-    ...emptySummary({ language, now }),
+    ...emptySummary({ language: wording.language, now }),
     fetchedAt,
     entries,
-    sentences: [...planSentences(source, spokenDates), ...routineSentences(source)],
+    sentences: [...days.map((day) => planSentence(source, day)), ...routineSentences(source)],
     children: family.children.map(({ id, name, schoolId }) => ({ id, name, schoolId })),
     schools: family.schools.map(({ id, name, phone }) => ({
       id,

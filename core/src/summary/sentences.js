@@ -1,28 +1,33 @@
 // Spoken sentences. Each is `{topic, childIds, text}` with a `date` or `weekday`, so a voice only filters.
 import { SCHOOL_WEEKDAYS } from '../calendar/dates.js';
-import { childDay, routineAsDay } from '../day/childDay.js';
+import { routineAsDay } from '../day/childDay.js';
 import { groupBy } from '../lists.js';
-import { describePlan, spokenDetail } from '../wording/describe.js';
+import { checkDeadline } from '../rules/deadline.js';
+import { describeDay, spokenDetail } from '../wording/describe.js';
 import { namesIn } from '../wording/formErrors.js';
-import { closingText, summariseDay } from './days.js';
+import { closingText, lateClosingText, summariseDay } from './days.js';
 
 export const withFullStop = (text) => (/[.!?]$/.test(text) ? text : `${text}.`);
 
-function aloud(wording, { title, details }) {
-  const parts = details.map((detail) => spokenDetail(wording, detail));
-  return [title, ...parts].map(withFullStop).join(' ');
+const asSpeech = (parts) => parts.filter(Boolean).map(withFullStop).join(' ');
+
+function aloud(wording, { plan, requests, alerts, warning }) {
+  const said = [plan, ...requests].flatMap(({ title, details }) => [
+    title,
+    ...details.map((detail) => spokenDetail(wording, detail)),
+  ]);
+  return asSpeech([...said, alerts.length && wording.t('summary.spoken.alert'), ...alerts, warning]);
 }
 
-export function planSentences(source, dates) {
-  const { wording, family } = source;
-  return dates.flatMap((date) =>
-    family.children.map((child) => {
-      const { plan, requests, warning } = summariseDay(source, childDay(source, child, date));
-      const said = [...[plan, ...requests].map((part) => aloud(wording, part)), warning];
-      const values = { name: child.firstName, date: wording.date(date), plan: said.join(' ').trim() };
-      return { topic: 'plan', childIds: [child.id], date, text: wording.t('summary.spoken.plan', values) };
-    }),
-  );
+export function planSentence(source, day, dateName = source.wording.date(day.date)) {
+  const { wording } = source;
+  const values = { name: day.child.name, date: dateName, plan: aloud(wording, summariseDay(source, day)) };
+  return {
+    topic: 'plan',
+    childIds: [day.childId],
+    date: day.date,
+    text: wording.t('summary.spoken.plan', values),
+  };
 }
 
 export const routineSentences = ({ wording, family, routines }) =>
@@ -30,24 +35,30 @@ export const routineSentences = ({ wording, family, routines }) =>
     SCHOOL_WEEKDAYS.map((weekday) => {
       const routine = routines.find((row) => row.childId === child.id && row.weekday === weekday);
       const text = wording.t('summary.spoken.routine', {
-        name: child.firstName,
+        name: child.name,
         weekday: wording.weekday(weekday),
-        plan: aloud(wording, describePlan(wording, routineAsDay(family, child, weekday, routine))),
+        plan: aloud(wording, describeDay(wording, routineAsDay(family, child, weekday, routine))),
       });
       return { topic: 'routine', childIds: [child.id], weekday, text };
     }),
   );
 
-/** One sentence for each school, over its children's `days` on one date. */
-export function deadlineSentences(source, days) {
+function deadlineAloud(source, day) {
+  const blocked = checkDeadline(day);
+  return asSpeech([
+    blocked ? source.wording.problem(blocked) : closingText(source, day),
+    lateClosingText(source, day),
+  ]);
+}
+
+/** Takes the children's `days` on one date. Siblings share a sentence when their deadline is the same. */
+export function deadlineSentences(source, days, dateName) {
   const { wording } = source;
-  return [...groupBy(days, ({ school }) => school.id).values()].map((siblings) => {
-    const [day] = siblings;
-    const text = wording.t('summary.spoken.deadline', {
-      names: namesIn(wording, siblings),
-      date: wording.date(day.date),
-      deadline: day.blocked ? wording.problem(day.blocked) : withFullStop(closingText(source, day)),
-    });
-    return { topic: 'deadline', childIds: siblings.map(({ childId }) => childId), date: day.date, text };
+  const worded = days.map((day) => ({ ...day, deadline: deadlineAloud(source, day) }));
+  return [...groupBy(worded, ({ school, deadline }) => deadline + school.id).values()].map((siblings) => {
+    const [{ date, deadline }] = siblings;
+    const values = { names: namesIn(wording, siblings), date: dateName ?? wording.date(date), deadline };
+    const text = wording.t('summary.spoken.deadline', values);
+    return { topic: 'deadline', childIds: siblings.map(({ childId }) => childId), date, text };
   });
 }

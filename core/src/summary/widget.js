@@ -1,5 +1,12 @@
 import { wordingFor } from '../wording/index.js';
 
+/** A row has one short line, so a doubt or an alert takes the time's place. 0.1.0 saved no `alerts`. */
+function detailOf({ warning, alerts = [], time, requests }) {
+  const warnings = warning ? [warning] : alerts;
+  const parts = warnings.length ? [`⚠ ${warnings.join(' ')}`] : [time, ...requests];
+  return { detail: parts.filter(Boolean).join(' · '), warns: warnings.length > 0 };
+}
+
 /** One entry as a widget draws it: the chosen children only (null chooses all), and no notes. */
 export function widgetProps({ language, widgetChildIds }, entry) {
   const { t } = wordingFor(language);
@@ -15,9 +22,7 @@ export function widgetProps({ language, widgetChildIds }, entry) {
     children: chosen.map((row) => ({
       name: row.name,
       title: row.title,
-      // A doubt about the plan matters more than its time.
-      detail: row.warning || [row.time, ...row.requests].filter(Boolean).join(' · '),
-      unsure: Boolean(row.warning),
+      ...detailOf(row),
       link: row.link,
       changeLink: row.changeLink,
       changeLabel: t('summary.changeFor', { name: row.name }),

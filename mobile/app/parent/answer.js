@@ -1,6 +1,7 @@
 import { SCHOOL_WEEKDAYS, isDate } from '@school-pickup/core/calendar/dates';
 import { findChild } from '@school-pickup/core/family';
 import { routinesPath } from '@school-pickup/core/links';
+import { createCalendar } from '@school-pickup/core/summary/calendar';
 import { answer, entryAt } from '@school-pickup/core/summary/read';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useSelector } from 'react-redux';
@@ -9,7 +10,7 @@ import { ConnectionNotice } from '@/components/plans/Freshness';
 import { Banner, Button, Card, ChipGroup, Screen, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectMinute } from '@/store/selectors';
-import { selectSummary } from '@/store/summary';
+import { selectSummary, selectSummarySource } from '@/store/summary';
 import { openEditor } from '@/utils/navigation';
 
 const TOPICS = ['plan', 'deadline', 'routine'];
@@ -18,15 +19,17 @@ function Answers({ params }) {
   const { t, wording } = useText();
   const family = useSelector(selectFamily);
   const summary = useSelector(selectSummary);
+  const source = useSelector(selectSummarySource);
   const now = useSelector(selectMinute);
   const topic = TOPICS.find((name) => name === params.topic) ?? 'plan';
   const childId = params.child || undefined;
-  const date = (topic === 'plan' && params.date) || undefined;
+  const date = (topic !== 'routine' && params.date) || undefined;
   const weekday = SCHOOL_WEEKDAYS.find((day) => String(day) === params.weekday);
-  const fault =
+  const problem =
     (childId && !findChild(family, childId) && wording.problem({ code: 'child_unknown' })) ||
     (date && !isDate(date) && t('answer.badDate'));
-  const children = family.children.map(({ id, firstName }) => ({ value: id, title: firstName }));
+  const calendar = createCalendar({ ...source, now }).add(isDate(date) ? [date] : []);
+  const children = family.children.map(({ id, name }) => ({ value: id, title: name }));
 
   return (
     <>
@@ -35,7 +38,7 @@ function Answers({ params }) {
         label={t('answer.topic')}
         choices={TOPICS.map((value) => ({ value, title: t(`answer.${value}`) }))}
         value={topic}
-        onChange={(value) => router.setParams({ topic: value, date: '' })}
+        onChange={(value) => router.setParams({ topic: value, date: isDate(date) ? date : '' })}
       />
       <ChipGroup
         label={t('answer.child')}
@@ -43,11 +46,11 @@ function Answers({ params }) {
         value={childId ?? ''}
         onChange={(child) => router.setParams({ child })}
       />
-      {fault ? (
-        <Banner alert tone="warning" message={fault} />
+      {problem ? (
+        <Banner alert tone="warning" message={problem} />
       ) : (
         <Card aria-live="polite">
-          {answer(summary, now, { topic, childId, date, weekday }).map((sentence, index) => (
+          {answer({ ...summary, calendar }, now, { topic, childId, date, weekday }).map((sentence, index) => (
             <Text key={index}>{sentence}</Text>
           ))}
         </Card>

@@ -15,7 +15,7 @@ const ChildRow = ({ row, change }) => (
   >
     <FlexWidget style={{ flex: 1, width: 0, marginRight: 8 }}>
       <Line text={`${row.name}: ${row.title}`} size={15} ink="text" bold />
-      <Line text={row.detail} size={13} ink={row.unsure ? 'warning' : 'secondary'} />
+      <Line text={row.detail} size={13} ink={row.warns ? 'warning' : 'secondary'} />
     </FlexWidget>
     {row.changeLink && (
       <FlexWidget

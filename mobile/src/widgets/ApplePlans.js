@@ -57,13 +57,13 @@ export function ApplePlans(props, environment) {
       {parts}
     </VStack>
   );
-  const detail = (row, lines) => line(row.detail, 12, 'regular', row.unsure ? 'warning' : 'secondary', lines);
+  const detail = (row, lines) => line(row.detail, 12, 'regular', row.warns ? 'warning' : 'secondary', lines);
 
   if (!shown.length) return card([line(props.message ?? 'School Pickup', 14, 'semibold', 'text', 4)]);
 
   const first = shown[0];
   if (family === 'accessoryInline') {
-    const plan = first.unsure ? first.detail : first.title;
+    const plan = first.warns ? first.detail : first.title;
     return (
       <Text
         modifiers={[privacySensitive(), ground, tap]}

@@ -22,6 +22,8 @@ jest.mock('expo-file-system', () => ({
 
 const native = {};
 export const savedFiles = mockFiles;
+/** A new object each time that the app redraws the widget. */
+export const lastDrawing = () => native.drawn ?? native.timeline;
 beforeEach(() => {
   mockFiles.clear();
   native.timeline = [];

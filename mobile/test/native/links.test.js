@@ -104,6 +104,17 @@ test("a link can ask for one child's plan on one date", async () => {
   await sees(/^Ana, Friday, March 12: Bus 12/);
 });
 
+test("a link can ask for any loaded date's plan, and for that date's deadline", async () => {
+  await reopen(appLink(answerPath({ topic: 'plan', childId: 'c1', date: '2027-03-31' })));
+  await sees(/^Ana, Wednesday, March.31: Bus 12/);
+  await press('Deadline', 'radio');
+  await sees(/^Ana and Theo, Wednesday, March.31. Changes close at 1:00.PM/);
+  await reopen(appLink(answerPath({ topic: 'deadline', childId: 'c1', date: '2027-03-08' })));
+  await sees(/^Ana and Theo, Monday, March.8. That day is over/);
+  await press('Plans', 'radio');
+  expect(await sees(/^Ana, Monday, March.8: Bus 12/)).toBeOnTheScreen();
+});
+
 test.each([
   ['parent/answer?topic=plan&child=c4', /isn't on this account/],
   ['parent/answer?topic=plan&date=2027-02-30', /date isn't valid/],

@@ -1,7 +1,9 @@
+import { answer } from '@school-pickup/core/summary/read';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { drawApple, savedFiles, widget, widgetAfter } from './homeScreen';
-import { launch, launchSignedIn, press, sees, startBackend, type } from '../support/app';
+import { drawApple, lastDrawing, savedFiles, widget, widgetAfter } from './homeScreen';
+import { launch, launchSignedIn, press, sees, setAppState, startBackend, type } from '../support/app';
+import { settle } from '../support/settings';
 import { reopen } from './coldStart';
 
 const FAMILIES = Platform.select({
@@ -10,6 +12,8 @@ const FAMILIES = Platform.select({
 });
 
 const shows = (text) => waitFor(() => expect(widget().text).toMatch(text));
+
+const savedSummary = () => JSON.parse([...savedFiles.values()][0]);
 
 async function signIn() {
   const backend = await startBackend();
@@ -60,7 +64,7 @@ test('a change whose outcome is not known is flagged on its child', async () => 
   await signIn();
   const item = { key: 'lost', childId: 'c2', date: '2027-03-09', kind: 'dismissal', optionId: 'o3' };
   await reopen('schoolpickup://parent', { drafts: [{ item, status: 'submitting' }] });
-  await shows(/Ana: Bus 12\nNormal[^]*Theo: Bus 12\nA change may have been saved/);
+  await shows(/Ana: Bus 12\nNormal[^]*Theo: Bus 12\n⚠ A change may have been saved/);
 });
 
 test("with the app closed, it goes stale, closes, rolls over at the parent's time and expires", async () => {
@@ -74,6 +78,37 @@ test("with the app closed, it goes stale, closes, rolls over at the parent's tim
   expect((await widgetAfter(10)).text).toMatch(/^Mar, 9/);
   expect((await widgetAfter(12)).text).toMatch(/^Mié, 10/);
   expect((await widgetAfter(8 * 24)).text).toBe('Abre la app para actualizar los planes.');
+});
+
+test("the school's noon closure puts an alert on a later pickup, with Change beside it", async () => {
+  const backend = await signIn();
+  const item = { key: 'k', childId: 'c2', date: '2027-03-09', kind: 'dismissal', optionId: 'o2' };
+  await backend.call('coparent@example.org', 'submitChanges', { items: [{ ...item, earlyTime: '13:30' }] });
+  const file = structuredClone(require('../../../core/test/fixtures/example-school.json'));
+  file.schools[0].specialDays.push({ date: '2027-03-09', label: 'Storm', dismissalTime: '12:00' });
+  await backend.importFile(file);
+  setAppState('active');
+  await shows(/Theo: Car line\n⚠ Storm: school ends at 12:00\sPM\. 1:30\sPM is too late\.\nChange/);
+});
+
+test('an unchanged refresh leaves the widget alone until the app is left', async () => {
+  const backend = await signIn();
+  await settle();
+  const drawing = lastDrawing();
+  const updatedAt = () => screen.getByText(/^Last updated/).props.children;
+  const [before, realNow] = [updatedAt(), Date.now];
+  const { fetchedAt } = savedSummary();
+  const [savedAt, step] = [fetchedAt - savedSummary().clockOffset, 3 * 60_000];
+  await backend.setNow(new Date(fetchedAt + (realNow() - savedAt) + step).toISOString());
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + step);
+  await waitFor(() => expect(updatedAt()).not.toEqual(before));
+  await settle();
+  expect(lastDrawing()).toBe(drawing);
+
+  setAppState('background');
+  await shows(/Updated Mar 9, 9:0[3-5]\sAM/);
+  clock.mockRestore();
+  setAppState('active');
 });
 
 test('with no child chosen, it says where to choose', async () => {
@@ -115,7 +150,37 @@ test('with nothing saved, or something damaged, it still draws', async () => {
   }
 });
 
+if (Platform.OS === 'android') {
+  test('a summary saved by 0.1.0 is drawn before the upgraded app is opened', async () => {
+    const old = require('../../../native-test/support/summary-0.1.0.json');
+    savedFiles.set(
+      'document/summary.json',
+      JSON.stringify({ ...old, clockOffset: old.fetchedAt - Date.now() }),
+    );
+    expect((await widgetAfter(0)).text).toMatch(/Zoë: Bus 7\nNormal dismissal, 3:30 PM\nChange/);
+  });
+}
+
 if (Platform.OS === 'ios') {
+  test("Siri's file answers for any loaded date, and never with a plan that has been replaced", async () => {
+    const backend = await signIn();
+    const question = { topic: 'plan', childId: 'c1', date: '2027-05-14' };
+    const spoken = () => answer(savedSummary(), savedSummary().fetchedAt, question)[0];
+    await waitFor(() => expect(spoken()).toMatch(/^Ana, Friday, May.14: Bus 12/));
+    const items = ['2027-03-09', question.date].map((date) => ({
+      key: date,
+      childId: 'c1',
+      date,
+      kind: 'dismissal',
+      optionId: 'o3',
+    }));
+    await backend.call('coparent@example.org', 'submitChanges', { items });
+    setAppState('active');
+    await shows(/Ana: Bus 21/);
+    expect(spoken()).not.toMatch(/Bus 12/);
+    await waitFor(() => expect(spoken()).toMatch(/^Ana, Friday, May.14: Bus 21/));
+  });
+
   test('where the system drops the white ground, as in StandBy, it also picks the ink', async () => {
     await signIn();
     const onHomeScreen = { showsContainerBackground: true, widgetRenderingMode: 'fullColor' };
