@@ -87,6 +87,23 @@ describe('operations', { concurrency: 3 }, () => {
     assert.match((await cli('list', date)).stdout, /AFTER/);
   });
 
+  it('after a restore, an app never takes a different change for the one that it has', async (t) => {
+    const { folder, date, cli } = await schoolFolder(t);
+    await cli('backup', 'copy.db');
+    let revision;
+    for (const carNumber of ['LOST', 'NEW']) {
+      const server = await startProcess(['serve'], { DATA_DIR: folder });
+      t.after(() => server.stop());
+      const parent = await signInAt(server.url);
+      await verdicts(parent, dismissal({ childId: 'c0', date, carNumber }));
+      const snapshot = await parent('snapshot', { from: date, to: date, revision });
+      assert.equal(snapshot.plans?.[0].carNumber, carNumber);
+      ({ revision } = snapshot);
+      await server.stop();
+      await cli('restore', 'copy.db');
+    }
+  });
+
   it('a damaged file is neither restored nor used, and a good backup replaces it', async (t) => {
     const { folder, date, cli } = await schoolFolder(t);
     await cli('backup', 'copy.db');

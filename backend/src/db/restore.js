@@ -61,6 +61,8 @@ export function restoreBackup(dataDir, backupPath) {
     try {
       checkBackup(db, backupPath);
       migrate(db);
+      // History ids will be used again, so without this an app could take new changes for ones that it has.
+      db.exec("UPDATE meta SET value = hex(randomblob(8)) WHERE name = 'rosterRevision'");
       // SQLite syncs its own copy to disk, and leaves it as one file.
       writeBackup(db, ready);
     } finally {
