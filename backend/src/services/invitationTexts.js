@@ -13,7 +13,7 @@ export const INVITATION_TEXTS = {
     scan: "Point your phone's camera at the square code, and choose a password.",
     type: 'No camera? Open the address above and type the code.',
     signIn: (email) => `From then on, sign in with ${email} and that password.`,
-    before: (date) => `It works once. Use it before ${date}.`,
+    before: (date) => `This invitation works once. Use it before ${date}.`,
     withinHour: "It works once, within an hour. If you didn't ask, ignore this email: nothing has changed.",
     secret: 'Keep it to yourself: whoever has it can open your account.',
   },
@@ -27,9 +27,9 @@ export const INVITATION_TEXTS = {
     scan: 'Apunta la cámara de tu teléfono al código cuadrado y elige una contraseña.',
     type: '¿No tienes cámara? Abre la dirección de arriba y escribe el código.',
     signIn: (email) => `Después, inicia sesión con ${email} y esa contraseña.`,
-    before: (date) => `Sirve una sola vez. Úsalo antes del ${date}.`,
+    before: (date) => `Esta invitación sirve una sola vez. Úsala antes del ${date}.`,
     withinHour: 'Sirve una sola vez, durante una hora. Si no lo pediste, ignora este correo: nada cambió.',
-    secret: 'No lo compartas: quien lo tenga puede entrar en tu cuenta.',
+    secret: 'No la compartas: quien la tenga puede entrar en tu cuenta.',
   },
 };
 
