@@ -53,6 +53,16 @@ test("the watch offers a make-up Saturday, and gives an option's own time", () =
   assert.equal(options.at(-1).hint, 'Leaves at 4:40 PM');
 });
 
+test("the watch's Review names the day's alert, and a request that contradicts the plan", () => {
+  const draft = { childId: 'c2', date: '2027-03-09', kind: 'late', arriveTime: '10:15', reason: 'Dentist' };
+  assert.equal(preview(draft).before.at(-1), '⚠ Storm: school ends at 12:00 PM. 1:30 PM is too late.');
+  assert.deepEqual(preview({ ...draft, date: '2027-03-16' }).after, [
+    'Late arrival, 10:15 AM',
+    'Reason: Dentist',
+    '⚠ Late arrival, 10:15 AM: The plan for this day is an absence, so there is no way home.',
+  ]);
+});
+
 test("each child's own deadline is spoken, with that of late arrivals while they are open", () => {
   const late = 'Late arrivals can be reported until 11:00 AM.';
   assert.deepEqual(say('deadline'), [

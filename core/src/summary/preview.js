@@ -3,15 +3,18 @@ import { isDate } from '../calendar/dates.js';
 import { choiceGroupId, emptyForm, fieldId, groupIdOf, setText } from '../editor/form.js';
 import { reviewForm } from '../editor/review.js';
 import { findChild, findOption } from '../family.js';
+import { findContradiction } from '../review/contradictions.js';
 import { FIELD_NAMES } from '../rules/fields.js';
 import { isRequestKind } from '../rules/item.js';
 import { COMPARED_FIELDS } from '../rules/outcome.js';
 import { isReplacedBy } from '../rules/requests.js';
-import { describeChange, describePlan, describeRequest } from '../wording/describe.js';
+import { describeAlert, describeChange, describePlan, describeRequest } from '../wording/describe.js';
 import { capitalised } from '../wording/index.js';
 import { PREVIEW_KINDS, choicesFor } from './choices.js';
 
 const linesOf = ({ title, details }) => [title, ...details.map(({ text }) => text)];
+
+const asWarning = (sentence) => `⚠ ${sentence}`;
 
 function malformed(family, draft) {
   if (!isDate(draft.date)) return { code: 'item_invalid', name: 'date' };
@@ -52,15 +55,25 @@ function refusalText(wording, refusal) {
   }
 }
 
-function reviewText({ wording }, change) {
+function reviewText({ wording, family }, change) {
+  const alerts = change.alerts.map((alert) => describeAlert(wording, alert, change));
+  const contradiction = change.plan && findContradiction([change], family);
+  const clashes = (contradiction?.clashes ?? []).map(({ request, problem }) =>
+    wording.t('plan.about', {
+      about: describeRequest(wording, request).title,
+      sentence: wording.problem(problem),
+    }),
+  );
   const replaced = change.requests
     .filter((request) => isReplacedBy(request, change.item))
     .map((request) => wording.t('summary.replaces', { request: describeRequest(wording, request).title }));
   const chosen = change.chosen || isRequestKind(change.item.kind);
   return {
     heading: [change.child.name, change.school.name, capitalised(wording.date(change.date, 'full'))],
-    before: linesOf(describePlan(wording, change)),
-    after: chosen ? [...linesOf(describeChange(wording, change)), ...replaced] : [],
+    before: [...linesOf(describePlan(wording, change)), ...alerts.map(asWarning)],
+    after: chosen
+      ? [...linesOf(describeChange(wording, change)), ...replaced, ...clashes.map(asWarning)]
+      : [],
   };
 }
 

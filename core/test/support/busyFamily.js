@@ -13,6 +13,7 @@ import { PARENT, fixture } from './school.js';
 const CHANGES = [
   { childId: 'c2', date: '2027-03-09', optionId: 'o2', earlyTime: '13:30' },
   { childId: 'c1', date: '2027-03-10', optionId: 'o9' },
+  { childId: 'c2', date: '2027-03-16', optionId: 'o8' },
   { childId: 'c1', date: '2027-05-14', optionId: 'o6', carNumber: '007' },
 ];
 

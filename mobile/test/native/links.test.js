@@ -26,7 +26,7 @@ const WORDS = {
       'Early, 2:30 PM',
       'Note: Tía & co + %41 #1&option=o3',
       /Friday, March 12, 2027/,
-      'Theo',
+      'Ana and Theo',
     ],
     late: ['Late arrival, 10:15 AM', 'Reason: Dentist', 'Zoë'],
     leaveReturn: ['Leaves 11:00 AM, returns 12:30 PM'],
@@ -42,7 +42,7 @@ const WORDS = {
   },
   es: {
     confirm: /^Confirmar/,
-    dismissal: ['Car line', 'Salida temprana, 2:30 p. m.', /Viernes, 12 de marzo de 2027/, 'Theo'],
+    dismissal: ['Car line', 'Salida temprana, 2:30 p. m.', /Viernes, 12 de marzo de 2027/, 'Ana y Theo'],
     late: ['Llegada tarde, 10:15 a. m.', 'Motivo: Dentist', 'Zoë'],
     leaveReturn: ['Sale: 11:00 a. m., regresa: 12:30 p. m.'],
     restore: ['Bus 12'],

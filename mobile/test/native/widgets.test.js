@@ -63,7 +63,7 @@ test("a widget's Change opens the editor, and the confirmed plan comes back to i
 test('a change whose outcome is not known is flagged on its child', async () => {
   await signIn();
   const item = { key: 'lost', childId: 'c2', date: '2027-03-09', kind: 'dismissal', optionId: 'o3' };
-  await reopen('schoolpickup://parent', { drafts: [{ item, status: 'submitting' }] });
+  await reopen('schoolpickup://parent', { drafts: [{ item, sendId: 'lost', status: 'submitting' }] });
   await shows(/Ana: Bus 12\nNormal[^]*Theo: Bus 12\n⚠ A change may have been saved/);
 });
 
