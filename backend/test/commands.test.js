@@ -102,7 +102,7 @@ describe('the command', { concurrency: 3 }, () => {
       const server = await startServer(settings);
       try {
         const parent = await signInToDemo(server.url);
-        const date = shownDate((await parent('family')).schools, settings.now() + 86_400_000);
+        const date = shownDate(await parent('family'), settings.now() + 86_400_000);
         assert.deepEqual(await verdicts(parent, dismissal({ date })), ['confirmed']);
         await parent('changePassword', {
           currentPassword: SAMPLE_SIGN_IN.password,

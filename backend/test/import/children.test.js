@@ -39,6 +39,16 @@ test('a child at the wrong school, or a mistyped school id, is undone by the rig
   await assert.rejects(backend.cli('list', TODAY, '--school', 'Maple'), { stderr: /no school/ });
 });
 
+test('a mistyped school id is undone even when its children got new ids', async (t) => {
+  const { backend, parent } = await withAnasRecords(t);
+  const view = await viewOf(parent);
+  await backend.importFile(
+    JSON.parse(JSON.stringify(exampleSchool()).replace(/"(maple|c[124])"/g, (id) => id.toUpperCase())),
+  );
+  await backend.importFile(exampleSchool());
+  assert.deepEqual(await viewOf(parent), view);
+});
+
 for (const firstName of ['Marcus', 'Ana']) {
   test(`another family's ${firstName}, given the id of Ana who left, gets none of her records`, async (t) => {
     const { backend, parent } = await withAnasRecords(t);

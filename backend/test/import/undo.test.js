@@ -84,6 +84,12 @@ const ACTIONS = {
   confirm: (childId) => ['confirmRoutines', { childId }],
 };
 
+// prettier-ignore
+const ONCE_FAILED = [
+  [false, [], [['addChild', 0, 0], ['mistypeSchool', 0, 0]], null],
+  [false, [['change', 2, 0]], [['makeStaff', 0, 0], ['mistypeEmail', 0, 1]], null],
+];
+
 const steps = (table, size) =>
   fc.array(fc.tuple(fc.constantFrom(...Object.keys(table)), fc.nat(11), fc.nat(11)), size);
 
@@ -148,7 +154,7 @@ test("any wrong import, followed by the right one, restores every family's view"
       leftOut,
       undone,
     ),
-    { seed: 2027, numRuns: RUNS, includeErrorInReport: true },
+    { seed: 2027, numRuns: RUNS, examples: ONCE_FAILED, includeErrorInReport: true },
   );
   assert.ok(imported > RUNS * 0.75, `only ${imported} wrong files got past the checks`);
 });

@@ -6,12 +6,19 @@ const rightsOf = ({ childIds, officeSchoolIds = [] }) => [
   ...officeSchoolIds.map((id) => `office ${id}`),
 ];
 
-/** Gives `replacedBy(account)`: the stored accounts that the import drops and that had one of its rights. */
+/** Gives `replacedBy(account)`: the stored accounts that the import drops and that ever had one of its rights. */
 export function replacedAccounts(listed, roster) {
   const emails = new Set(listed.map(({ email }) => email));
-  const dropped = [...roster.accounts.values()].filter(({ email }) => !emails.has(email));
+  const ties = [
+    ...[...roster.children.values()].flatMap(({ id, everGuardians }) =>
+      everGuardians.map((stored) => ({ right: `child ${id}`, stored })),
+    ),
+    ...[...roster.accounts.values()].flatMap((stored) =>
+      stored.officeSchoolIds.map((id) => ({ right: `office ${id}`, stored })),
+    ),
+  ];
   const byRight = groupBy(
-    dropped.flatMap((stored) => rightsOf(stored).map((right) => ({ right, stored }))),
+    ties.filter(({ stored }) => !emails.has(stored.email)),
     ({ right }) => right,
   );
   return (account) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { importRoutine, startRoutine } from '@school-pickup/core/platform/importRoutine';
-import { similarSchool } from './likeness.js';
+import { sameText, similarSchool } from './likeness.js';
 
 const withoutBlanks = (record) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));
@@ -24,12 +24,14 @@ function reassignIds({ writes, before, matches }, children) {
   for (const [stored, id] of retiredIds) if (newIds.has(stored)) writes.changeChildId(id, newIds.get(stored));
 }
 
-/** The schools that the load lists under another id: it brings in their twin, and moves their children to it. */
+/** The schools that the load lists under another id: in other capitals, or as a twin that takes their children. */
 function supersededSchoolIds({ before, matches }, load) {
   const added = load.schools.filter(({ id }) => !before.schools.has(id));
   const sources = new Set([...matches.values()].map(({ record }) => record.schoolId));
+  const respelt = (school) => load.schools.some(({ id }) => sameText(id, school.id));
+  const hasTwin = (school) => sources.has(school.id) && added.some((twin) => similarSchool(twin, school));
   return [...before.schools.values()]
-    .filter((school) => sources.has(school.id) && added.some((twin) => similarSchool(twin, school)))
+    .filter((school) => respelt(school) || hasTwin(school))
     .map(({ id }) => id);
 }
 
