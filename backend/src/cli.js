@@ -70,6 +70,7 @@ program
   .description("print a day's dismissal list; the date is YYYY-MM-DD")
   .addOption(new Option('--json', 'print JSON').conflicts('csv'))
   .option('--csv', 'print CSV')
+  .option('--changes', 'only the children whose day is not as usual')
   .option('--school <id>', 'only this school')
   .addOption(demoOption())
   .action(action('list'));

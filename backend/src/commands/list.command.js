@@ -5,10 +5,10 @@ import { inYearOf } from '../services/import/nextYear.js';
 import { OperatorError } from '../utils/OperatorError.js';
 import { LIST_FORMATS } from './listFormats.js';
 
-export async function run({ dataDir }, date, { json, csv, school }) {
+export async function run({ dataDir }, date, { json, csv, school, changes }) {
   if (!isDate(date)) throw new OperatorError(`"${date}" is not a date. Write it as YYYY-MM-DD.`);
   const list = await withDatabase(dataDir, {}, (db) =>
-    inYearOf(db, date, Date.now(), () => dismissalList(db, date, { schoolId: school })),
+    inYearOf(db, date, Date.now(), () => dismissalList(db, date, { schoolId: school, changesOnly: changes })),
   );
   if (!list.schools.length) {
     throw new OperatorError(

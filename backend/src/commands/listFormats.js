@@ -1,67 +1,69 @@
+import { sectionsOf, warningsOf } from '@school-pickup/core/office/sections';
+import { PLAN_FIELDS, fieldsOf } from '@school-pickup/core/rules/fields';
 import { wordingFor } from '@school-pickup/core/wording/index';
 import Table from 'cli-table3';
-import { stringify } from 'csv-stringify/sync';
+import { listCsv } from '../services/listCsv.service.js';
 import { counted, oneLine, printableJson } from '../utils/plainText.js';
 
-const CSV_COLUMNS = [
-  ...['date', 'school', 'kind', 'option', 'childId', 'name', 'changed', 'earlyTime', 'carNumber'],
-  ...['arriveTime', 'leaveTime', 'returnTime', 'reason', 'note'],
-];
+const wording = wordingFor('en');
 
-const PLAN_COLUMNS = { earlyTime: 'Early', carNumber: 'Car', changed: 'Changed' };
-const LATE_COLUMNS = { arriveTime: 'Arrives', reason: 'Reason' };
-const LEAVE_COLUMNS = { leaveTime: 'Leaves', returnTime: 'Returns' };
+// Up to 30 characters, ending at a space where there is one. The table's own wrapping cuts long words short.
+const CELL_LINE = /\S.{0,29}(?=\s|$)|\S.{29}/gu;
 
-const cell = (value) => (typeof value === 'string' ? oneLine(value) : value ? 'yes' : '');
+const cell = (value) =>
+  [value]
+    .flat()
+    .flatMap((text) => oneLine(text || '').match(CELL_LINE) ?? [])
+    .join('\n');
 
+/** Columns are `{heading: valueOf(row)}`. */
+const fieldColumns = (fields) =>
+  Object.fromEntries(fields.map((field) => [wording.t(`field.${field}.label`), (row) => row[field]]));
+
+const requestColumns = (kind) => fieldColumns(Object.keys(fieldsOf(kind)));
+
+const planColumns = ({ dismissalTime }) => ({
+  Leaves: ({ leavesAt, earlyTime }) => !earlyTime && leavesAt !== dismissalTime && leavesAt,
+  ...fieldColumns(PLAN_FIELDS),
+  Changed: ({ changed, text }) => changed && [text.was ? `${text.was} → ${text.plan}` : 'yes', text.author],
+});
+
+/** A titled table, without the columns that are empty in every row. */
 function section(title, rows, ownColumns) {
   if (!rows.length) return [];
-  const columns = { name: 'Child', childId: 'Id', ...ownColumns, note: 'Note' };
-  const table = new Table({ head: Object.values(columns), style: { head: [], border: [], compact: true } });
-  for (const row of rows) table.push(Object.keys(columns).map((field) => cell(row[field])));
+  const columns = Object.entries({
+    Child: ({ name }) => name,
+    Id: ({ childId }) => childId,
+    Homeroom: ({ homeroom }) => homeroom,
+    ...ownColumns,
+  }).filter(([, valueOf]) => rows.some(valueOf));
+  const head = columns.map(([heading]) => heading);
+  const table = new Table({ head, style: { head: [], border: [], compact: true } });
+  for (const row of rows) table.push(columns.map(([, valueOf]) => cell(valueOf(row))));
   return [`${oneLine(title)} (${rows.length})\n${table}`];
 }
 
-function heading(date, { school, open, label, dismissalTime, groups }) {
-  const changed = groups.flatMap(({ children }) => children).filter((child) => child.changed).length;
+function heading(date, { school, open, label, dismissalTime }, changes) {
   const facts = open
-    ? [dismissalTime && `dismissal at ${dismissalTime}`, counted(changed, 'change')]
+    ? [dismissalTime && `dismissal at ${dismissalTime}`, counted(changes.length, 'change')]
     : ['no school'];
-  return oneLine([school, wordingFor('en').date(date, 'full'), label, ...facts].filter(Boolean).join(' · '));
+  return oneLine([school, wording.date(date, 'full'), label, ...facts].filter(Boolean).join(' · '));
 }
 
-const table = ({ date, schools }) =>
-  `${schools
-    .flatMap((school) => [
-      heading(date, school),
-      ...school.groups.flatMap(({ option, children }) => section(option, children, PLAN_COLUMNS)),
-      ...section('Late arrivals', school.lateArrivals, LATE_COLUMNS),
-      ...section('Leave and return', school.leaveAndReturns, LEAVE_COLUMNS),
-    ])
-    .join('\n\n')}\n`;
-
-// `escape_formulas` guards the start of a cell, but in many locales a spreadsheet also splits at semicolons.
-const csvText = (text) =>
-  oneLine(text)
-    .trim()
-    .replace(/;(?=[\s"]*[=+@-])/g, ";'");
-
-function csv({ date, schools }) {
-  const rows = schools.flatMap(({ school, groups, lateArrivals, leaveAndReturns }) =>
-    [
-      ...groups.flatMap(({ option, children }) =>
-        children.map((child) => ({ ...child, option, kind: 'dismissal' })),
-      ),
-      ...lateArrivals,
-      ...leaveAndReturns,
-    ].map((row) => ({ ...row, date, school })),
-  );
-  return stringify(rows, {
-    header: true,
-    columns: CSV_COLUMNS,
-    escape_formulas: true,
-    cast: { string: csvText, boolean: (flag) => (flag ? 'yes' : 'no') },
-  });
+function schoolTables(date, list) {
+  const { attention, pending, changes } = sectionsOf(list);
+  return [
+    heading(date, list, changes),
+    ...section('Needs attention', attention, { Why: warningsOf }),
+    ...list.groups.flatMap(({ option, children }) => section(option, children, planColumns(list))),
+    ...section('Late arrivals', list.lateArrivals, requestColumns('late')),
+    ...section('Leave and return', list.leaveAndReturns, requestColumns('leaveReturn')),
+    ...section(wording.t('screening.pending'), pending),
+  ];
 }
 
-export const LIST_FORMATS = { table, csv, json: (list) => `${printableJson(list)}\n` };
+export const LIST_FORMATS = {
+  table: ({ date, schools }) => `${schools.flatMap((list) => schoolTables(date, list)).join('\n\n')}\n`,
+  csv: listCsv,
+  json: (list) => `${printableJson(list)}\n`,
+};

@@ -15,6 +15,9 @@ const BODY_BYTES = {
   previewChanges: LIMITS.bodyBytes,
   saveRoutines: LIMITS.bodyBytes,
   confirmRoutines: 64 * 1024,
+  officeSubmitChanges: LIMITS.bodyBytes,
+  officeNotePrinted: LIMITS.bodyBytes,
+  officeUploadRoster: LIMITS.bodyBytes,
 };
 
 export const bodyLimit = (name) => BODY_BYTES[name] ?? SMALL_BODY_BYTES;

@@ -1,6 +1,7 @@
 import { ALL_CALLS } from '@school-pickup/core/api/calls';
 import { PLAN_FIELDS } from '@school-pickup/core/rules/fields';
 import { z } from 'zod';
+import { officeSchemas } from './office.schema.js';
 import {
   Child,
   Item,
@@ -41,12 +42,7 @@ const RoutineEntry = z.object({
   seen: PlanValues.optional().describe(SEEN),
 });
 
-/**
- * For each call in core's table: its `input`, its `reply` and the `refusals` of its own. Where `accepts`
- * is given, requests are held only to that, and core's rules judge the rest with a more exact answer.
- */
-export const CALL_SCHEMAS = {
-  ...SESSION_SCHEMAS,
+const FAMILY_SCHEMAS = {
   snapshot: {
     summary: "All of a family's data in one reply, or only the time when `revision` is current",
     input: z.object({ from: DateText, to: DateText, revision: z.string().optional() }),
@@ -166,6 +162,12 @@ export const CALL_SCHEMAS = {
     refusals: { 409: 'email_unavailable' },
   },
 };
+
+/**
+ * For each call in core's table: its `input`, its `reply` and the `refusals` of its own. Where `accepts`
+ * is given, requests are held only to that, and core's rules judge the rest with a more exact answer.
+ */
+export const CALL_SCHEMAS = { ...SESSION_SCHEMAS, ...FAMILY_SCHEMAS, ...officeSchemas(FAMILY_SCHEMAS) };
 
 /** The part of an Express request that holds a call's input. */
 export const inputPlace = (name) => ({ GET: 'query', DELETE: 'params' })[ALL_CALLS[name].method] ?? 'body';

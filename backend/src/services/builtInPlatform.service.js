@@ -11,6 +11,7 @@ import { startDueYears } from './import/nextYear.js';
 import { createMailer } from './mail.service.js';
 import { startDelivery } from './mailDelivery.service.js';
 import { withMail } from './mailQueue.service.js';
+import { commitsItself, createOfficeCalls } from './office.service.js';
 import { passwordChecksAtOnce } from './password.service.js';
 import { createPasswordLinks } from './passwordLink.service.js';
 import { createSessions } from './session.service.js';
@@ -27,14 +28,16 @@ export function openBuiltInPlatform(settings) {
   const sessions = createSessions({ db, write, now, bcryptCost });
   const passwordLinks = createPasswordLinks({ ...settings, db, write, mailer });
   const accountCalls = { ...sessions.calls, ...passwordLinks.calls };
-  const platform = createPlatform({
+  const emailAvailable = Boolean(mailer);
+  const familyCalls = createPlatform({
     // `write` already gives each call a transaction.
     store: { ...createSqliteStore(db), transaction: (work) => work() },
     furtherReads: TEXT_CALLS,
     newId: randomUUID,
     now,
-    emailAvailable: Boolean(mailer),
+    emailAvailable,
   });
+  const platform = { ...familyCalls, ...createOfficeCalls({ db, now, passwordLinks, emailAvailable }) };
   const withinBudget = createBudget({ ...settings, db });
   const delivery = startDelivery({ db, write, mailer, now, log });
   const oldKeys = keepDroppingOldKeys({ db, write, now, log });
@@ -43,6 +46,7 @@ export function openBuiltInPlatform(settings) {
     startDueYears(db, now());
     if (accountCalls[name]) return accountCalls[name](input, session);
     delivery?.noteLanguage(session.accountId, language);
+    if (commitsItself(name)) return platform[name](sessions.liveSession(session.idHash).accountId, input);
     if (writesNothing(name)) return read(() => platform[name](session.accountId, input));
     const reply = await write(() => {
       // The session may have ended while the body was on its way.

@@ -4,6 +4,7 @@ import { createAllowance } from '../utils/allowance.js';
 import { describeError } from '../utils/log.js';
 import { MAIL_PATIENCE_MS, describeFailure, isRefusedForGood, retryDelay } from './mail.service.js';
 import { createLetterWriter, subjectOf } from './mailLetters.service.js';
+import { createCutoffMail } from './office/cutoffMail.js';
 
 // How often to look for retries, and for mail that a command has queued from another process.
 const LOOK_EVERY_MS = 1000;
@@ -19,7 +20,8 @@ export function startDelivery({ db, write, mailer, now, log }) {
   const outbox = createOutboxTable(db);
   if (outbox.inUse() !== Boolean(mailer)) outbox.setInUse(Boolean(mailer));
   if (!mailer) return null;
-  const letterFor = createLetterWriter(db);
+  const familyLetterFor = createLetterWriter(db);
+  const cutoffMail = createCutoffMail({ db, write });
   const separateLetters = createAllowance(SEPARATE_LETTERS, now);
   const guardians = createGuardianTable(db);
   const languages = new Map();
@@ -48,7 +50,7 @@ export function startDelivery({ db, write, mailer, now, log }) {
 
   async function deliver(row) {
     try {
-      const letter = await letterFor(row, now());
+      const letter = await (row.list ? cutoffMail.letterFor : familyLetterFor)(row, now());
       if (letter) await mailer.send(letter);
     } catch (error) {
       const willRetry = !isRefusedForGood(error) && now() - row.queuedAt < GIVE_UP_AFTER_MS;
@@ -59,6 +61,7 @@ export function startDelivery({ db, write, mailer, now, log }) {
   }
 
   async function deliverDue() {
+    await cutoffMail.queueDue(now());
     while (performance.now() < stopAt && outbox.due(now(), 1).length) {
       const rows = await write(() => outbox.due(now(), LETTERS_AT_ONCE).filter(claim));
       await Promise.all(rows.map(deliver));

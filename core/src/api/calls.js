@@ -27,6 +27,19 @@ export const CALLS = {
 export const OFFICE_CALLS = {
   officeSignIn: { method: 'POST', path: '/office/session', noToken: true },
   officeSignOut: { method: 'DELETE', path: '/office/session' },
+  officeSchools: { method: 'GET', path: '/office/schools' },
+  officeDay: { method: 'GET', path: '/office/day' },
+  officeCsv: { method: 'GET', path: '/office/csv' },
+  officeNotePrinted: { method: 'PUT', path: '/office/sheets' },
+  officeSetHours: { method: 'PUT', path: '/office/hours' },
+  officeChild: { method: 'GET', path: '/office/child' },
+  officeSnapshot: { method: 'GET', path: '/office/snapshot' },
+  officeSubmitChanges: { method: 'POST', path: '/office/changes' },
+  officeLookUpChanges: { method: 'GET', path: '/office/changes' },
+  officeSetAccess: { method: 'PUT', path: '/office/access' },
+  officeRoster: { method: 'GET', path: '/office/roster' },
+  officeUploadRoster: { method: 'POST', path: '/office/roster' },
+  officeSendLinks: { method: 'POST', path: '/office/links' },
 };
 
 export const ALL_CALLS = { ...CALLS, ...OFFICE_CALLS };

@@ -129,6 +129,21 @@ const IMPORTS = `
   CREATE TABLE nextYears (startsAt INTEGER NOT NULL, record TEXT NOT NULL) STRICT;
 `;
 
+const OFFICE = `
+  CREATE INDEX historyBySchool ON history (schoolId);
+
+  CREATE TABLE printedSheets (
+    schoolId TEXT NOT NULL REFERENCES schools,
+    date TEXT NOT NULL,
+    id TEXT NOT NULL,
+    printedAt TEXT NOT NULL,
+    marks TEXT NOT NULL,
+    PRIMARY KEY (schoolId, date, id)
+  ) STRICT;
+
+  CREATE TABLE mailedCutoffs (schoolId TEXT PRIMARY KEY REFERENCES schools, cutoff TEXT NOT NULL) STRICT;
+`;
+
 // Triggers, so that no writer of the roster can forget to tell the apps that they must refresh.
 const bumpsRevision = (table) => (event) => `
   CREATE TRIGGER ${table}${event} AFTER ${event} ON ${table} BEGIN
@@ -140,4 +155,4 @@ const ROSTER_REVISION = `
   ${['schools', 'children', 'access'].flatMap((table) => ['Insert', 'Update', 'Delete'].map(bumpsRevision(table))).join('')}
 `;
 
-export const FORMAT_2 = [CHILD_RECORDS, ACCOUNTS, IMPORTS, ROSTER_REVISION].join('');
+export const FORMAT_2 = [CHILD_RECORDS, ACCOUNTS, IMPORTS, OFFICE, ROSTER_REVISION].join('');
