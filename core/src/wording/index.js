@@ -95,11 +95,12 @@ function createWording(language, hour12) {
       code === 'value_required'
         ? `field.${details.field}.required`
         : `${unusual ? 'unusualDay' : 'problem'}.${code}`;
+    const sentence = knows(code) ? fill(key) : key;
     // A platform may send one of our codes without the details that its sentence needs.
-    if (!knows(code) || fill(key) === key || fill(key).includes('{{')) return t(`problem.${fallback}`);
+    if (sentence === key || sentence.includes('{{')) return t(`problem.${fallback}`);
     const lead = unusual ? `${hours(details.hours)}. ` : details.neither ? `${fill('neither')} ` : '';
     // Spanish times end in a full stop of their own.
-    return (lead + fill(key)).replace(/m\.\./g, 'm.');
+    return (lead + sentence).replace(/m\.\./g, 'm.');
   }
 
   return { language, hour12, t, time, date, weekday, list, hours, knows, problem };
