@@ -40,7 +40,7 @@ async function assertDemoWorks(script, cwd) {
       SAMPLE_SIGN_IN.email,
       SAMPLE_SIGN_IN.password,
     );
-    const date = shownDate((await parent('family')).schools, Date.now() + 2 * 86_400_000);
+    const date = shownDate(await parent('family'), Date.now() + 2 * 86_400_000);
     assert.deepEqual(await verdicts(parent, dismissal({ date, carNumber: 'AB12' })), ['confirmed']);
     assert.match(await run(cwd, process.execPath, script, 'list', date, '--demo'), /Ana.*AB12/);
   } finally {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { slotId } from '@school-pickup/core/family';
+import { dayId } from '@school-pickup/core/family';
 import { chunks } from '@school-pickup/core/lists';
 import { withDatabase } from '../../src/db/database.js';
 import { apiClient, runCli, signInWith } from '../support/backend.js';
@@ -20,7 +20,7 @@ test(`killed ${KILLS} times in a stream of changes, it keeps each confirmed one 
   writeFileSync(join(dataDir, 'school.json'), JSON.stringify(file));
   await runCli(dataDir, ['import', 'school.json']);
   const dates = districtDays(file).ahead;
-  const freeSlots = dates.flatMap((date) => file.children.map(({ id }) => ({ childId: id, date })));
+  const freeDays = dates.flatMap((date) => file.children.map(({ id }) => ({ childId: id, date })));
 
   let server, token;
   t.after(() => server.stop());
@@ -41,9 +41,9 @@ test(`killed ${KILLS} times in a stream of changes, it keeps each confirmed one 
 
   async function stream(killAt) {
     for (;;) {
-      const slot = freeSlots.pop();
-      const { version: baseVersion } = usual;
-      const items = [dismissal({ ...slot, baseVersion, carNumber: `N${freeSlots.length}` }), late(slot)];
+      const day = freeDays.pop();
+      const baseVersion = versions.get(dayId(day));
+      const items = [dismissal({ ...day, baseVersion, carNumber: `N${freeDays.length}` }), late(day)];
       try {
         await record(items);
       } catch (error) {
@@ -64,7 +64,8 @@ test(`killed ${KILLS} times in a stream of changes, it keeps each confirmed one 
   }
 
   await recover();
-  const [usual] = (await call('plans', { from: dates[0], to: dates[0] })).plans;
+  const usual = (await call('plans', { from: dates[0], to: dates.at(-1) })).plans;
+  const versions = new Map(usual.map((plan) => [dayId(plan), plan.version]));
   for (let kill = 0; kill < KILLS; kill++) {
     const killAt = confirmed.length + 10 + kill * 3;
     await Promise.all(Array.from({ length: STREAMS }, () => stream(killAt)));
@@ -73,16 +74,10 @@ test(`killed ${KILLS} times in a stream of changes, it keeps each confirmed one 
   }
   assert.equal(everUnanswered, KILLS * STREAMS);
 
-  const bySlot = (records) => records.filter(Boolean).sort((a, b) => slotId(a).localeCompare(slotId(b)));
+  const byDay = (records) => records.filter(Boolean).sort((a, b) => dayId(a).localeCompare(dayId(b)));
   const { plans } = await call('plans', { from: dates[0], to: dates.at(-1) });
-  assert.deepEqual(
-    bySlot(plans.filter(({ isUsual }) => !isUsual)),
-    bySlot(confirmed.map(({ plan }) => plan)),
-  );
-  assert.deepEqual(
-    bySlot((await call('requests')).requests),
-    bySlot(confirmed.map(({ request }) => request)),
-  );
+  assert.deepEqual(byDay(plans.filter(({ isUsual }) => !isUsual)), byDay(confirmed.map(({ plan }) => plan)));
+  assert.deepEqual(byDay((await call('requests')).requests), byDay(confirmed.map(({ request }) => request)));
   for (const results of chunks(confirmed, 100)) {
     assert.deepEqual(await call('lookUpChanges', { keys: results.map(({ key }) => key).join() }), {
       results,
