@@ -8,20 +8,21 @@ import { ROOT } from './run.js';
 
 const ICONS = join(ROOT, 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons');
 
-/** Every icon whose name stands as a string somewhere in the app. A few spare ones cost little. */
-function usedGlyphs() {
+/** `[name, codePoint]` for every icon whose name stands as a string somewhere in the app. A few spare ones cost little. */
+function usedIcons() {
   const glyphs = JSON.parse(readFileSync(join(ICONS, 'glyphmaps/Ionicons.json'), 'utf8'));
   const sources = ['mobile/app', 'mobile/src'].flatMap((folder) => filesIn(join(ROOT, folder)));
   const words = sources.flatMap(
     (path) => readFileSync(path, 'utf8').match(/(?<=['"])[a-z-]+(?=['"])/g) ?? [],
   );
-  return String.fromCodePoint(
-    ...new Set(words.filter((word) => Object.hasOwn(glyphs, word)).map((w) => glyphs[w])),
-  );
+  return [...new Set(words)]
+    .filter((word) => Object.hasOwn(glyphs, word))
+    .map((name) => [name, glyphs[name]]);
 }
 
 /** Writes small WOFF2 files into the web build, and gives the HTML that loads them. */
 export async function writeWebFonts(outDir) {
+  const icons = usedIcons();
   const faces = [
     ...Object.entries(INTER_WEIGHTS).map(([weight, name]) => ({
       source: join(ROOT, `mobile/assets/fonts/Inter-${name}.ttf`),
@@ -30,7 +31,7 @@ export async function writeWebFonts(outDir) {
     })),
     {
       source: join(ICONS, 'Fonts/Ionicons.ttf'),
-      text: usedGlyphs(),
+      text: String.fromCodePoint(...icons.map(([, codePoint]) => codePoint)),
       rule: 'font-family:Ionicons;font-display:block',
     },
   ];
@@ -47,5 +48,7 @@ export async function writeWebFonts(outDir) {
     links += `<link rel="preload" as="font" type="font/woff2" href="${url}" crossorigin>`;
     rules += `@font-face{${rule};src:url(${url})}`;
   }
+  for (const [name, codePoint] of icons)
+    rules += `[data-icon=${name}]::before{content:"\\${codePoint.toString(16)}"}`;
   return `${links}<style>${rules}</style>`;
 }

@@ -24,6 +24,7 @@ body {
   border: 0 solid;
 }
 .box {
+  position: relative;
   display: flex;
   flex-direction: column;
   flex-shrink: 0;
@@ -59,9 +60,6 @@ body {
   font-family: Ionicons;
   font-style: normal;
   line-height: 1;
-}
-.icon::before {
-  content: attr(data-glyph);
 }
 
 .safe-area {

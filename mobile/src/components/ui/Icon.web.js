@@ -1,11 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
-// The build cuts the font down to the icons in use. CSS draws the glyph, so it is not part of the page's text.
+// The build writes a font and a CSS rule for each icon in use, so a glyph is not part of the page's text.
 export const Icon = ({ name, size = 20, ink = 'gray-600' }) => (
-  <i
-    aria-hidden
-    data-glyph={String.fromCodePoint(Ionicons.glyphMap[name])}
-    className={`icon text-${ink}`}
-    style={{ fontSize: size }}
-  />
+  <i aria-hidden data-icon={name} className={`icon text-${ink}`} style={{ fontSize: size }} />
 );
