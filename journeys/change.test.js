@@ -18,6 +18,9 @@ journey(
 
     await app.has('button', /^Change .*Ana/);
     await app.sees('2:30 PM');
+    await backend.restart();
+    await app.relaunch();
+    await app.sees('AB12');
     const { option, earlyTime, carNumber } = await backend.listed('c1');
     assert.deepEqual([option, earlyTime, carNumber], ['Car line', '14:30', 'AB12']);
     assert.equal((await backend.listed('c2')).option, 'Bus 12');
