@@ -134,8 +134,9 @@ test('results that are missing, reordered or about another plan confirm only wha
 });
 
 test('when the cutoff passes on Review, Confirm is disabled', async (t) => {
-  const { page, context } = await reviewBus21(t, { now: '2027-03-09T18:58:00Z' });
+  const { page, context, backend } = await reviewBus21(t, { now: '2027-03-09T18:58:00Z' });
   assert.ok(await confirmButton(page).isEnabled());
+  await backend.setNow('2027-03-09T19:00:00Z');
   await context.clock.fastForward('02:00');
   await sees(page, /Stays for Ana.*Bus 12/);
   assert.ok(await confirmButton(page).isDisabled());

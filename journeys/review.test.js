@@ -29,8 +29,8 @@ journey(
   async ({ app, backend, network }) => {
     await chooseFor(app, 'Ana', /^Bus 21/);
     await app.press(/^Review/);
-    await app.sees('Instead of Car line · Car AB12');
-    await app.sees('Car number removed');
+    await app.sees('Now: Car line · Car AB12');
+    await app.has('radio', /^Replace/, { checked: true });
     await confirm(app, '1 confirmed');
     assert.equal(app.taps, 4);
 

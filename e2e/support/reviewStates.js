@@ -41,13 +41,17 @@ export async function visitReviewStates({ page, backend }, look) {
   await save({ date: TODAY, optionId: 'o4', note: 'With the neighbours' });
   await confirm();
   await look('failed');
-  await button(page, /^(Send again|Reenviar)/).click();
+  await button(page, /^(Done|Listo)/).click();
+  await button(page, /^(Send again|Reenviar)…$/).click();
+  await confirmButton(page).waitFor();
   await look('conflict');
 
   await save({ childId: 'c2', date: '2027-03-11', optionId: 'o8' });
   await open(['c2'], ['2027-03-11'], 'kind=late&arriveTime=10:00&reason=Dentist');
   await look('contradiction');
-  await radio(page, /^(Go home|Salir como)/).click();
+  await radio(page, /^(Choose a way|Elegir cómo)/).click();
+  await look('ways home');
+  await radio(page, 'Bus 21').click();
   await look('mended');
   await page.route('**/api/changes', (route) => route.abort());
   await confirm();

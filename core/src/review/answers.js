@@ -30,8 +30,11 @@ export const overwrites = (change) =>
   !alreadyStands(change.item, change) &&
   (setsPlan(change) ? change.plan.isUsual === false : requestsTakenBy(change).length > 0);
 
+const amendsOwnPlan = (change) => setsPlan(change) && change.plan.changedBy?.who === 'you';
+
 /** Replace is the answer until the parent says otherwise, unless the day has changed since they began. */
-function askStanding(changes, answers, offersKeep) {
+function askStanding(changes, answers, { several, takesBack }) {
+  const offersKeep = !takesBack && (several || !changes.every(amendsOwnPlan));
   const conflict = changes.some((change) => isOutdated(change.item, change));
   if (!conflict && !(offersKeep && changes.some(overwrites))) return null;
   return { conflict, answer: answerFor(answers, 'standing', changes[0]) ?? (conflict ? null : 'replace') };
@@ -47,7 +50,7 @@ function askContradiction(changes, answers, { family, several }) {
 }
 
 function answerDay(changes, answers, context) {
-  const standing = askStanding(changes, answers, context.several && !context.takesBack);
+  const standing = askStanding(changes, answers, context);
   const kept = standing?.answer === 'keep';
   const contradiction = kept ? null : askContradiction(changes, answers, context);
   const sends = !kept && contradiction?.answer !== 'skip';
@@ -64,7 +67,8 @@ function answerDay(changes, answers, context) {
 /**
  * Applies the parent's `answers` to reviewed `changes`, and gives those that have no error, with any mends.
  * Each has its `standing` and `contradiction` questions, if any. `awaits` is what still stops Confirm:
- * 'errors' or a question. With `takesBack`, replacing earlier changes is the point, so Keep is not offered.
+ * 'errors' or a question. Keep is not offered where replacing is the whole point: with `takesBack`, and for
+ * the parent's own plan on a single day.
  */
 export function applyAnswers({ changes: proposed, errors, takesBack }, answers, family) {
   const inError = new Set(errors.flatMap(({ days }) => days.map(dayId)));

@@ -7,14 +7,12 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { refreshUnlessRunning } from '@/store/actions/refresh';
 import { selectDaySource, selectFamily } from '@/store/selectors';
+import { doubleTapOver } from '@/utils/doubleTap';
 import { useKeptForm } from './useInterruption';
 import { selectSend } from './useSend';
 import { useText } from './useText';
 
 export const RESUMED_EDITOR = '/parent/change?resume=1';
-
-// Review opens no sooner than this, so that the second half of a double tap cannot land on Confirm.
-const DOUBLE_TAP_MS = 350;
 
 /** A send opens on Review, on the editor with `review=0`, and on its result once nothing is left to send. */
 function startForSend(params, drafts, context) {
@@ -56,17 +54,15 @@ export function useEditorStart(params) {
 
   const proposes = firstOf(params.review) === '1' || Boolean(params.takeBack);
   const opensReview = proposes || Boolean(params.send && !params.result && !params.review);
-  const [refreshed, setRefreshed] = useState(!(proposes || params.option || params.preset));
-  const [paused, setPaused] = useState(opensReview);
+  const judged = proposes || Boolean(params.option || params.preset);
+  const [waiting, setWaiting] = useState(judged || opensReview);
 
   useEffect(() => {
-    dispatch(refreshUnlessRunning()).then(() => setRefreshed(true));
-  }, [dispatch]);
-  useEffect(() => {
-    const timer = paused && setTimeout(() => setPaused(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [paused]);
+    const refreshed = dispatch(refreshUnlessRunning());
+    if (!judged && !opensReview) return;
+    Promise.all([judged && refreshed, opensReview && doubleTapOver()]).then(() => setWaiting(false));
+  }, [dispatch, judged, opensReview]);
 
-  if (!start && hasFamily && refreshed && !paused) setStart(startFor(params, store.getState(), wording));
+  if (!start && hasFamily && !waiting) setStart(startFor(params, store.getState(), wording));
   return start;
 }

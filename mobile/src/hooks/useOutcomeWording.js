@@ -5,7 +5,7 @@ import { describeAuthor } from '@school-pickup/core/wording/describe';
 import { inBrief, useChangeWording } from './useChangeWording';
 import { useText } from './useText';
 
-/** A Banner's or Badge's look for each state of a sent change. */
+/** The tone and icon for each state of a sent change. */
 export const STATE_LOOKS = {
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
   missing: { tone: 'warning', icon: 'help-circle-outline' },

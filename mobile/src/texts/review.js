@@ -39,7 +39,7 @@ export default {
         anyway: 'Send it as it is',
       },
       awaits: {
-        errors: 'Sort out what is marked in red first',
+        errors: "This can't be sent as it is. See why above.",
         standing: 'Something has changed. Choose what to keep.',
         contradiction: "Choose how to sort out what doesn't fit",
       },
@@ -49,6 +49,7 @@ export default {
       leavesOut_other: '{{count}} dates left out',
       notSent: 'Nothing has been sent yet',
       notSentAgain: 'Nothing is sent again until you confirm',
+      empty: 'These days have nothing to change',
       nothingToSend: 'There is nothing to send',
       offline: 'Nothing was sent. Confirm once you are back online.',
       confirm_one: 'Confirm change',
@@ -114,7 +115,7 @@ export default {
         anyway: 'Enviarlo tal como está',
       },
       awaits: {
-        errors: 'Primero resuelve lo marcado en rojo',
+        errors: 'Así no se puede enviar. Mira arriba por qué.',
         standing: 'Algo cambió. Elige qué mantener.',
         contradiction: 'Elige cómo resolver lo que no encaja',
       },
@@ -124,6 +125,7 @@ export default {
       leavesOut_other: '{{count}} fechas quedan fuera',
       notSent: 'Aún no se ha enviado nada',
       notSentAgain: 'Nada se reenvía hasta que confirmes',
+      empty: 'No hay nada que cambiar en esos días',
       nothingToSend: 'No hay nada que enviar',
       offline: 'No se envió nada. Confirma cuando tengas conexión.',
       confirm_one: 'Confirmar el cambio',

@@ -8,6 +8,7 @@ import { Banner, Button, ButtonRow, EmptyState, Screen } from '@/components/ui';
 import { STATE_LOOKS, useOutcomeWording } from '@/hooks/useOutcomeWording';
 import { useOutcomes, useShownSend } from '@/hooks/useSend';
 import { useText } from '@/hooks/useText';
+import { doubleTapOver } from '@/utils/doubleTap';
 import { cardList } from './cardList';
 import { OutcomeCard } from './OutcomeCard';
 
@@ -29,8 +30,10 @@ export function ResultStep({ view, onEdit, onReview, onDone }) {
   const hasOtherDrafts = unconfirmedItems(drafts.filter(({ code }) => code !== 'plan_changed')).length > 0;
 
   const back = { ...view, seen };
-  const resend = (answers) =>
+  async function resend(answers) {
+    await doubleTapOver();
     onReview({ purpose: 'resend', items: unconfirmedItems(drafts) }, { back, answers });
+  }
   const replace = (days) => resend(withAnswer(NO_ANSWERS, 'standing', days, 'replace'));
 
   return (

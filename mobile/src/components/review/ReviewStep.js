@@ -5,7 +5,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { ErrorBanner } from '@/components/editor/ErrorBanner';
 import { ConnectionNotice } from '@/components/plans/Freshness';
-import { Banner, Button, Screen } from '@/components/ui';
+import { Banner, Button, EmptyState, Screen } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
@@ -86,16 +86,7 @@ export function ReviewStep({ propose, purpose, dropped, notice, answers, ...hand
       subtitle={[purpose && t(`review.purpose.${purpose}`), whom].filter(Boolean).join(' · ')}
       onBack={sent ? null : onBack}
       actions={
-        onEdit &&
-        !sent && (
-          <Button
-            small
-            variant="tinted"
-            title={t('draft.edit')}
-            aria-label={t('review.keepEditing')}
-            onPress={() => onEdit()}
-          />
-        )
+        onEdit && !sent && <Button small variant="tinted" title={t('draft.edit')} onPress={() => onEdit()} />
       }
       list={cardList(cards, ({ changes }) => changes, {
         keyExtractor: ({ id }) => id,
@@ -119,6 +110,9 @@ export function ReviewStep({ propose, purpose, dropped, notice, answers, ...hand
       {notice}
       <Errors errors={review.errors} onDrop={onDrop} onEdit={onEdit} />
       {firstCard && <PlanCard card={firstCard} onAnswer={answer} />}
+      {!firstCard && !review.errors.length && (
+        <EmptyState icon="checkmark" title={t('review.empty')} message={t('result.nothingMessage')} />
+      )}
     </Screen>
   );
 }
