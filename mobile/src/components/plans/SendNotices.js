@@ -15,7 +15,9 @@ function Notices() {
   const dispatch = useDispatch();
   const readOnly = useSelector(selectReadOnly);
   const outcomes = useOutcomes(useSelector((state) => state.drafts));
-  const button = (title, onPress) => <Button small variant="outline" title={title} onPress={onPress} />;
+  const button = (title, onPress) => (
+    <Button small variant="outline" className="min-w-[45%] basis-auto" title={title} onPress={onPress} />
+  );
 
   return [...groupBy(outcomes, ({ draft }) => draft.sendId)].map(([sendId, own]) => (
     <SendBanner key={sendId} outcomes={own}>

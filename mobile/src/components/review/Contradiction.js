@@ -36,11 +36,12 @@ export function Contradiction({ days, onAnswer }) {
   return (
     <Question urgent settled={mended} title={t(mended ? 'review.mended' : 'review.contradiction')}>
       <WhoAndWhen days={days}>
-        {clashes.map(({ request, problem }) => (
-          <Text key={titleOf(request)} className="text-gray-900">
-            {wording.t('plan.about', { about: titleOf(request), sentence: wording.problem(problem) })}
-          </Text>
-        ))}
+        {!mended &&
+          clashes.map(({ request, problem }) => (
+            <Text key={titleOf(request)} className="text-gray-900">
+              {wording.t('plan.about', { about: titleOf(request), sentence: wording.problem(problem) })}
+            </Text>
+          ))}
       </WhoAndWhen>
       <Box role="radiogroup" aria-label={about(days)} className="gap-2">
         {mends.filter(({ option }) => !option).map((mend) => answer(mend.id, mendTitle(mend)))}

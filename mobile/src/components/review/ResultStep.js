@@ -4,7 +4,7 @@ import { undoSend } from '@school-pickup/core/review/takeBack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { DraftActions } from '@/components/plans/DraftActions';
-import { Banner, Button, ButtonRow, EmptyState, Screen } from '@/components/ui';
+import { Banner, Button, EmptyState, Screen, Wrap } from '@/components/ui';
 import { STATE_LOOKS, useOutcomeWording } from '@/hooks/useOutcomeWording';
 import { useOutcomes, useShownSend } from '@/hooks/useSend';
 import { useText } from '@/hooks/useText';
@@ -47,17 +47,18 @@ export function ResultStep({ view, onEdit, onReview, onDone }) {
       })}
       footer={
         // When the buttons stack, Undo stays at the bottom, clear of where Review's Confirm will be.
-        <ButtonRow className="flex-wrap-reverse">
+        <Wrap className="flex-wrap-reverse">
           {undo.items.length > 0 && (
             <Button
               variant="outline"
               icon="arrow-undo-outline"
+              className="min-w-[45%] grow"
               title={t('result.undo')}
               onPress={() => onReview({ ...undo, purpose: 'undo' }, { back })}
             />
           )}
-          <Button title={t('common.done')} onPress={() => onDone()} />
-        </ButtonRow>
+          <Button className="min-w-[45%] grow" title={t('common.done')} onPress={() => onDone()} />
+        </Wrap>
       }
     >
       {state ? (

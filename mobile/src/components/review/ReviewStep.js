@@ -5,7 +5,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { ErrorBanner } from '@/components/editor/ErrorBanner';
 import { ConnectionNotice } from '@/components/plans/Freshness';
-import { Banner, Button, EmptyState, Screen } from '@/components/ui';
+import { Banner, Button, EmptyState, IconButton, Screen } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
@@ -86,7 +86,8 @@ export function ReviewStep({ propose, purpose, dropped, notice, answers, ...hand
       subtitle={[purpose && t(`review.purpose.${purpose}`), whom].filter(Boolean).join(' · ')}
       onBack={sent ? null : onBack}
       actions={
-        onEdit && !sent && <Button small variant="tinted" title={t('draft.edit')} onPress={() => onEdit()} />
+        onEdit &&
+        !sent && <IconButton icon="create-outline" label={t('draft.edit')} onPress={() => onEdit()} />
       }
       list={cardList(cards, ({ changes }) => changes, {
         keyExtractor: ({ id }) => id,
