@@ -20,7 +20,7 @@ async function openWithChanges(t, path, options) {
 test('the calendar marks changes and closed days in each month, and a tap opens the day', async (t) => {
   const { page } = await openWithChanges(t, '/parent/calendar');
   await button(page, 'Wednesday, March 10, has changes').waitFor();
-  await sees(page, 'Conferences · Dismissal at 12:00 PM');
+  await sees(page, 'Conferences: school ends at 12:00 PM');
   await sees(page, 'No school: Spring holiday');
   await button(page, 'Later dates').click();
   await button(page, 'Tuesday, April 6, has changes').click();
@@ -55,7 +55,7 @@ test('unfolded, the tapped day shows beside the calendar', async (t) => {
   const { page } = await openWithChanges(t, '/parent/calendar', { width: 840 });
   const day = button(page, 'Wednesday, March 10, has changes');
   await day.click();
-  const [cell, plan] = [await day.boundingBox(), await text(page, 'Bus 21').boundingBox()];
+  const [cell, plan] = [await day.boundingBox(), await text(page, 'Bus 21').first().boundingBox()];
   assert.ok(plan.x > cell.x + cell.width);
   assert.match(page.url(), /\/calendar$/);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { TODAY, openApp } from './support/app.js';
 import { audit } from './support/audit.js';
+import { saveAtSchool } from './support/screens.js';
 import {
   COPARENT,
   PARENT,
@@ -48,9 +49,12 @@ test('acceptance 2: after a refresh the plans match the platform, and Last updat
   });
   assert.equal(await text(page, /^Stale/).count(), 0);
 
+  // With no answer to the app's own refreshes, the plans grow old.
+  await context.route('**/api/snapshot*', () => {});
   await context.clock.fastForward('31:30');
   backend.setNow('2027-03-09T14:32:00Z');
   await sees(page, /^Stale/);
+  await context.route('**/api/snapshot*', (route) => route.continue());
   await button(page, 'Refresh').click();
   for (const shown of ['Last updated 9:32 AM', 'Walker, north gate', 'Note: <b>Gran</b> {{x}}', /^Changed$/])
     await sees(page, shown);
@@ -101,6 +105,26 @@ test('saved plans show while every request is still waiting', async (t) => {
   await page.reload();
   await button(page, /^Change .*Zoë/).waitFor();
   assert.equal(await text(page, 'Bus 12').count(), 2);
+});
+
+test('the plans and the way to the other screens are in view without scrolling', async (t) => {
+  const { page, backend } = await openApp(t);
+  await saveAtSchool(backend, [
+    { childId: 'c2', date: TODAY, kind: 'dismissal', optionId: 'o2', earlyTime: '13:30', carNumber: 'AB12' },
+  ]);
+  await button(page, 'Refresh').click();
+  await sees(page, 'AB12');
+  const screens = ['Calendar', 'Requests', 'Routines'];
+  for (const [width, height, shown] of [
+    [390, 760, ['Bus 12', 'Car line', 'Bus 7', ...screens]],
+    [320, 568, ['Bus 12', ...screens]],
+  ]) {
+    await page.setViewportSize({ width, height });
+    for (const name of shown) {
+      const box = await text(page, name).first().boundingBox();
+      assert.ok(box.y + box.height <= height, `${name} at ${width}×${height}`);
+    }
+  }
 });
 
 test('Today rolls over in the evening, and its week strip shows other days', async (t) => {

@@ -82,6 +82,7 @@ function workOutHours(school, date, grade) {
     date,
     weekday: narrowest('follows') ?? weekdayOf(date),
     open,
+    special: specials.length > 0,
     label: narrowest('label'),
     startMoved,
     unusual: startMoved || (open && hours.dismissalTime !== ordinary.dismissalTime),
@@ -95,10 +96,12 @@ const remembered = perObject((school) =>
 );
 
 /**
- * One date at one school: whether it is `open`, its `label`, its times, and whether they are `unusual` for
- * that day of the week. `weekday` is the one whose routines and options apply.
+ * One date at one school: whether it is `open`, whether it is a `special` day, its `label` and times, and
+ * whether those are `unusual` for that day of the week. `weekday` is the one whose routines and options apply.
  */
 export function hoursOn(school, date, child) {
   const hours = remembered(school)(child?.grade)(date);
-  return !child || isWithin(date, child) ? hours : { ...hours, open: false, label: null, unusual: false };
+  return !child || isWithin(date, child)
+    ? hours
+    : { ...hours, open: false, special: false, label: null, unusual: false };
 }

@@ -5,7 +5,7 @@ import { findOption, schoolOf } from '../family.js';
 import { PLAN_FIELDS, planValues, sameValues } from '../rules/fields.js';
 import { routineStart } from '../rules/routine.js';
 import { fillForm } from './fill.js';
-import { emptyForm } from './form.js';
+import { dropSuggestedNotes, emptyForm } from './form.js';
 import { allOf, firstOf } from './link.js';
 
 const LINK_PARAMS = { optionId: 'option', ...Object.fromEntries(PLAN_FIELDS.map((field) => [field, field])) };
@@ -39,6 +39,14 @@ export function formForRoutine(params, child, routineOn, context) {
     { ...context, typed: Boolean(given.earlyTime), suggestedFrom: 'routine' },
   );
   return { ...filled, prefilled: Object.keys(given).length > 0 };
+}
+
+/** Ticks other weekdays. A note that came from one weekday's routine does not spread to another. */
+export function withWeekdays(form, weekdays) {
+  const noteOn = (weekday) => form.seen[weekday].note;
+  const shared =
+    form.weekdays.length && weekdays.every((weekday) => noteOn(weekday) === noteOn(form.weekdays[0]));
+  return { ...(shared ? form : dropSuggestedNotes(form, form.childIds)), weekdays };
 }
 
 /** The first school day that new `fields` for `weekdays` reach, and whether they come too late for today. */

@@ -12,22 +12,22 @@ const detailsOf = (wording, record, fields) =>
       return { field, type: FIELDS[field].type, value, text: wording.t(`field.${field}.shown`, { value }) };
     });
 
-/** When the child leaves, if not early. Unusual hours are always named, and never called normal. */
-function timeDetails(wording, { plan, option, hours }) {
-  const atSchool = option && option.kind !== 'absent' && !plan.earlyTime;
-  const withEveryone = atSchool && !option.time;
-  const normal = () =>
-    hours.dismissalTime
-      ? wording.t('plan.normalAt', { time: wording.time(hours.dismissalTime) })
-      : wording.t('plan.normal');
-  if (withEveryone)
-    return [{ field: 'dismissalTime', text: hours.unusual ? wording.hours(hours) : normal() }];
+/** When a child leaves who is not collected early. Unusual hours are never called normal. */
+function leavingText(wording, option, hours) {
+  if (option.time) return wording.t('plan.leavesAt', { time: wording.time(option.time) });
+  if (hours.unusual) return wording.hours(hours);
+  return hours.dismissalTime
+    ? wording.t('plan.normalAt', { time: wording.time(hours.dismissalTime) })
+    : wording.t('plan.normal');
+}
+
+function planDetails(wording, { plan, option, hours }) {
+  const staysToTheEnd = option && option.kind !== 'absent' && !plan.earlyTime;
+  const hoursNamed = staysToTheEnd && !option.time;
   return [
-    atSchool && {
-      field: 'dismissalTime',
-      text: wording.t('plan.leavesAt', { time: wording.time(option.time) }),
-    },
-    hours.unusual && { field: 'hours', text: wording.hours(hours) },
+    staysToTheEnd && { field: 'dismissalTime', text: leavingText(wording, option, hours) },
+    ...detailsOf(wording, plan, PLAN_FIELDS),
+    hours.unusual && !hoursNamed && { field: 'hours', text: wording.hours(hours) },
   ].filter(Boolean);
 }
 
@@ -38,10 +38,7 @@ export function describePlan(wording, { plan, option, hours }) {
     return { title, known: false, details: [] };
   }
   if (!plan) return { title: wording.t('plan.notLoaded'), known: false, details: [] };
-  const details = [
-    ...timeDetails(wording, { plan, option, hours }),
-    ...detailsOf(wording, plan, PLAN_FIELDS),
-  ];
+  const details = planDetails(wording, { plan, option, hours });
   if (option) return { title: option.label, known: true, details };
   const title = wording.t(
     !plan.optionId ? 'plan.none' : plan.optionLabel ? 'plan.goneOption' : 'plan.unknownOption',

@@ -1,10 +1,12 @@
 import { capitalised } from '@school-pickup/core/wording/index';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { ComingUpCard } from '@/components/calendar/ComingUpCard';
 import { MonthBrowser } from '@/components/calendar/MonthBrowser';
 import { DayPlans } from '@/components/day/DayPlans';
 import { FamilyScreen } from '@/components/plans/FamilyScreen';
-import { Columns, Section, Text } from '@/components/ui';
+import { Columns, Section } from '@/components/ui';
+import { useComingUp } from '@/hooks/useComingUp';
 import { useText } from '@/hooks/useText';
 import { useUnfolded } from '@/hooks/useUnfolded';
 import { selectShownDate } from '@/store/selectors';
@@ -16,22 +18,25 @@ export default function Calendar() {
   const home = useSelector(selectShownDate);
   const [picked, setPicked] = useState(null);
   const date = picked ?? home;
+  const entries = useComingUp();
 
   return (
-    <FamilyScreen wide title={t('calendar.title')}>
+    <FamilyScreen
+      wide
+      title={t('calendar.title')}
+      subtitle={t('calendar.tapHint')}
+      list={{ data: entries, rowClassName: 'pb-2', renderItem: ({ item }) => <ComingUpCard entry={item} /> }}
+    >
       <Columns
         side={<MonthBrowser selected={unfolded ? [date] : []} onPress={unfolded ? setPicked : openDay} />}
       >
-        {unfolded ? (
+        {unfolded && (
           <Section title={capitalised(wording.date(date))}>
             <DayPlans date={date} />
           </Section>
-        ) : (
-          <Text variant="secondary" className="text-center">
-            {t('calendar.tapHint')}
-          </Text>
         )}
       </Columns>
+      <Section title={t('comingUp.title')} subtitle={!entries.length && t('comingUp.none')} />
     </FamilyScreen>
   );
 }

@@ -1,34 +1,39 @@
 import { capitalised } from '@school-pickup/core/wording/index';
-import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ChildCard } from '@/components/plans/ChildCard';
-import { Deadlines } from '@/components/plans/Deadlines';
 import { FamilyGate } from '@/components/plans/FamilyGate';
 import { ConnectionNotice, LastUpdated } from '@/components/plans/Freshness';
 import { SendNotices } from '@/components/plans/SendNotices';
-import { QuickActions } from '@/components/today/QuickActions';
+import { OtherDays, UnconfirmedRoutines } from '@/components/today/Pointers';
+import { OTHER_SCREENS, PLAN_SCREENS, QuickActions } from '@/components/today/QuickActions';
 import { WeekStrip } from '@/components/today/WeekStrip';
-import { Columns, IconButton, Screen } from '@/components/ui';
+import { Button, Columns, IconButton, Screen } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
+import { useChosenDate } from '@/hooks/useChosenDate';
+import { usePlans } from '@/hooks/usePlans';
 import { useText } from '@/hooks/useText';
-import { refresh } from '@/store/actions/refresh';
-import { selectFamily, selectReadOnly, selectShownDate, selectToday } from '@/store/selectors';
+import { refresh, refreshUnlessRunning } from '@/store/actions/refresh';
+import { selectReadOnly, selectShownDate, selectToday } from '@/store/selectors';
 import { openDay } from '@/utils/navigation';
 
 export default function Today() {
   const { t, wording } = useText();
   const dispatch = useDispatch();
-  const { children } = useSelector(selectFamily);
+  const { family, dayOf } = usePlans();
   const readOnly = useSelector(selectReadOnly);
   const today = useSelector(selectToday);
   const home = useSelector(selectShownDate);
   const refreshing = useAction(() => dispatch(refresh()));
+  const [date, pick] = useChosenDate(home);
+  const days = family.children.map((child) => dayOf(child, date));
 
-  // A day picked in the strip holds only until Today itself moves on.
-  const [picked, setPicked] = useState(null);
-  const pick = useCallback((date) => setPicked({ date, home }), [home]);
-  const date = picked?.home === home ? picked.date : home;
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(refreshUnlessRunning());
+    }, [dispatch]),
+  );
 
   return (
     <Screen
@@ -59,20 +64,32 @@ export default function Today() {
       <FamilyGate>
         <ConnectionNotice />
         <SendNotices />
-        <LastUpdated />
         <Columns
+          compact
           side={
             <>
+              <QuickActions screens={PLAN_SCREENS} />
               <WeekStrip key={home} home={home} selected={date} onSelect={pick} />
-              <Deadlines date={date} />
+              {date !== home && (
+                <Button
+                  small
+                  variant="tinted"
+                  icon="arrow-undo-outline"
+                  title={t(home === today ? 'today.backToToday' : 'today.backToNextDay')}
+                  onPress={() => pick(home)}
+                />
+              )}
+              <LastUpdated />
             </>
           }
         >
-          {children.map((child) => (
-            <ChildCard key={child.id} child={child} date={date} onOpen={() => openDay(date, child.id)} />
+          <OtherDays date={date} />
+          {days.map((day) => (
+            <ChildCard key={day.childId} day={day} onOpen={() => openDay(date, day.childId)} />
           ))}
+          <UnconfirmedRoutines />
+          <QuickActions screens={OTHER_SCREENS} />
         </Columns>
-        <QuickActions />
       </FamilyGate>
     </Screen>
   );

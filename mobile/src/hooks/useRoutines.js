@@ -1,13 +1,13 @@
 import { routineAsDay } from '@school-pickup/core/day/childDay';
 import { schoolOf } from '@school-pickup/core/family';
-import { describeItem, describePlan, inOneLine } from '@school-pickup/core/wording/describe';
+import { describeDay, describeItem, describePlan, inOneLine } from '@school-pickup/core/wording/describe';
 import { useSelector } from 'react-redux';
 import { selectFamily } from '@/store/selectors';
 import { useText } from './useText';
 
 /**
- * A child's `school`, `routineOn(weekday)`, that routine in words as `lineOn(weekday)`, and
- * `describe(plan, weekday, before)` for a Description's props. With `before`, it also names whatever that
+ * A child's `school`, `routineOn(weekday)`, that routine as `lineOn(weekday)` and in full as
+ * `describeSaved(weekday)`, and `describe(plan, weekday, before)` for a Description's props. With `before`, it also names whatever that
  * plan loses.
  */
 export function useRoutines(child) {
@@ -27,5 +27,8 @@ export function useRoutines(child) {
   }
   const lineOn = (weekday) => inOneLine(describe(routineOn(weekday), weekday).description);
 
-  return { school, routineOn, lineOn, describe };
+  const describeSaved = (weekday) =>
+    describeDay(wording, routineAsDay(family, child, weekday, routineOn(weekday)));
+
+  return { school, routineOn, describeSaved, lineOn, describe };
 }

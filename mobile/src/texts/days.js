@@ -13,6 +13,12 @@ export default {
       loading: 'Loading the plans for these dates…',
       notLoaded: "The plans for these dates aren't loaded",
     },
+    comingUp: {
+      title: 'Coming up',
+      none: 'No changes, requests or alerts are ahead.',
+      change: 'Change',
+      cancel: 'Take back',
+    },
     dayDetail: {
       title: 'Day',
       badDate: "This link has a date that can't be used",
@@ -41,6 +47,12 @@ export default {
       tapHint: 'Toca un día para ver sus planes.',
       loading: 'Cargando los planes de estas fechas…',
       notLoaded: 'Los planes de estas fechas no están cargados',
+    },
+    comingUp: {
+      title: 'Próximamente',
+      none: 'No hay cambios, solicitudes ni avisos por delante.',
+      change: 'Cambiar',
+      cancel: 'Anular',
     },
     dayDetail: {
       title: 'Día',

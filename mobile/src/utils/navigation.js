@@ -1,13 +1,14 @@
+import { dayPath, withQuery } from '@school-pickup/core/links';
 import { router } from 'expo-router';
 
 /** A screen opened by a link has nothing behind it. */
 export const goBack = (fallback = '/parent') =>
   router.canGoBack() ? router.back() : router.replace(fallback);
 
-export const openEditor = (params) => router.push({ pathname: '/parent/change', params });
+// The router would join a list of `params` with commas, and the editor would read it as one value.
+export const openEditor = (params) => router.push(withQuery('/parent/change', params));
 
-export const openDay = (date, child) =>
-  router.push({ pathname: '/parent/day/[date]', params: child ? { date, child } : { date } });
+export const openDay = (date, childId) => router.push(dayPath(date, childId));
 
 /** Opens Review on everything of one send that the school has not confirmed. */
 export const openDrafts = (sendId) => openEditor({ send: sendId });
@@ -17,4 +18,4 @@ export const openDrafts = (sendId) => openEditor({ send: sendId });
  * `requestIds`, other requests of that kind stay.
  */
 export const openTakeBack = ({ kind = 'dismissal', childIds, dates, requestIds }) =>
-  openEditor({ takeBack: kind, child: childIds, date: dates, ...(requestIds && { request: requestIds }) });
+  openEditor({ takeBack: kind, child: childIds, date: dates, request: requestIds });

@@ -37,7 +37,7 @@ export function MonthBrowser({ selected, onPress }) {
         <Legend />
       </Card>
       <RangeLoader from={month} to={addDays(next, -1)} />
-      <SpecialDays month={month} schools={schools} />
+      <SpecialDays month={month} />
     </>
   );
 }

@@ -1,16 +1,18 @@
-import { formForRoutine } from '@school-pickup/core/editor/routine';
+import { formForRoutine, withWeekdays } from '@school-pickup/core/editor/routine';
 import { readUndated, routineDays } from '@school-pickup/core/editor/undated';
 import { routinePath } from '@school-pickup/core/links';
+import { sameValues } from '@school-pickup/core/rules/fields';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { FillNotice } from '@/components/editor/FillNotice';
 import { CheckContext } from '@/components/editor/FormField';
 import { WriteNotice } from '@/components/plans/WriteNotice';
-import { Button, Screen } from '@/components/ui';
+import { Banner, Button, Screen } from '@/components/ui';
 import { UndatedFields } from '@/components/undated/UndatedFields';
 import { UndatedForm } from '@/components/undated/UndatedForm';
 import { UnsavedGuard } from '@/components/undated/UnsavedGuard';
 import { useEdit, useFormShape, useFormStore } from '@/hooks/useEditorForm';
+import { useRoutineSave } from '@/hooks/useRoutineSave';
 import { useRoutines } from '@/hooks/useRoutines';
 import { useText } from '@/hooks/useText';
 import { selectFamily } from '@/store/selectors';
@@ -25,12 +27,12 @@ function Steps({ child, school, start, href }) {
   const form = useFormShape();
   const [check, setCheck] = useState({});
   const [reviewing, setReviewing] = useState(false);
-  const [savedFields, setSavedFields] = useState(null);
+  const saving = useRoutineSave(child, form.seen);
 
-  const { weekdays, seen } = form;
+  const { weekdays } = form;
   const days = routineDays(child, school, weekdays);
   const read = () => readUndated(formStore.getState(), family, days);
-  const setWeekdays = (next) => edit((current) => ({ ...current, weekdays: next }));
+  const setWeekdays = (next) => edit(withWeekdays, next);
   const drop = (dropped) =>
     setWeekdays(weekdays.filter((weekday) => !dropped.some(({ hours }) => hours.weekday === weekday)));
   function review() {
@@ -41,17 +43,14 @@ function Steps({ child, school, start, href }) {
 
   // A refresh can alter the option under an open Review, which then gives way to the field in error.
   const { fields, invalidIds } = read();
-  if (reviewing && invalidIds.length && !savedFields) setReviewing(false);
+  const saved =
+    String(saving.saved?.weekdays) === String(weekdays) && sameValues(saving.saved.fields, fields);
+  if (reviewing && invalidIds.length && !saved) setReviewing(false);
 
   return (
     <CheckContext.Provider value={check}>
       {reviewing ? (
-        <RoutineReview
-          {...{ child, weekdays, seen }}
-          fields={savedFields ?? fields}
-          onEdit={() => setReviewing(false)}
-          onSaved={() => setSavedFields(fields)}
-        />
+        <RoutineReview {...{ child, weekdays, fields, saving, saved }} onEdit={() => setReviewing(false)} />
       ) : (
         <Screen
           title={t('routines.editTitle')}
@@ -66,12 +65,13 @@ function Steps({ child, school, start, href }) {
           }
         >
           <WriteNotice />
+          {saving.saved && <Banner alert tone="success" message={t('routines.arrived')} />}
           <FillNotice skipped={start.skipped} />
           <WeekdayChips weekdays={weekdays} onChange={setWeekdays} />
           {weekdays.length > 0 && <UndatedFields {...{ form, family, days }} onDrop={drop} />}
         </Screen>
       )}
-      <UnsavedGuard href={href} start={start} saved={Boolean(savedFields)} />
+      <UnsavedGuard href={href} start={start} saved={saved} />
     </CheckContext.Provider>
   );
 }

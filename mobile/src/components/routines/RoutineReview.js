@@ -1,20 +1,20 @@
+import { hoursOn } from '@school-pickup/core/calendar/hours';
+import { runsOfDays } from '@school-pickup/core/calendar/runs';
 import { routineReach, weekOf } from '@school-pickup/core/editor/routine';
 import { groupBy } from '@school-pickup/core/lists';
 import { replacesUnseen } from '@school-pickup/core/rules/routine';
 import { capitalised } from '@school-pickup/core/wording/index';
+import { describeRun } from '@school-pickup/core/wording/runs';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { ChildHeading } from '@/components/plans/ChildHeading';
 import { Description } from '@/components/plans/Description';
 import { WriteFailure } from '@/components/plans/WriteFailure';
 import { WriteNotice, useCanWrite } from '@/components/plans/WriteNotice';
 import { Banner, Box, Button, Card, Screen, Text } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
 import { useRoutines } from '@/hooks/useRoutines';
 import { useText } from '@/hooks/useText';
-import { saveRoutines } from '@/store/actions/routines';
-import { selectFamily, selectMinute, serverNow } from '@/store/selectors';
+import { selectFamily, selectMinute } from '@/store/selectors';
 import { OvertakenNotice } from './OvertakenNotice';
 
 /** Old and new for each weekday; those that read the same are listed together. */
@@ -42,33 +42,31 @@ function Changes({ child, weekdays, fields, saved }) {
   );
 }
 
-/**
- * Shows exactly what Save sends and from when it applies, and then that it is saved. `seen` is the week that
- * the form was filled from, which a refresh must not move on.
- */
-export function RoutineReview({ child, weekdays, seen, fields, onEdit, onSaved }) {
+/** Shows exactly what Save sends and from when it applies, and then that it is `saved`. `saving` is useRoutineSave's. */
+export function RoutineReview({ child, weekdays, fields, saving, saved, onEdit }) {
   const { t, wording } = useText();
-  const dispatch = useDispatch();
-  const store = useStore();
   const family = useSelector(selectFamily);
   const now = useSelector(selectMinute);
+  const byDay = useSelector((state) => state.plans.byDay);
   const isSample = useSelector((state) => state.session.isSample);
   const canWrite = useCanWrite();
   const { school, routineOn } = useRoutines(child);
-  const [savedAt, setSavedAt] = useState(null);
+  const { seen } = saving;
 
-  const saving = useAction(async (week) => {
-    const entry = (weekday) => ({ childId: child.id, weekday, ...fields, seen: week[weekday] });
-    await dispatch(saveRoutines(weekdays.map(entry)));
-    setSavedAt(serverNow(store.getState()));
-    onSaved();
-  });
-  const saved = savedAt !== null;
   const overtaken = weekdays.filter(
     (weekday) => !saved && replacesUnseen(fields, routineOn(weekday), seen[weekday]),
   );
   const isOvertaken = overtaken.length > 0;
-  const { from, missesToday } = routineReach(family, child, { weekdays, fields }, savedAt ?? now);
+  const { from, missesToday } = routineReach(
+    family,
+    child,
+    { weekdays, fields },
+    saved ? saving.saved.at : now,
+  );
+  const keptDays = Object.values(byDay)
+    .filter((plan) => plan.childId === child.id && !plan.isUsual && plan.date >= from)
+    .filter(({ date }) => weekdays.includes(hoursOn(school, date, child).weekday))
+    .map(({ date }) => ({ child, school, date }));
   const toRoutines = () => router.dismissTo({ pathname: '/parent/routines', params: { child: child.id } });
 
   const footer = saved ? (
@@ -80,7 +78,7 @@ export function RoutineReview({ child, weekdays, seen, fields, onEdit, onSaved }
         title={t('routines.save')}
         disabled={(!canWrite || isOvertaken) && !saving.busy}
         busy={saving.busy}
-        onPress={() => saving.run(seen)}
+        onPress={() => saving.run({ weekdays, fields }, seen)}
       />
       {/* This sits where Review was, so that a double tap there cannot save. */}
       <Button variant="ghost" title={t('review.keepEditing')} onPress={() => saving.busy || onEdit()} />
@@ -101,15 +99,22 @@ export function RoutineReview({ child, weekdays, seen, fields, onEdit, onSaved }
           child={child}
           weekdays={overtaken}
           disabled={!canWrite || saving.busy}
-          onReplace={() => saving.run(weekOf(routineOn))}
+          onReplace={() => saving.run({ weekdays, fields }, weekOf(routineOn))}
         />
       )}
       <Banner
         alert={saved}
         tone={saved ? 'success' : 'primary'}
         title={t(saved ? 'routines.appliesFrom' : 'routines.willApplyFrom', { date: wording.date(from) })}
-        lines={[t('routines.datedChangesStay'), saved && isSample && t('result.sample')]}
+        lines={[saved && isSample && t('result.sample')]}
       />
+      {keptDays.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('routines.datedChangesStay')}
+          lines={runsOfDays(keptDays).map((run) => describeRun(wording, run))}
+        />
+      )}
       {missesToday && <Banner tone="warning" message={t('routines.missesToday')} />}
       <Changes {...{ child, weekdays, fields, saved }} />
     </Screen>

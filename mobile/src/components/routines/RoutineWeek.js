@@ -2,14 +2,16 @@ import { SCHOOL_WEEKDAYS } from '@school-pickup/core/calendar/dates';
 import { routinePath } from '@school-pickup/core/links';
 import { capitalised } from '@school-pickup/core/wording/index';
 import { router } from 'expo-router';
+import { Alerts } from '@/components/plans/Alerts';
 import { ChildHeading } from '@/components/plans/ChildHeading';
 import { Description } from '@/components/plans/Description';
 import { useCanWrite } from '@/components/plans/WriteNotice';
 import { Badge, Button, Card, Icon, Row, Text, Touchable, Wrap } from '@/components/ui';
+import { useNewsSeen } from '@/hooks/useNewsSeen';
 import { useRoutines } from '@/hooks/useRoutines';
 import { useText } from '@/hooks/useText';
 
-function Weekday({ weekday, routine, described, onEdit }) {
+function Weekday({ weekday, routine, described, saved, onEdit }) {
   const { t, wording } = useText();
   return (
     <Touchable disabled={!onEdit} onPress={onEdit} className="gap-2 border-t border-gray-100 pt-3">
@@ -21,7 +23,10 @@ function Weekday({ weekday, routine, described, onEdit }) {
         </Wrap>
         {onEdit && <Icon name="chevron-forward" size={18} ink="gray-500" />}
       </Row>
-      <Description {...described} />
+      <Description {...described}>
+        {saved.author ? <Text variant="secondary">{saved.author}</Text> : null}
+      </Description>
+      <Alerts sentences={saved.alerts} />
     </Touchable>
   );
 }
@@ -30,7 +35,8 @@ function Weekday({ weekday, routine, described, onEdit }) {
 export function RoutineWeek({ child }) {
   const { t } = useText();
   const canWrite = useCanWrite();
-  const { school, routineOn, describe } = useRoutines(child);
+  const { school, routineOn, describe, describeSaved } = useRoutines(child);
+  useNewsSeen(child.id);
   const edit = (weekday) => router.push(routinePath({ childId: child.id, weekday }));
 
   return (
@@ -51,6 +57,7 @@ export function RoutineWeek({ child }) {
             weekday={weekday}
             routine={routineOn(weekday)}
             described={describe(routineOn(weekday), weekday)}
+            saved={describeSaved(weekday)}
             onEdit={canWrite ? () => edit(weekday) : null}
           />
         ))}

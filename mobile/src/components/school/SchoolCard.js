@@ -39,7 +39,7 @@ function BusRoutes({ school: { name, busRouteUrl } }) {
 
 export function SchoolCard({ school }) {
   const { t, wording } = useText();
-  const pupils = useSelector(selectFamily).children.filter(({ schoolId }) => schoolId === school.id);
+  const enrolled = useSelector(selectFamily).children.filter(({ schoolId }) => schoolId === school.id);
   const zone = useZoneNote()(school);
   return (
     <Card>
@@ -49,7 +49,7 @@ export function SchoolCard({ school }) {
           <Text variant="section" heading={2}>
             {school.name}
           </Text>
-          <Text variant="secondary">{wording.list(pupils.map(({ name }) => name))}</Text>
+          <Text variant="secondary">{wording.list(enrolled.map(({ name }) => name))}</Text>
         </Box>
       </Row>
       <CallButton school={school} variant="tinted" />
@@ -62,7 +62,7 @@ export function SchoolCard({ school }) {
         </Fact>
       ) : null}
       <Fact icon="time-outline" label={[t('schoolInfo.hours'), zone].filter(Boolean).join(' · ')}>
-        <SchoolHours school={school} />
+        <SchoolHours school={school} enrolled={enrolled} />
       </Fact>
       {isWebAddress(school.busRouteUrl) && <BusRoutes school={school} />}
     </Card>

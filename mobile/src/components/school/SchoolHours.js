@@ -8,16 +8,18 @@ import { useText } from '@/hooks/useText';
 const LINES = {
   startTime: 'schoolInfo.starts',
   dismissalTime: 'schoolInfo.dismissal',
-  cutoffTime: 'plan.closesAt',
+  cutoffTime: 'schoolInfo.closes',
+  lateCutoffTime: 'schoolInfo.lateCloses',
   latestEarlyTime: 'schoolInfo.latestEarly',
 };
 
-/** An ordinary week's hours; weekdays that share them are listed together. */
-export function SchoolHours({ school }) {
+/** An ordinary week's hours for the family's children who are `enrolled` here. Those alike are listed together. */
+export function SchoolHours({ school, enrolled }) {
   const { t, wording } = useText();
-  const linesOn = (weekday) => {
-    const hours = weekdayHours(school, weekday);
-    const known = Object.entries(LINES).filter(([name]) => hours[name]);
+  const linesOn = (weekday, child) => {
+    const hours = weekdayHours(school, weekday, child);
+    const isShown = (name) => hours[name] && (name !== 'lateCutoffTime' || hours[name] !== hours.cutoffTime);
+    const known = Object.entries(LINES).filter(([name]) => isShown(name));
     return known.map(([name, key]) => t(key, { time: wording.time(hours[name]) })).join('\n');
   };
   const titleOf = (weekdays) =>
@@ -25,10 +27,16 @@ export function SchoolHours({ school }) {
       ? t('schoolInfo.everyDay')
       : capitalised(wording.list(weekdays.map((weekday) => wording.weekday(weekday))));
 
-  return [...groupBy(SCHOOL_WEEKDAYS, linesOn)].map(([lines, weekdays]) => (
-    <Box key={lines} className="pb-1">
-      <Text variant="strong">{titleOf(weekdays)}</Text>
-      <Text>{lines || t('schoolInfo.noHours')}</Text>
-    </Box>
-  ));
+  const weekOf = (child) => [...groupBy(SCHOOL_WEEKDAYS, (weekday) => linesOn(weekday, child))];
+  const alike = [...groupBy(enrolled, (child) => JSON.stringify(weekOf(child))).values()];
+
+  return alike.flatMap((children) => {
+    const names = alike.length > 1 && wording.list(children.map(({ name }) => name));
+    return weekOf(children[0]).map(([lines, weekdays]) => (
+      <Box key={children[0].id + lines} className="pb-1">
+        <Text variant="strong">{[names, titleOf(weekdays)].filter(Boolean).join(' · ')}</Text>
+        <Text>{lines || t('schoolInfo.noHours')}</Text>
+      </Box>
+    ));
+  });
 }

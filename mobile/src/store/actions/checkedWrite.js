@@ -7,6 +7,9 @@ function requireWritable(state) {
   if (selectOffline(state)) throw new ApiError('offline');
 }
 
+/** Whether a checked write that threw `error` may have been saved all the same. */
+export const mayHaveSaved = ({ code }) => code === 'outcome_unknown' || code === 'not_shown_yet';
+
 async function settle({ send, read, isDone }) {
   let lost = false;
   const record = await send().catch((error) => {
