@@ -26,11 +26,10 @@ function retireEmptiedSchools({ db, writes, before }, load) {
   }
 }
 
-function closeUnusedAccounts({ writes, before }, load, savedIds) {
+/** Closes accounts that lost their last right. Only a file for every school closes one that never had any. */
+function closeUnusedAccounts({ db, writes, before }, load, savedIds) {
   const listsEveryone =
-    load.children &&
-    load.accounts &&
-    [...before.schools.keys()].every((id) => load.schools.some((school) => school.id === id));
+    load.children && load.accounts && createRosterTable(db).schools().length === load.schools.length;
   for (const { id, childIds, officeSchoolIds } of before.accounts.values()) {
     const hadRights = childIds.length > 0 || officeSchoolIds.length > 0;
     if (!savedIds?.has(id) && (hadRights || listsEveryone)) writes.closeIfUnused(id);
