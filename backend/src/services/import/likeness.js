@@ -37,6 +37,12 @@ export function similarAccount(a, b) {
   return similarText(...[a, b].map(({ email }) => email.split('@')[0]));
 }
 
+/** Whether a listed account is a stored one at a new address: alike, and with a password given to it alone. */
+export const isCorrectedEmail = (listed, stored) =>
+  Boolean(listed.ownPassword) &&
+  listed.passwordHash === stored.filePasswordHash &&
+  similarAccount(listed, stored);
+
 export const similarSchool = (a, b) => sameText(a.id, b.id) || sameText(a.name, b.name);
 
 /** A spreadsheet turns the id 00417 into 417. */

@@ -1,5 +1,16 @@
 import { groupBy } from '@school-pickup/core/lists';
-import { sameName, sameText, similarAccount, similarName } from './likeness.js';
+import { isCorrectedEmail, sameName, sameText, similarAccount, similarName } from './likeness.js';
+import { replacedAccounts } from './passwords.js';
+
+/** The accounts under the emails that they are stored with, which differ where the import corrects one. */
+function withStoredEmails(accounts, roster) {
+  const replacedBy = replacedAccounts(accounts, roster);
+  return accounts.map((listed) => {
+    const stored =
+      roster.accounts.get(listed.email) ?? replacedBy(listed).find((old) => isCorrectedEmail(listed, old));
+    return { ...listed, email: stored?.email ?? listed.email };
+  });
+}
 
 /**
  * Finds the stored child that each child of an import is, as a Map from the import's id. An id alone
@@ -7,7 +18,8 @@ import { sameName, sameText, similarAccount, similarName } from './likeness.js';
  * A child with no match starts with no records.
  */
 export function matchChildren(load, roster) {
-  const { children = [], accounts = [], sameChildIds = [] } = load;
+  const { children = [], sameChildIds = [] } = load;
+  const accounts = withStoredEmails(load.accounts ?? [], roster);
   const listedEmails = new Set(accounts.map(({ email }) => email));
   const grants = accounts.flatMap((account) => account.childIds.map((childId) => ({ childId, account })));
   const grantsByChild = groupBy(grants, ({ childId }) => childId);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy, unique } from '@school-pickup/core/lists';
-import { similarAccount } from './likeness.js';
+import { isCorrectedEmail, similarAccount } from './likeness.js';
 import { replacedAccounts } from './passwords.js';
 
 const without = (values, others) => values.filter((value) => !others.includes(value));
@@ -39,11 +39,10 @@ export function saveAccounts({ writes, access, signIns, before }, load, roster) 
   /** The stored account that a listed one is: by its email, or as the same person at a corrected one. */
   function storedAs(listed) {
     if (roster.accounts.has(listed.email)) return roster.accounts.get(listed.email);
-    if (!listed.ownPassword) return undefined;
     return replacedBy(listed)
       .map(({ email }) => roster.accounts.get(email))
       .filter((old) => !savedIds.has(old.id) && !hasOtherRights(old))
-      .find((old) => old.filePasswordHash === listed.passwordHash && similarAccount(listed, old));
+      .find((old) => isCorrectedEmail(listed, old));
   }
 
   function savePassword(id, listed, stored) {
