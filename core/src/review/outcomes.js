@@ -17,18 +17,26 @@ function stateOf({ item, status, missing, restoredPlan }, day) {
   return stands || !day.plan ? 'confirmed' : 'overtaken';
 }
 
+function outcomeOf(draft, change, family) {
+  const { restoredPlan } = draft;
+  const state = stateOf(draft, change);
+  return {
+    ...change,
+    // A saved plan keeps its option even if the school has since reworded it.
+    ...(state === 'confirmed' && draft.item.kind === 'dismissal' && { chosen: change.option }),
+    ...(restoredPlan && {
+      usual: restoredPlan,
+      usualOption: savedOption(family, change.school.id, restoredPlan),
+    }),
+    draft,
+    state,
+  };
+}
+
 /** Each draft as a change, with its `draft` and `state`. A saved restore has the usual plan that it restored. */
 export const outcomesOf = (drafts, source) =>
   drafts.flatMap((draft) =>
-    changesFor([draft.item], source).map((change) => ({
-      ...change,
-      ...(draft.restoredPlan && {
-        usual: draft.restoredPlan,
-        usualOption: savedOption(source.family, change.school.id, draft.restoredPlan),
-      }),
-      draft,
-      state: stateOf(draft, change),
-    })),
+    changesFor([draft.item], source).map((change) => outcomeOf(draft, change, source.family)),
   );
 
 export const mostUrgent = (outcomes) =>

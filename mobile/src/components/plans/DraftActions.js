@@ -46,6 +46,7 @@ export function DraftActions({ sendId, about, onReview, onEdit, children }) {
           key={action.title}
           small
           variant="outline"
+          className="min-w-[45%] basis-auto"
           aria-label={about && `${action.title}: ${about}`}
           {...action}
         />
