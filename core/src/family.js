@@ -20,8 +20,11 @@ export const STALE_AFTER_MS = 30 * 60_000;
 
 export const fullName = ({ firstName, lastName }) => (lastName ? `${firstName} ${lastName}` : firstName);
 
-/** Gives each child the `name` to show: the first name, and for children who share one, what tells them apart. */
-export function withNames(family) {
+/**
+ * Gives each child the `name` to show: the first name, and for children who share one, what tells them apart.
+ * The office has many an Ana, so it asks for names `inFull`.
+ */
+export function withNames(family, inFull) {
   const noting = (factOf) => (child) =>
     factOf(child) ? `${child.firstName} (${factOf(child)})` : child.firstName;
   const ways = [
@@ -29,7 +32,7 @@ export function withNames(family) {
     fullName,
     noting((child) => schoolOf(family, child)?.name),
     ...['homeroom', 'grade', 'id'].map((fact) => noting((child) => child[fact])),
-  ];
+  ].slice(inFull ? 1 : 0);
   const namesakes = groupBy(family.children, ({ firstName }) => foldText(firstName));
   function nameOf(child) {
     const same = namesakes.get(foldText(child.firstName));

@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Provider, useSelector } from 'react-redux';
 import { CrashBoundary } from '@/components/CrashBoundary';
+import { ParentSession } from '@/components/ParentSession';
 import { PlainStack } from '@/components/PlainStack';
 import { TextProvider } from '@/components/TextProvider';
 import { WaitingLink } from '@/components/WaitingLink';
 import { useAppFonts } from '@/hooks/useAppFonts';
-import { createAppStore, runStore } from '@/store';
+import { createAppStore } from '@/store';
 import '@/utils/browserExit';
 
 function Screens() {
@@ -23,7 +24,6 @@ function Screens() {
 
 export default function App() {
   const [store] = useState(createAppStore);
-  useEffect(() => runStore(store), [store]);
   return (
     <Provider store={store}>
       <TextProvider>
@@ -32,6 +32,7 @@ export default function App() {
           <Screens />
         </CrashBoundary>
       </TextProvider>
+      <ParentSession />
     </Provider>
   );
 }

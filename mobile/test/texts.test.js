@@ -1,8 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { LIST_TEXTS } from '@school-pickup/core/office/texts';
 import coreEn from '@school-pickup/core/wording/en';
 import coreEs from '@school-pickup/core/wording/es';
 import { TEXTS } from '@/texts';
+import { OFFICE_TEXTS } from '@/texts/office';
 
 const ROOT = path.join(__dirname, '../..');
 
@@ -42,6 +44,8 @@ function undefinedKeys(used, texts) {
 test.each([
   ['the app', TEXTS.en, TEXTS.es],
   ['core', coreEn, coreEs],
+  ["the office's page", OFFICE_TEXTS.en, OFFICE_TEXTS.es],
+  ["the office's list", LIST_TEXTS.en, LIST_TEXTS.es],
 ])('%s has every text in both languages, with the same placeholders', (_name, english, spanish) => {
   expect(shapeOf(spanish)).toEqual(shapeOf(english));
   expect([...flattened(english), ...flattened(spanish)].filter(([, text]) => !text.trim())).toEqual([]);
@@ -49,7 +53,7 @@ test.each([
 
 test('every file of texts is registered, and none hides the names of another', () => {
   const names = readdirSync(path.join(ROOT, 'mobile/src/texts'))
-    .filter((file) => file !== 'index.js')
+    .filter((file) => !['index.js', 'office'].includes(file))
     .flatMap((file) => Object.keys(require(`../src/texts/${file}`).default.en));
   expect(names.sort()).toEqual(Object.keys(TEXTS.en).sort());
 });
@@ -65,9 +69,13 @@ test('the search for undefined texts reads plain keys, choices and templates', (
 });
 
 test('every text that the app uses is defined', () => {
-  const used = keysUsed(sourcesIn('mobile/app', 'mobile/src'), '(?<![\\w.])(?:i18n\\.)?t');
+  const usedIn = (...folders) => keysUsed(sourcesIn(...folders), '(?<![\\w.])(?:i18n\\.)?t');
+  const used = usedIn('mobile/app', 'mobile/src');
   expect(used.length).toBeGreaterThan(200);
-  expect(undefinedKeys(used, TEXTS.en)).toEqual([]);
+  // Only the office's page loads the office's texts, so nothing else may use one.
+  const forOffice = undefinedKeys(usedIn('mobile/src/components/office'), TEXTS.en);
+  expect(undefinedKeys(used, TEXTS.en).sort()).toEqual(forOffice.sort());
+  expect(undefinedKeys(forOffice, OFFICE_TEXTS.en)).toEqual([]);
 });
 
 test("every use of core's wording is defined", () => {

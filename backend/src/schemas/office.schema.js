@@ -47,7 +47,7 @@ export const officeSchemas = (parents) => ({
   officeSchools: {
     summary: "The office's schools",
     input: Nothing,
-    reply: z.object({ schools: listOf({ id: z.string(), name: z.string() }), emailAvailable: z.boolean() }),
+    reply: z.object({ schools: listOf({ id: z.string(), name: z.string() }) }),
   },
   officeDay: {
     summary: "A day's list. Without a date, today's or the next school day's",
@@ -107,6 +107,7 @@ export const officeSchemas = (parents) => ({
       routine,
       week: listOf({ weekday: Weekday, line: z.string(), alerts: texts }),
       guardians,
+      emailAvailable: z.boolean(),
       removedGuardians: listOf(account),
       history: listOf({ kind: z.string(), before: z.string(), after: z.string(), changedAt: moment }),
     }),
@@ -133,7 +134,11 @@ export const officeSchemas = (parents) => ({
   officeRoster: {
     summary: 'The pupils, whether their guardians have signed in, and whether their routines are confirmed',
     input: z.object({ school, revision: known }),
-    reply: unlessKnown({ children: listOf({ ...child, guardians, routine }), nextYearWaits: z.boolean() }),
+    reply: unlessKnown({
+      children: listOf({ ...child, guardians, routine }),
+      nextYearWaits: z.boolean(),
+      emailAvailable: z.boolean(),
+    }),
     refusals: AT_SCHOOL,
   },
   officeUploadRoster: {

@@ -9,8 +9,7 @@ import { officeChild, officeSetAccess, officeSnapshot } from './office/child.js'
 import { officeCsv, officeDay, officeNotePrinted, officeSetHours } from './office/day.js';
 import { officeRoster, officeSendLinks, officeUploadRoster } from './office/roster.js';
 
-const officeSchools = ({ db, account, emailAvailable }) => ({
-  emailAvailable,
+const officeSchools = ({ db, account }) => ({
   schools: createRosterTable(db)
     .schools()
     .filter(({ id }) => account.officeSchoolIds.includes(id))

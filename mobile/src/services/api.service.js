@@ -36,9 +36,12 @@ export function setApiLanguage(language) {
 // A new object for each session, so that a late reply can tell that its session is gone.
 let connection = {};
 
-/** `adapter` is the sample family's; `onExpired` hears of a 401. With no argument, disconnects. */
-export function connect({ token, adapter, onExpired } = {}) {
-  connection = { token, adapter, onExpired };
+/**
+ * `adapter` is the sample family's, `requestOf` takes the place of `requestFor` at the office, and `onExpired`
+ * hears of a 401. With no argument, disconnects.
+ */
+export function connect({ token, adapter, requestOf, onExpired } = {}) {
+  connection = { token, adapter, requestOf, onExpired };
 }
 
 http.interceptors.request.use(
@@ -64,7 +67,7 @@ export async function call(name, input) {
   if (!baseURL && !used.adapter) throw new ApiError('insecure_backend');
 
   const response = await http
-    .request({ ...requestFor(name, input), baseURL, connection: used })
+    .request({ ...(used.requestOf ?? requestFor)(name, input), baseURL, connection: used })
     .catch((error) => {
       if (!axios.isAxiosError(error)) throw error;
     });

@@ -13,7 +13,7 @@ import { syncSlice } from './slices/syncSlice';
 const listeners = () =>
   createListenerMiddleware({ onError: (error) => reportError(error, 'listener') }).middleware;
 
-export const createAppStore = () =>
+export const createAppStore = (...furtherSlices) =>
   configureStore({
     reducer: combineSlices(
       sessionSlice,
@@ -23,6 +23,7 @@ export const createAppStore = () =>
       profileSlice,
       settingsSlice,
       syncSlice,
+      ...furtherSlices,
     ),
     // The development checks walk the whole state on every action, and it holds a year of plans.
     middleware: (defaults) =>

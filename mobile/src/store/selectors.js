@@ -8,7 +8,11 @@ const NO_FAMILY = { children: [], schools: [], options: [] };
 const NO_ANSWER = ['offline', 'unreadable'];
 
 /** The family, with each child's `name` to show. */
-export const selectFamily = createSelector((state) => state.plans.family ?? NO_FAMILY, withNames);
+export const selectFamily = createSelector(
+  (state) => state.plans.family ?? NO_FAMILY,
+  (state) => state.session.isOffice,
+  withNames,
+);
 
 /** The server's time to the minute, for drawing. It changes once a minute. */
 export const selectMinute = (state) => state.sync.minute;

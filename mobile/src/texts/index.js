@@ -40,8 +40,11 @@ const AREAS = [
   settings,
 ];
 
-export const TEXTS = Object.fromEntries(
-  LANGUAGES.map((language) => [language, Object.assign({}, ...AREAS.map((area) => area[language]))]),
-);
+export const textsOf = (areas) =>
+  Object.fromEntries(
+    LANGUAGES.map((language) => [language, Object.assign({}, ...areas.map((area) => area[language]))]),
+  );
+
+export const TEXTS = textsOf(AREAS);
 
 export const i18n = createTranslator(TEXTS);

@@ -28,6 +28,7 @@ export function officeChild(context, { child: childId, language, hour12 }) {
     days: dates.map((date) => ({ date, ...entryOf(wording, childDay(source, child, date)) })),
     routine: routineStatus(context, child),
     week: describeWeek(wording, context, child),
+    emailAvailable: context.emailAvailable,
     guardians: table.guardiansOf(child.id),
     removedGuardians: removedGuardians(db, child.id),
     history: describeHistory(wording, context, child),

@@ -15,11 +15,12 @@ import { officeRefusal, requireSchool } from './reach.js';
 const MOST_FAULTS = 100;
 
 export function officeRoster(context, input) {
-  const { db, table } = context;
+  const { db, table, emailAvailable } = context;
   const { id, timezone } = requireSchool(context, input.school);
   const guardians = table.guardiansAt(id);
   const nextYearWaits = nextYearSchools(db).some((school) => school.id === id);
-  return unlessKnown(context, input.revision, [id, table.revision(id), guardians, nextYearWaits], () => {
+  const facts = [id, table.revision(id), guardians, nextYearWaits, emailAvailable];
+  return unlessKnown(context, input.revision, facts, () => {
     const guardiansOf = groupBy(guardians, ({ childId }) => childId);
     const describe = (child) => ({
       ...childFacts(child),
@@ -29,6 +30,7 @@ export function officeRoster(context, input) {
     return {
       timezone,
       nextYearWaits,
+      emailAvailable,
       children: createRosterTable(db).childrenAt(id).map(describe).sort(byName),
     };
   });

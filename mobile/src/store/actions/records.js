@@ -9,11 +9,12 @@ export async function readAccountRecords(accountId) {
   return Object.fromEntries(ACCOUNT_RECORDS.map((name, index) => [name, values[index]]));
 }
 
-/** Writes a slice's data to the device, and resolves to whether that worked. The sample stores nothing. */
+/** Writes a slice's data to the device, and resolves to whether that worked. */
 export const storeRecord = (name, data) => async (dispatch, getState) => {
-  const { isSample, accountId } = getState().session;
+  const { isSample, isOffice, accountId } = getState().session;
   const forAccount = ACCOUNT_RECORDS.includes(name);
-  if (isSample) return true;
+  // The sample and the office's page store nothing.
+  if (isSample || isOffice) return true;
   if (forAccount && !accountId) return false;
   const saved = await saveRecord(name, forAccount ? accountId : null, data).then(
     () => true,

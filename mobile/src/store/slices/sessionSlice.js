@@ -7,6 +7,8 @@ const initialState = {
   email: null,
   expiresAt: null,
   isSample: false,
+  /** This is the office's own store, where the editor takes a phoned change. */
+  isOffice: false,
   /** After expiry, the parent chose to look at the saved plans. */
   viewingSaved: false,
   /** The screen to open after signing in: its `href`, and the `childIds` that it names. */

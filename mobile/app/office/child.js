@@ -1,0 +1,5 @@
+import { Office } from '@/components/office/Office';
+
+export default function OfficeChild() {
+  return <Office part="child" />;
+}
