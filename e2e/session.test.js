@@ -35,7 +35,7 @@ test('a refresh that lands after sign-out stores nothing, and the token is dead'
   const token = await tokenIn(page);
   let release;
   const held = new Promise((resolve) => {
-    page.route('**/api/plans?*', async (route) => {
+    page.route('**/api/snapshot?*', async (route) => {
       const response = await route.fetch();
       release = () => route.fulfill({ response });
       resolve();
@@ -48,7 +48,7 @@ test('a refresh that lands after sign-out stores nothing, and the token is dead'
   await leaveAccount(page);
   await ended;
   await Promise.all([
-    page.waitForEvent('requestfinished', (request) => /plans/.test(request.url())),
+    page.waitForEvent('requestfinished', (request) => /snapshot/.test(request.url())),
     release(),
   ]);
   await button(page, 'Sign in').click();

@@ -1,11 +1,12 @@
 // Links as only a phone gets them: from a widget, and over a form. The rest is in journeys/returnLinks.
 import { appLink, changePath, dayPath } from '@school-pickup/core/links';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { readRecord } from '@/services/storage.service';
 import { removeToken } from '@/services/token.service';
 import { reopen } from './native/coldStart';
 import { launchSignedIn, press, sees, signIn, startBackend, type } from './support/app';
+// The router comes last, so that it sees the stand-in for expo-linking that the support files install.
+import { router } from 'expo-router';
 
 const NOTE = 'Tía & co + %41 #1';
 const LINK = changePath({
