@@ -7,10 +7,11 @@ import { button, sees } from './support/steps.js';
 /** School Info, from a platform that gives Maple Street this bus-route link. */
 async function openWithLink(t, linkFor) {
   const app = await openApp(t);
-  await app.page.route('**/api/family', async (route) => {
-    const family = await (await route.fetch()).json();
-    Object.assign(family.schools[0], { busRouteUrl: linkFor(app.backend), address: '1 New Road' });
-    await route.fulfill({ json: family });
+  await app.page.route('**/api/snapshot*', async (route) => {
+    const url = route.request().url().replace('revision=', 'revision=older');
+    const json = await (await route.fetch({ url })).json();
+    Object.assign(json.family.schools[0], { busRouteUrl: linkFor(app.backend), address: '1 New Road' });
+    await route.fulfill({ json });
   });
   await app.page.goto('/parent/school');
   await sees(app.page, '1 New Road');

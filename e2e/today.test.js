@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { eventually } from '../journeys/support/eventually.js';
 import { TODAY, openApp } from './support/app.js';
 import { audit } from './support/audit.js';
 import { saveAtSchool } from './support/screens.js';
@@ -128,8 +129,9 @@ test('the plans and the way to the other screens are in view without scrolling',
 });
 
 test('Today rolls over in the evening, and its week strip shows other days', async (t) => {
-  const { page, context } = await openApp(t, { now: '2027-03-12T22:58:00Z' });
+  const { page, context, backend } = await openApp(t, { now: '2027-03-12T22:58:00Z' });
   await heading(page, 'Friday, March 12').waitFor();
+  backend.setNow('2027-03-12T23:00:30Z');
   await context.clock.fastForward('02:00');
   await heading(page, 'Monday, March 15').waitFor();
   for (const shown of ['Next school day', 'Changes close at 2:00 PM', 'Chicago time'])
@@ -144,10 +146,14 @@ test('the week strip turns with a swipe, and shows four weeks unfolded', async (
   const { page } = await openApp(t);
   await page.locator('[aria-hidden=true] [aria-label*="March 15"]').waitFor({ state: 'attached' });
   const { x, y } = await button(page, /March 12/).boundingBox();
-  await page.mouse.move(x + 20, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(x - 240, y + 20, { steps: 12 });
-  await page.mouse.up();
+  // The library attaches its gesture a moment after it draws the pages, so a first swipe can come too soon.
+  await eventually(async () => {
+    await page.mouse.move(x + 20, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(x - 240, y + 20, { steps: 12 });
+    await page.mouse.up();
+    await heading(page, 'Monday, March 15').waitFor({ timeout: 8000 });
+  });
   await sees(page, 'Mar 15 – Mar 19');
   await page.setViewportSize({ width: 840, height: 844 });
   await sees(page, 'Mar 8 – Apr 2');
@@ -167,7 +173,7 @@ test('each way that signing in fails has its own message, and a link waits for t
   assert.equal(await field(page, 'Email').inputValue(), PARENT);
   await context.setOffline(false);
   await submitSignIn(page, ' Parent@Example.org ', 'example-parent-1');
-  await heading(page, 'Dismissal for Theo').waitFor();
+  await page.getByRole('checkbox', { name: 'Theo', checked: true }).waitFor();
   await button(page, 'Back').click();
   await heading(page, 'Tuesday, March 9').waitFor();
 });
