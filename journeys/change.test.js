@@ -13,6 +13,8 @@ journey(
     await app.has('textbox', /^Early time/, { description: /2:30 PM/ });
     await app.has('textbox', /^Car number/, { value: 'ab12', description: /A ?B ?1 ?2/ });
     await app.press(/^Review/);
+    for (const shown of ['Maple Street Elementary', 'Tuesday, March 9, 2027', 'Bus 12', '2:30 PM'])
+      await app.sees(shown);
     await app.press(/^Confirm/);
     await app.press('Done');
 
@@ -24,6 +26,13 @@ journey(
     const { option, earlyTime, carNumber } = await backend.listed('c1');
     assert.deepEqual([option, earlyTime, carNumber], ['Car line', '14:30', 'AB12']);
     assert.equal((await backend.listed('c2')).option, 'Bus 12');
+
+    // The number is offered next time, and never filled in unasked.
+    await app.press(/^Change .*Theo/);
+    await app.choose(/^Carpool/);
+    await app.has('textbox', /^Car number/, { value: '' });
+    await app.press(/^AB12, used before/);
+    await app.has('textbox', /^Car number/, { value: 'AB12' });
   },
 );
 
