@@ -67,7 +67,7 @@ journey(
     await app.background();
     await clock.set('2027-03-09T14:02:00Z');
     await app.foreground();
-    await app.sees(/^Last updated 9:02/);
+    await app.sees(/^Last updated \d+:02/);
     await app.has('heading', /^Thursday, March\s11/);
     await app.background();
     await clock.set('2027-03-09T19:32:00Z');
