@@ -66,3 +66,15 @@ test('presets saved in two tabs are both kept', async (t) => {
   await page.reload();
   for (const name of [/^Grandma/, /^Grandpa/]) await button(page, name).waitFor();
 });
+
+test('drafts from two tabs are both kept', async (t) => {
+  const { page, other, context } = await openTwoTabs(t);
+  await context.route('**/api/changes*', (route) => route.abort());
+  for (const [name, tab] of Object.entries({ Ana: page, Theo: other })) {
+    await changeFor(tab, name);
+    await radio(tab, /^Bus 21/).click();
+    await reviewAndConfirm(tab);
+  }
+  await page.goto('/');
+  for (const name of [/^Check again.*Ana/, /^Check again.*Theo/]) await button(page, name).waitFor();
+});

@@ -25,6 +25,12 @@ function withOutcome({ item, sendId, sentAt }, { status, code, reason, details, 
   return { ...sent, restoredPlan: item.kind === 'restore' ? plan : undefined, requestId: request?.id };
 }
 
+/** Stored drafts. This copy of the app will hear no reply to those that were on their way. */
+const revive = (saved) =>
+  (Array.isArray(saved) ? saved : [])
+    .filter((draft) => draft?.item?.key)
+    .map((draft) => (draft.status === 'submitting' ? { ...draft, status: 'unknown' } : draft));
+
 /**
  * Sent items whose outcome still concerns the parent, as `{item, sendId, sentAt, status}`. Those sent together
  * share a `sendId`. The status is 'submitting', 'failed' (with `code` and `details`), 'unknown' (with `missing`
@@ -33,12 +39,7 @@ function withOutcome({ item, sendId, sentAt }, { status, code, reason, details, 
 export const draftsSlice = createAccountSlice({
   name: 'drafts',
   initialState: [],
-  revive: (saved) =>
-    Array.isArray(saved) &&
-    saved
-      .filter((draft) => draft?.item?.key)
-      // The app was closed while these were on their way.
-      .map((draft) => (draft.status === 'submitting' ? { ...draft, status: 'unknown' } : draft)),
+  revive,
   reducers: {
     itemsSubmitted: plain((drafts, { items, ...send }) => {
       const targets = new Set(items.map(targetOf));
@@ -68,9 +69,21 @@ export const draftsSlice = createAccountSlice({
       const discarded = new Set(keys);
       return drafts.filter(({ item }) => !discarded.has(item.key));
     }),
+    /** Takes the list that another browser tab has stored, and keeps what this tab is still sending. */
+    draftsStoredElsewhere: plain((drafts, saved) => {
+      const sending = drafts.filter(({ status }) => status === 'submitting');
+      const keys = new Set(sending.map(({ item }) => item.key));
+      return [...revive(saved).filter(({ item }) => !keys.has(item.key)), ...sending];
+    }),
     draftsRestored: (_drafts, { payload }) => payload,
   },
 });
 
-export const { itemsSubmitted, outcomesReceived, sendSeen, draftsDiscarded, draftsRestored } =
-  draftsSlice.actions;
+export const {
+  itemsSubmitted,
+  outcomesReceived,
+  sendSeen,
+  draftsDiscarded,
+  draftsStoredElsewhere,
+  draftsRestored,
+} = draftsSlice.actions;
