@@ -1,4 +1,4 @@
-import { requestFor } from '@school-pickup/core/api/calls';
+import { ALL_CALLS, requestFor } from '@school-pickup/core/api/calls';
 import axios from 'axios';
 import { apiAddress } from './apiAddress.service';
 
@@ -63,6 +63,8 @@ function errorFor({ status, data }, hadToken) {
 /** Makes one of the calls in core's table, and gives the reply's body or throws an ApiError. */
 export async function call(name, input) {
   const used = connection;
+  // A job of several steps can outlive its session, and the sample's must never reach the real backend.
+  if (!used.token && !ALL_CALLS[name].noToken) throw new ApiError('signed_out');
   const baseURL = apiAddress();
   if (!baseURL && !used.adapter) throw new ApiError('insecure_backend');
 
