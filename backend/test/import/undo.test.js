@@ -90,6 +90,7 @@ const ONCE_FAILED = [
   [false, [['change', 2, 0]], [['makeStaff', 0, 0], ['mistypeEmail', 0, 1]], null],
   [false, [], [['mistypeEmail', 2, 0], ['dropChild', 3, 0], ['mistypeSchool', 0, 0]], null],
   [false, [['change', 2, 2]], [['mistypeEmail', 0, 1], ['dropChild', 2, 0]], null],
+  [false, [['change', 0, 0]], [['renameChild', 1, 2], ['renumberChild', 0, 0]], null],
 ];
 
 const steps = (table, size) =>
