@@ -132,10 +132,9 @@ test("a hundredth of the budget takes a hundredth of a large family's year, sent
 
 test('old keys are dropped, and plans and history are kept', async (t) => {
   const backend = await backendFor(t);
-  const items = times(600, dismissal);
+  const items = times(150, dismissal);
   let parent = await backend.signIn(PARENT);
-  await submit(parent, ...items.slice(0, 300));
-  await submit(parent, ...items.slice(300));
+  await submit(parent, ...items);
   backend.setNow('2027-06-08T14:00:00Z');
   parent = await backend.signIn(PARENT);
   const [recent] = await submit(parent, dismissal({ date: '2027-06-08' }));
@@ -147,5 +146,5 @@ test('old keys are dropped, and plans and history are kept', async (t) => {
   assert.equal((await planOf(parent)).optionId, 'o2');
   const entries = (db) =>
     db.prepare("SELECT count(*) FROM history WHERE record ->> 'kind' = 'dismissal'").pluck().get();
-  assert.equal(await withDatabase(backend.dataDir, {}, entries), 601);
+  assert.equal(await withDatabase(backend.dataDir, {}, entries), 151);
 });

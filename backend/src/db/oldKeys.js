@@ -1,9 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describeError } from '../utils/log.js';
 
-export const KEY_LIFE_MS = 90 * 86_400_000;
+const KEY_LIFE_MS = 90 * 86_400_000;
 const SWEEP_EVERY_MS = 3_600_000;
-// Few enough that a change which shares the commit does not notice.
-const ROWS_PER_COMMIT = 500;
+// Small commits with pauses between them, so that clearing a large backlog does not slow the calls.
+const ROWS_PER_COMMIT = 100;
+const PAUSE_MS = 200;
 
 /** Deletes the outcomes of old keys, now and hourly, until `stop()`. Plans and history are never deleted. */
 export function keepDroppingOldKeys({ db, write, now, log }) {
@@ -15,7 +17,7 @@ export function keepDroppingOldKeys({ db, write, now, log }) {
 
   async function sweep() {
     try {
-      while (!stopped && (await write(() => drop.run(now() - KEY_LIFE_MS).changes)));
+      while (!stopped && (await write(() => drop.run(now() - KEY_LIFE_MS).changes))) await sleep(PAUSE_MS);
     } catch (error) {
       log(describeError(error));
     }
