@@ -76,7 +76,11 @@ test(`killed ${KILLS} times in a stream of changes, it keeps each confirmed one 
 
   const byDay = (records) => records.filter(Boolean).sort((a, b) => dayId(a).localeCompare(dayId(b)));
   const { plans } = await call('plans', { from: dates[0], to: dates.at(-1) });
-  assert.deepEqual(byDay(plans.filter(({ isUsual }) => !isUsual)), byDay(confirmed.map(({ plan }) => plan)));
+  // A day's late arrival was its last write, so that result has the plan's present version.
+  assert.deepEqual(
+    byDay(plans.filter(({ isUsual }) => !isUsual)),
+    byDay(confirmed.map(({ plan, request }) => request && plan)),
+  );
   assert.deepEqual(byDay((await call('requests')).requests), byDay(confirmed.map(({ request }) => request)));
   for (const results of chunks(confirmed, 100)) {
     assert.deepEqual(await call('lookUpChanges', { keys: results.map(({ key }) => key).join() }), {
