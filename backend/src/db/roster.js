@@ -22,11 +22,12 @@ export function createRosterTable(db) {
   function children(access, accountsById) {
     const tiesOf = groupBy([...access, ...rows('SELECT * FROM formerAccess')], ({ childId }) => childId);
     const accountsOf = (ties) => ties.map(({ accountId }) => accountsById.get(accountId));
-    return rows('SELECT * FROM children').map(({ id, enrolled, formerId, record }) => {
+    return rows('SELECT * FROM children').map(({ id, enrolled, formerId, arrival, record }) => {
       const ties = tiesOf.get(id) ?? [];
       return {
         id,
         formerId,
+        arrival,
         enrolled: enrolled === 1,
         record: JSON.parse(record),
         guardians: accountsOf(ties.filter(({ endedBy }) => !endedBy)),

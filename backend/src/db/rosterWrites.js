@@ -11,14 +11,16 @@ function idUpdates(db) {
 
 /** An import's writes to children and accounts. */
 export function createRosterWrites(db) {
+  const arrival = db.prepare('SELECT count(*) FROM children').pluck().get();
   const putChild = db.prepare(`
-    INSERT INTO children (id, schoolId, enrolled, record) VALUES (?, ?, 1, ?)
+    INSERT INTO children (id, schoolId, enrolled, record, arrival) VALUES (?, ?, 1, ?, ?)
     ON CONFLICT DO UPDATE SET schoolId = excluded.schoolId, enrolled = 1, record = excluded.record
     WHERE NOT enrolled OR record != excluded.record`);
   const withdraw = db.prepare('UPDATE children SET enrolled = 0 WHERE id = ?');
   const copyChild = db.prepare(`
-    INSERT INTO children (id, schoolId, enrolled, record, formerId)
-    SELECT @to, schoolId, enrolled, json_set(record, '$.id', @to), @formerId FROM children WHERE id = @from`);
+    INSERT INTO children (id, schoolId, enrolled, arrival, record, formerId)
+    SELECT @to, schoolId, enrolled, arrival, json_set(record, '$.id', @to), @formerId
+    FROM children WHERE id = @from`);
   const deleteChild = db.prepare('DELETE FROM children WHERE id = ?');
   const updates = idUpdates(db);
   const putAccount = db.prepare(`
@@ -34,7 +36,7 @@ export function createRosterWrites(db) {
   const removeOffice = db.prepare('DELETE FROM offices WHERE accountId = ? AND schoolId = ?');
 
   return {
-    putChild: (child) => putChild.run(child.id, child.schoolId, JSON.stringify(child)),
+    putChild: (child) => putChild.run(child.id, child.schoolId, JSON.stringify(child), arrival),
     withdraw: (childId) => withdraw.run(childId),
     /** Gives a child, with all that is saved about them, an id that is not in use. */
     changeChildId(from, to, formerId = null) {

@@ -91,6 +91,7 @@ const ONCE_FAILED = [
   [false, [], [['mistypeEmail', 2, 0], ['dropChild', 3, 0], ['mistypeSchool', 0, 0]], null],
   [false, [['change', 2, 2]], [['mistypeEmail', 0, 1], ['dropChild', 2, 0]], null],
   [false, [['change', 0, 0]], [['renameChild', 1, 2], ['renumberChild', 0, 0]], null],
+  [false, [['change', 0, 1]], [['renumberChild', 1, 0], ['renameChild', 0, 3]], null],
 ];
 
 const steps = (table, size) =>

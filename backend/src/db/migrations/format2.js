@@ -106,6 +106,8 @@ const IMPORTS = `
 
   -- The id that a child had until an import gave it to another.
   ALTER TABLE children ADD COLUMN formerId TEXT;
+  -- Higher for a child whom a later import added.
+  ALTER TABLE children ADD COLUMN arrival INTEGER NOT NULL DEFAULT 0;
 
   -- The password that a file last gave: empty for none, and null where format 1 lost it.
   ALTER TABLE accounts ADD COLUMN filePasswordHash TEXT;

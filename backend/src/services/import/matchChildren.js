@@ -34,12 +34,11 @@ export function matchChildren(load, roster) {
 
   const holder = (child) => (roster.children.has(child.id) ? [roster.children.get(child.id)] : []);
   const everHolders = (child) => [...holder(child), ...(retiredById.get(child.id) ?? [])];
-  const listedIds = new Set(children.map(({ id }) => id));
-  // A child whose id has left the file is the likelier one to have been renumbered.
+  // Of two children with one name in a family, the later is the double that a wrong file made.
   const family = (child) =>
     guardiansOf(child)
       .flatMap(({ email }) => (tiesByEmail.get(email) ?? []).map(({ stored }) => stored))
-      .sort((a, b) => listedIds.has(a.id) - listedIds.has(b.id));
+      .sort((a, b) => a.arrival - b.arrival);
 
   const isNewAddress = (listed, stored) =>
     !listedEmails.has(stored.email) &&
