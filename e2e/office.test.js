@@ -118,7 +118,7 @@ test('a school goes from a spreadsheet to a phoned change that the parent sees',
     'Changes',
     /Bus 12 → Car line.*Car AB12.*school office, Mar 9, 2:05 PM.*since printing/,
   ).waitFor();
-  await sees(page, '1 printed sheet is out of date');
+  await sees(page, '1 sheet is out of date');
   assert.doesNotMatch(await storedText(page), /Amara|Abbott|AB12|childId/);
 
   await home.context.clock.fastForward(60_000);

@@ -108,6 +108,8 @@ test("a bus's sheet has who is added and not riding, and is marked once it is ou
   // Ana is no longer a change at all, but three sheets on teachers' desks still say that she is.
   await submit(parent, restore());
   assert.deepEqual(await outdated(), ['Room 9: c1', 'Bus 12: c1', 'Bus 21: c1']);
+  await submit(parent, dismissal({ optionId: 'o4' }));
+  assert.ok((await outdated()).includes('Walker, north gate: c1'));
   await submit(parent, dismissal({ optionId: 'o3' }));
   assert.deepEqual(await outdated(), []);
 

@@ -50,6 +50,13 @@ function changedSince(sheet, printed) {
   return unique([...then, ...now].filter((mark) => then.has(mark) !== now.has(mark)).map(childIdIn));
 }
 
+/** A child who has `moved` to a bus that had no sheet at printing time must not be left on no paper at all. */
+function withNewcomers(sheets, moved) {
+  if (!sheets.some(({ printedAt }) => printedAt)) return sheets;
+  const newcomers = ({ entries }) => entries.map(({ childId }) => childId).filter((id) => moved.has(id));
+  return sheets.map((sheet) => (sheet.printedAt ? sheet : { ...sheet, changedSince: newcomers(sheet) }));
+}
+
 /**
  * A list's `homerooms` and `options` sheets. One that is among the `printed`, each `{id, printedAt, marks}`, has
  * its `printedAt` and the ids of the children `changedSince`, and is kept even if nobody is left on it.
@@ -64,8 +71,10 @@ export function sheetsOf(list, printed = []) {
     if (!last && !sheet.entries.length) return [];
     return { ...sheet, printedAt: last?.printedAt, changedSince: last ? changedSince(sheet, last) : [] };
   }
-  return {
-    homerooms: rooms.map((room) => homeroomSheet(room, byHomeroom.get(room) ?? [])).flatMap(withPrinting),
-    options: list.options.map((option) => optionSheet(option, everyone)).flatMap(withPrinting),
-  };
+  const homerooms = rooms
+    .map((room) => homeroomSheet(room, byHomeroom.get(room) ?? []))
+    .flatMap(withPrinting);
+  const options = list.options.map((option) => optionSheet(option, everyone)).flatMap(withPrinting);
+  const moved = new Set([...homerooms, ...options].flatMap((sheet) => sheet.changedSince));
+  return { homerooms: withNewcomers(homerooms, moved), options: withNewcomers(options, moved) };
 }

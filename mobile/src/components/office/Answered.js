@@ -19,7 +19,7 @@ export function Answered({ answer: { reply, failure, checkedAt, reload }, childr
           title={reply && t('office.stale', { moment: momentAt(wording, reply, checkedAt) })}
           message={explain({ code: failure })}
         >
-          <Button small variant="outline" title={t('common.retry')} onPress={reload} />
+          <Button small variant="outline" className="grow-0" title={t('common.retry')} onPress={reload} />
         </Banner>
       )}
       {reply ? children : !failure && <Loading />}

@@ -59,7 +59,7 @@ function Day({ list }) {
       {sincePrinting.has(childId) && <Badge tone="warning" title={t('officeDay.sincePrinting')} />}
     </Box>
   );
-  const byColumn = { title: t('officeDay.by'), width: '26%' };
+  const byColumn = { title: t('officeDay.by'), width: '23%' };
 
   if (!list.open) return <EmptyState icon="moon-outline" title={hoursLine(text, list)} />;
   if (!everyone.length) {
@@ -83,6 +83,7 @@ function Day({ list }) {
           <Button
             small
             variant="outline"
+            className="grow-0 basis-auto"
             title={t('officeDay.toSheets')}
             onPress={() => openView('sheets')}
           />

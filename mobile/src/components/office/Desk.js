@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { LanguageButton } from '@/components/auth/LanguageButton';
 import { Button, ChipGroup, EmptyState, Screen, Wrap } from '@/components/ui';
 import { useText } from '@/hooks/useText';
+import { useUnfolded } from '@/hooks/useUnfolded';
 import { selectSchool } from '@/store/office/officeSlice';
 import { chooseSchool, signOutOfOffice } from '@/store/office/session';
 import { Answered } from './Answered';
@@ -33,24 +34,28 @@ export function Desk() {
   const school = useSelector(selectSchool);
   const email = useSelector((state) => state.session.email);
   const shown = VIEWS.find(({ name }) => name === view) ?? VIEWS[0];
+  const roomy = useUnfolded();
+  const account = (
+    <Wrap>
+      {' '}
+      <LanguageButton />
+      <Button
+        small
+        variant="outline"
+        title={t('office.signOut')}
+        onPress={() => dispatch(signOutOfOffice())}
+      />
+    </Wrap>
+  );
   return (
     <Screen
       wide
       title={school?.name ?? t('office.title')}
       subtitle={`${t('office.title')} · ${email}`}
       onBack={null}
-      actions={
-        <>
-          <LanguageButton />
-          <Button
-            small
-            variant="outline"
-            title={t('office.signOut')}
-            onPress={() => dispatch(signOutOfOffice())}
-          />
-        </>
-      }
+      actions={roomy && account}
     >
+      {!roomy && account}
       {school ? (
         <>
           {office.reply.schools.length > 1 && (

@@ -42,6 +42,9 @@ function Confirmation({ list, entry, misfits, onCancel, onSaved }) {
   const dispatch = useDispatch();
   const saving = useAction(() => dispatch(setHours(entry)).then(onSaved));
   const cancelled = list.options.filter(({ id }) => entry.cancelledOptions?.includes(id));
+  const ownTimes = list.options
+    .filter((option) => entry.dismissalTime && option.time && !cancelled.includes(option))
+    .map(({ label, time }) => `${label}: ${wording.time(time)}`);
   const count = unique(misfits.map(({ childId }) => childId)).length;
   const names = count <= MOST_NAMES && wording.list(unique(misfits.map(({ name }) => name)));
   return (
@@ -62,6 +65,7 @@ function Confirmation({ list, entry, misfits, onCancel, onSaved }) {
       ) : (
         <Banner tone="success" title={t('officeHours.affectsNone')} />
       )}
+      {ownTimes.length > 0 && <Banner tone="warning" title={t('officeHours.ownTimes')} lines={ownTimes} />}
       <Text variant="secondary">{t('officeHours.notAnnounced')}</Text>
       <Failure error={asHoursError(saving.error)} />
     </Dialog>

@@ -57,7 +57,13 @@ function Letters({ pages }) {
         title={t('officeLinks.ready', { count })}
         message={t('officeLinks.keepSafe')}
       >
-        <Button small variant="outline" title={t('officeLinks.printAgain')} onPress={print} />
+        <Button
+          small
+          variant="outline"
+          className="grow-0 basis-auto"
+          title={t('officeLinks.printAgain')}
+          onPress={print}
+        />
       </Banner>
       <iframe
         ref={frame}

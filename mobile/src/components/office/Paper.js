@@ -27,7 +27,7 @@ const planCell = (entry) => (
   </>
 );
 
-/** `columns` are `[title, cell(entry)]`. */
+/** `columns` are `[title, cell(entry), width]`. */
 function Part({ title, entries, empty, columns }) {
   return (
     <>
@@ -36,8 +36,10 @@ function Part({ title, entries, empty, columns }) {
         <table className="ruled">
           <thead>
             <tr>
-              {columns.map(([heading]) => (
-                <th key={heading}>{heading}</th>
+              {columns.map(([heading, , width]) => (
+                <th key={heading} style={{ width }}>
+                  {heading}
+                </th>
               ))}
             </tr>
           </thead>
@@ -59,12 +61,12 @@ function Part({ title, entries, empty, columns }) {
 }
 
 /** Names in columns, each with a box to tick. */
-function Roll({ title, entries, columnCount, beside, under }) {
+function Roll({ title, entries, className, beside, under }) {
   if (!entries.length) return null;
   return (
     <>
       <h2>{`${title} (${entries.length})`}</h2>
-      <ul style={{ columnCount }}>
+      <ul className={className}>
         {entries.map((entry) => (
           <li key={entry.childId}>
             {entry.name} <small>{beside(entry)}</small>
@@ -85,12 +87,12 @@ function HomeroomSheet({ sheet }) {
         entries={sheet.changes}
         empty={t('officeDay.noChanges')}
         columns={[
-          [t('office.pupil'), nameCell],
-          [t('officeDay.today'), planCell],
+          [t('office.pupil'), nameCell, '30%'],
+          [t('officeDay.today'), planCell, '50%'],
           [t('officePaper.insteadOf'), ({ text }) => text.was],
         ]}
       />
-      <Roll title={t('officePaper.asUsual')} entries={sheet.asUsual} columnCount={2} beside={planLine} />
+      <Roll title={t('officePaper.asUsual')} entries={sheet.asUsual} className="roomy" beside={planLine} />
     </>
   );
 }
@@ -104,6 +106,11 @@ function OptionSheet({ sheet: { option, riding, added, notRiding } }) {
   ];
   // The sheet gives the option's own time, and its cancellation, once for everyone.
   const ownTime = option.time && wording.t('plan.leavesAt', { time: wording.time(option.time) });
+  // A note is written for the school, and a bus's sheet leaves it with a driver.
+  const leftOut = ({ note }) => [
+    ownTime,
+    kind === 'bus' && note && wording.t('field.note.shown', { value: note }),
+  ];
   return (
     <>
       {option.cancelled && <p className="warning">{t('officePaper.cancelled')}</p>}
@@ -123,13 +130,15 @@ function OptionSheet({ sheet: { option, riding, added, notRiding } }) {
       <Roll
         title={t(`officePaper.everyone.${kind}`)}
         entries={riding}
-        columnCount={3}
+        className="dense"
         beside={({ homeroom }) => homeroom}
         under={(entry) => (
           <>
             {added.includes(entry) && <b className="tag">{t('officePaper.addedTag')}</b>}
-            {lines(entry.text.details.filter((detail) => detail !== ownTime))}
-            {!option.cancelled && <Warnings entry={entry} />}
+            {lines(entry.text.details.filter((detail) => !leftOut(entry).includes(detail)))}
+            {!option.cancelled && warningsOf(entry).length > 0 && (
+              <p className="warning">{t('officePaper.askOffice')}</p>
+            )}
           </>
         )}
       />

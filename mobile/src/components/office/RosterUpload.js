@@ -39,7 +39,9 @@ function Preview({ report, busy, onAccept, onSameChild, onCancel }) {
           alert
           tone="danger"
           title={t('officeRoster.risky')}
-          lines={risks.map(({ message }) => message)}
+          lines={risks.map(({ code, message }) =>
+            t(`officeRoster.risk.${code}`, { message, defaultValue: '{{message}}' }),
+          )}
         />
       )}
       {reusedIds.length > 0 && (

@@ -20,7 +20,7 @@ export function Lines({ main, under = [], className }) {
 }
 
 const ChildLink = ({ child: { childId, name } }) => (
-  <Touchable role="link" className="justify-center" onPress={() => openChild(childId)}>
+  <Touchable role="link" className="justify-center py-2" onPress={() => openChild(childId)}>
     <Text variant="strong" className="text-indigo-700">
       {name}
     </Text>
@@ -43,7 +43,7 @@ export function Table({ label, columns, rows, keyOf = (row) => row.childId, most
   const shown = all ? rows : rows.slice(0, most);
   return (
     <Box className="overflow-x-auto rounded-2xl border border-gray-200 bg-white">
-      <table aria-label={label} className="w-full border-collapse">
+      <table aria-label={label} className="w-full min-w-[640px] border-collapse">
         <thead>
           <tr>
             {columns.map(({ title, width }) => (

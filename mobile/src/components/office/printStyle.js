@@ -20,6 +20,7 @@ export const PRINT_STYLE = `
     .paper header > :nth-child(even) { text-align: right; }
     .paper h1 { font-size: 22pt; line-height: 1.2; }
     .paper h2 { margin: 5mm 0 1.5mm; font-size: 13pt; break-after: avoid; }
+    .paper .ruled { width: calc(100% - 2px); }
     .paper .ruled th { font-size: 9pt; text-align: left; }
     .paper .ruled :is(th, td) { padding: 1.2mm 2mm; border: 1px solid; vertical-align: top; }
     .paper .ruled b { font-size: 12pt; }
@@ -31,6 +32,10 @@ export const PRINT_STYLE = `
     }
     .paper small { display: inline-block; margin-left: 1mm; }
     .paper small, .paper li p, .paper .tag { font-size: 8.5pt; }
+    .paper .dense { columns: 3; }
+    .paper .roomy { columns: 2; }
+    .paper .roomy li { padding-bottom: 1.6mm; font-size: 11pt; font-weight: 600; }
+    .paper .roomy small { font-size: 10pt; font-weight: 400; }
     .paper .tag { display: inline-block; margin-left: 1mm; padding: 0 1mm; border: 1px solid; }
     .paper .warning { margin-top: 1mm; padding-left: 2mm; border-left: 1.2mm solid; font-weight: bold; }
   }`;

@@ -22,6 +22,7 @@ export default {
       alerted: 'Their families get an alert.',
       notAnnounced:
         'Every family sees this in the app, but only those with an alert are told. Announce it as you usually do.',
+      ownTimes: 'These keep their own time unless you cancel them',
       confirm: 'Confirm',
       saved: 'Saved. Families now see this in the app.',
       entered: 'Entered by the office',
@@ -48,6 +49,13 @@ export default {
       startsOn: 'This roster takes over on {{date}}.',
       differs: 'Nothing was saved, because the effect has changed since the preview. Check it again.',
       risky: 'This may be the wrong file',
+      risk: {
+        many_withdrawn: 'Many pupils leave. {{message}}',
+        many_lose_access: 'Many guardians lose access. {{message}}',
+        child_id_reused: 'An id changes hands. {{message}}',
+        guardian_after_removal: 'A removed guardian may be back. {{message}}',
+        guardians_replaced: 'A pupil gets other guardians. {{message}}',
+      },
       fileIsRight: 'I have checked: the file is right',
       sameChild: '{{id}} is still the same child',
       accept: 'Accept and save',
@@ -101,6 +109,7 @@ export default {
       alerted: 'Sus familias reciben una alerta.',
       notAnnounced:
         'Todas las familias lo ven en la app, pero solo se avisa a las que tienen una alerta. Anúncialo como de costumbre.',
+      ownTimes: 'Estas opciones conservan su hora si no las cancelas',
       confirm: 'Confirmar',
       saved: 'Guardado. Las familias ya lo ven en la app.',
       entered: 'Anotado por la oficina',
@@ -128,6 +137,13 @@ export default {
       startsOn: 'Esta lista entra en vigor el {{date}}.',
       differs: 'No se guardó nada, porque el efecto cambió desde la vista previa. Revísala de nuevo.',
       risky: 'Puede que este no sea el archivo correcto',
+      risk: {
+        many_withdrawn: 'Se da de baja a muchos alumnos. {{message}}',
+        many_lose_access: 'Muchos tutores pierden el acceso. {{message}}',
+        child_id_reused: 'Un número pasa a otro alumno. {{message}}',
+        guardian_after_removal: 'Puede que vuelva un tutor al que se le quitó el acceso. {{message}}',
+        guardians_replaced: 'Cambian todos los tutores de un alumno. {{message}}',
+      },
       fileIsRight: 'Lo revisé: el archivo es correcto',
       sameChild: '{{id}} sigue siendo el mismo alumno',
       accept: 'Aceptar y guardar',
