@@ -150,7 +150,7 @@ function OptionSheet({ sheet: { option, riding, added, notRiding } }) {
 export function Paper({ list, sheets, printedAt, stale }) {
   const text = useText();
   const { t, wording } = text;
-  useEffect(() => window.print(), []);
+  useEffect(() => void window.print(), []);
   const printed = t(stale ? 'officePaper.stale' : 'officePaper.printed', {
     moment: momentAt(wording, list, printedAt),
   });
