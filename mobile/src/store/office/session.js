@@ -59,9 +59,9 @@ export const signOutOfOffice = () => (dispatch) => {
   dispatch(accountClosed());
 };
 
-/** Whether the backend only relays. A relay says so to any office call, before it looks for a token. */
+/** Whether the backend only relays. A relay says so even to an empty sign-in, which counts as no guess. */
 export const isRelayed = () => () =>
-  call('officeSchools').then(
+  call('officeSignIn', {}).then(
     () => false,
     ({ code }) => code === 'office_unavailable',
   );
