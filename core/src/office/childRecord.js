@@ -8,7 +8,7 @@ import { routines } from '../platform/routines.js';
 import { describeAlert, describePlan, describeRequest, inOneLine } from '../wording/describe.js';
 import { withoutHours } from './dayList.js';
 
-export const HISTORY_SHOWN = 1000;
+const HISTORY_SHOWN = 1000;
 
 const weekOf = (context, child) => routines({ ...context, childIds: [child.id] }).routines;
 

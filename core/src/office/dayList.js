@@ -3,6 +3,7 @@ import { hoursOn } from '../calendar/hours.js';
 import { childDay } from '../day/childDay.js';
 import { fullName } from '../family.js';
 import { groupBy } from '../lists.js';
+import { perKey } from '../memo.js';
 import { sourceFor } from '../platform/source.js';
 import { planValues } from '../rules/fields.js';
 import { describeDay, inOneLine } from '../wording/describe.js';
@@ -10,7 +11,7 @@ import { byName } from './sections.js';
 import { listText } from './texts.js';
 
 /** To a family, a parent with no name is "another parent". To the office that would mislead. */
-export function withOfficeAuthor(wording, record) {
+function withOfficeAuthor(wording, record) {
   if (record.changedBy?.who !== 'parent' || record.changedBy.name) return record;
   return { ...record, changedBy: { who: 'parent', name: listText(wording, 'unnamedParent') } };
 }
@@ -52,9 +53,8 @@ function textOf(wording, day, ownTime) {
 export function entryOf(wording, day) {
   const { plan, was, school, date } = day;
   const leavesAt = leavingTime(day);
-  return {
-    ...childFacts(day.child),
-    ...planValues(plan),
+  // Spreading these two instead makes a large school's list a fifth slower.
+  return Object.assign(childFacts(day.child), planValues(plan), {
     offered: Boolean(day.option),
     leavesAt,
     changed: day.changed,
@@ -65,7 +65,7 @@ export function entryOf(wording, day) {
     alerts: day.alerts,
     screening: day.screening,
     text: textOf(wording, day, leavesAt !== hoursOn(school, date).dismissalTime),
-  };
+  });
 }
 
 /** The school's options in its own order, after whatever the office has to sort out. */
@@ -76,13 +76,20 @@ function groupsOf({ options }, entries) {
     .map((children) => ({ optionId: children[0].optionId, option: children[0].text.plan, children }));
 }
 
+/** Most children's days read alike, so a list fills each sentence in only once. */
+function remembering(wording) {
+  const sentence = perKey((asked) => wording.t(...JSON.parse(asked)));
+  return { ...wording, t: (...asked) => sentence(JSON.stringify(asked)) };
+}
+
 /** The plans and requests of a school's `children` on one date, by option. */
 export function dayList(context, { school, children, date, wording }) {
   const hours = hoursOn(school, date);
   const source = sourceFor(context, children);
+  const words = remembering(wording);
   const entries = children
     .filter((child) => hoursOn(school, date, child).open)
-    .map((child) => entryOf(wording, childDay(source, child, date)))
+    .map((child) => entryOf(words, childDay(source, child, date)))
     .sort(byName);
   const requests = entries.flatMap(({ childId, name, requests }) =>
     requests.map((request) => ({ childId, name, ...request })),
