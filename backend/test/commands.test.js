@@ -3,9 +3,11 @@ import { copyFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { shownDate } from '@school-pickup/core/calendar/schoolDays';
+import { sectionsOf } from '@school-pickup/core/office/sections';
 import { SAMPLE_SIGN_IN } from '@school-pickup/core/sample/schoolFile';
 import { databasePath } from '../src/db/database.js';
 import { prepareDemo } from '../src/services/demo.service.js';
+import { DEMO_OFFICE } from '../src/services/demoSchools.js';
 import { EXAMPLE_PATH, apiClient, runCli, signInWith } from './support/backend.js';
 import { startProcess } from './support/command.js';
 import { districtFile } from './support/district.js';
@@ -83,7 +85,11 @@ describe('the command', { concurrency: 3 }, () => {
     t.after(() => Promise.all([demo.stop(), real.stop()]));
     await signInToDemo(demo.url);
     await assert.rejects(signInToDemo(real.url), /wrong_credentials/);
-    assert.ok(demo.output().includes(SAMPLE_SIGN_IN.password));
+    assert.ok([SAMPLE_SIGN_IN, DEMO_OFFICE].every(({ password }) => demo.output().includes(password)));
+    const send = apiClient({ baseURL: `${demo.url}/api` });
+    const { token } = (await send('officeSignIn', DEMO_OFFICE)).data;
+    const { everyone, changes } = sectionsOf((await send('officeDay', { school: 'maple' }, token)).data);
+    assert.deepEqual([everyone.length, changes.length], [110, 6]);
     await assert.rejects(runCli(folder, ['serve'], { PORT: new URL(real.url).port }), {
       stderr: /already in use/,
     });

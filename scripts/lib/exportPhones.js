@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { filesIn } from './files.js';
@@ -17,6 +17,11 @@ export function exportPhones() {
   const sizeOf = (platform) =>
     filesIn(join(outDir, '_expo/static/js', platform)).reduce((sum, path) => sum + statSync(path).size, 0);
   const sizes = { ios: sizeOf('ios'), android: sizeOf('android') };
+  // A text and a property's name, both of which bytecode keeps as they are written.
+  const withOffice = filesIn(join(outDir, '_expo/static/js')).some((path) =>
+    /Find a pupil|changedSince/.test(readFileSync(path, 'latin1')),
+  );
   rmSync(outDir, { recursive: true });
+  if (withOffice) throw new Error("A phone's bundle holds part of the office's page.");
   return sizes;
 }

@@ -3,11 +3,12 @@ import { unique } from '../lists.js';
 import { perObject } from '../memo.js';
 import { optionVersion } from './optionVersion.js';
 
-/** A school as its own office changes plans at it: with no cutoff, and free to restore. */
+/** A school as its own office changes plans at it: with no cutoff, free to restore, and nobody to call. */
 export const officeView = perObject((school) => ({
   ...school,
   cutoffsWaived: true,
   allowsRestoreUsual: true,
+  phone: null,
 }));
 
 const schoolFor = ({ store, office }, id) => (office ? officeView(store.school(id)) : store.school(id));
