@@ -1,5 +1,5 @@
 // Filling the form from a preset, a link or a draft. Filling never sends anything.
-import { findChild, findOption } from '../family.js';
+import { findOption } from '../family.js';
 import { OPTION_FIELDS, fieldsOf, isTimeField } from '../rules/fields.js';
 import { checkSavedOption } from '../rules/option.js';
 import { readTypedField, timeText } from './fields.js';
@@ -8,9 +8,7 @@ import {
   choiceGroups,
   chooseOption,
   clearGroup,
-  emptyForm,
   fieldId,
-  keepOnly,
   schoolGroupId,
   setText,
   suggestText,
@@ -89,16 +87,4 @@ export function fillForm(start, { kind, schoolId, fields }, context) {
   if (fields.note) form = { ...form, noteMode: 'shared' };
   if (fields.note || !textOf(form, 'note', EVERYONE)) fillText('note', EVERYONE, [], 'optional');
   return { form, skipped };
-}
-
-/** Drafts that ask for the same thing at the same school have the same signature. */
-export function signatureOf(family, { key: _key, date: _date, baseVersion: _version, childId, ...fields }) {
-  return JSON.stringify([findChild(family, childId)?.schoolId, fields]);
-}
-
-/** The form for items of one signature, on exactly their children and dates. */
-export function formForItems(items, context) {
-  const [fields] = items;
-  const schoolId = findChild(context.family, fields.childId)?.schoolId;
-  return fillForm(keepOnly(emptyForm(), items), { kind: fields.kind, schoolId, fields }, context);
 }
