@@ -14,6 +14,17 @@ import {
   storedText,
 } from './support/steps.js';
 
+test('a sample that cannot be downloaded says so, and opens on another try', async (t) => {
+  const { page, context } = await openApp(t, { email: null });
+  await button(page, 'Try sample family').waitFor();
+  await context.setOffline(true);
+  await button(page, 'Try sample family').click();
+  await sees(page, /^You're offline/);
+  await context.setOffline(false);
+  await button(page, 'Try sample family').click();
+  await button(page, 'Presets').waitFor();
+});
+
 test('every screen works in the sample family, which stores and sends nothing', async (t) => {
   const { page, context } = await openApp(t, { email: null });
   const calls = [];

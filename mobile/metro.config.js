@@ -4,9 +4,12 @@ const { checkRelease } = require('./plugins/releaseCheck');
 
 const config = getDefaultConfig(__dirname);
 
+// A browser takes their CommonJS builds. Otherwise it gets axios as 59 modules, and immer twice.
+const AS_COMMON_JS = ['axios', 'immer'];
+
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
-    context,
+    platform === 'web' && AS_COMMON_JS.includes(name) ? { ...context, isESMImport: false } : context,
     name.startsWith('@/') ? path.join(__dirname, 'src', name.slice(2)) : name,
     platform,
   );

@@ -41,7 +41,7 @@ export async function writeWebFonts(outDir) {
   for (const { source, text, rule } of faces) {
     const font = await subsetFont(readFileSync(source), text, {
       targetFormat: 'woff2',
-      noLayoutClosure: true,
+      keepFeatures: ['kern'],
     });
     const url = `/fonts/${createHash('sha256').update(font).digest('hex').slice(0, 16)}.woff2`;
     writeFileSync(join(outDir, url), font);

@@ -1,8 +1,6 @@
 import { ALL_CALLS, requestFor } from '@school-pickup/core/api/calls';
-import axios from 'axios';
 import { apiAddress } from './apiAddress.service';
-
-const TIMEOUT_MS = 15_000;
+import { send } from './http.service';
 
 /**
  * A call that gave no answer to use. Besides the backend's codes there are 'offline' (no reply),
@@ -26,11 +24,11 @@ export class ApiError extends Error {
   }
 }
 
-const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null });
+const headers = {};
 
 /** The platform writes its confirmation emails in this language. */
 export function setApiLanguage(language) {
-  http.defaults.headers.common['Accept-Language'] = language;
+  headers['Accept-Language'] = language;
 }
 
 // A new object for each session, so that a late reply can tell that its session is gone.
@@ -43,16 +41,6 @@ let connection = {};
 export function connect({ token, adapter, requestOf, onExpired } = {}) {
   connection = { token, adapter, requestOf, onExpired };
 }
-
-http.interceptors.request.use(
-  (request) => {
-    const { token, adapter } = request.connection;
-    if (token) request.headers.Authorization = `Bearer ${token}`;
-    return adapter ? { ...request, adapter } : request;
-  },
-  null,
-  { synchronous: true },
-);
 
 function errorFor({ status, data }, hadToken) {
   if (status === 401) return new ApiError(hadToken ? 'session_expired' : 'wrong_credentials', { status });
@@ -68,11 +56,8 @@ export async function call(name, input) {
   const baseURL = apiAddress();
   if (!baseURL && !used.adapter) throw new ApiError('insecure_backend');
 
-  const response = await http
-    .request({ ...(used.requestOf ?? requestFor)(name, input), baseURL, connection: used })
-    .catch((error) => {
-      if (!axios.isAxiosError(error)) throw error;
-    });
+  const request = (used.requestOf ?? requestFor)(name, input);
+  const response = await send({ ...request, baseURL, headers, connection: used });
   if (used !== connection) throw new ApiError('signed_out');
   if (!response) throw new ApiError('offline');
   if (response.status === 204) return {};

@@ -91,7 +91,9 @@ export const signIn = (typedEmail, password) => async (dispatch, getState) => {
 };
 
 export const startSample = () => async (dispatch, getState) => {
-  const adapter = newSampleAdapter(() => selectLanguage(getState()));
+  const adapter = await newSampleAdapter(() => selectLanguage(getState()));
+  // A parent who signed in while the sample was downloading stays in their own account.
+  if (getState().session.accountId) return;
   connect({ adapter });
   const { accountId, token } = await call('signIn', SAMPLE_SIGN_IN);
   connect({ adapter, token });
