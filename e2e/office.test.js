@@ -3,13 +3,16 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { COPARENT, PARENT, dismissal, late, planOf, submit } from '../backend/test/support/items.js';
 import { mailServerFor } from '../backend/test/support/mail.js';
-import { fileWithOffices } from '../backend/test/support/office.js';
+import { OFFICE_PASSWORD, fileWithOffices } from '../backend/test/support/office.js';
 import { backendFor } from '../backend/test/support/platforms.js';
 import { NOW, openApp, openContext } from './support/app.js';
 import { audit } from './support/audit.js';
 import {
   DESK_WIDTH,
   chooseFile,
+  followLink,
+  onPaper,
+  standInForPrinter,
   row,
   shortSchoolFile,
   signInAtDesk,
@@ -36,27 +39,23 @@ async function openDesk(t, options) {
     ...{ file: fileWithOffices(), publicUrl: 'https://pickup.example.org' },
     ...{ email: null, path: '/office', width: DESK_WIDTH, ...options },
   });
-  // Nobody can close a headless browser's print window, and no PDF can be made while it is open.
-  await desk.page.evaluate(() => void (window.print = () => (window.printAsked = true)));
+  await standInForPrinter(desk.page);
   return desk;
 }
 
 /** Lets the page's next check for news come round. */
 const waitForNews = (context) => context.clock.fastForward(10_000);
 
-/** What the open print job puts on paper, and on how many pages. */
-async function onPaper(page) {
-  await page.waitForFunction(() => window.printAsked && delete window.printAsked);
-  await page.emulateMedia({ media: 'print' });
-  const text = (await page.locator('body').innerText()).replace(/\s+/g, ' ').trim();
-  const pages = (await page.pdf()).toString('latin1').match(/\/Type\s*\/Page\b/g).length;
-  await page.emulateMedia({ media: null });
-  return { text, pages };
-}
-
 test('a school goes from a spreadsheet to a phoned change that the parent sees', async (t) => {
   const mail = await mailServerFor(t);
-  const { page, backend } = await openDesk(t, { file: shortSchoolFile(), smtpUrl: mail.smtpUrl });
+  const file = shortSchoolFile();
+  delete file.accounts[0].password;
+  const { page, backend } = await openDesk(t, { file, smtpUrl: mail.smtpUrl });
+  await backend.cli('invite');
+  await followLink(page, (await mail.received(1))[0], OFFICE_PASSWORD);
+  await button(page, 'Sign in').click();
+  await button(page, 'Forgot password').click();
+  await button(page, 'Back').click();
   await signInAtDesk(page);
   await button(page, 'Upload the roster').click();
   await chooseFile(page, spreadsheet(450).replace('Bus 12', 'Bus 13'));
@@ -73,9 +72,7 @@ test('a school goes from a spreadsheet to a phoned change that the parent sees',
   const phone = await home.context.newPage();
   const scripts = [];
   phone.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
-  await phone.goto(/example\.org(\/\S+#code=\S+)/.exec((await mail.received(1))[0].body)[1]);
-  for (const name of [/^New password/, /^Repeat/]) await field(phone, name).fill('my own password');
-  await button(phone, /^Set password/).click();
+  await followLink(phone, (await mail.received(2))[1], 'my own password');
   await changeFor(phone, 'Amara');
   await radio(phone, /^Bus 21/).click();
   await reviewAndConfirm(phone);

@@ -56,3 +56,25 @@ export async function startPhonedChange(page, name) {
 /** The row of a named table that holds some text. */
 export const row = (page, table, hasText) =>
   page.getByRole('table', { name: table, exact: true }).getByRole('row').filter({ hasText });
+
+export async function followLink(page, letter, password) {
+  await page.goto(/example\.org(\/\S+#code=\S+)/.exec(letter.body)[1]);
+  for (const name of [/^New password/, /^Repeat/]) await field(page, name).fill(password);
+  await button(page, /^Set password/).click();
+}
+
+/** Nobody can close a headless browser's print window, and no PDF can be made while it is open. */
+export async function standInForPrinter(page) {
+  const replacePrint = () => void (window.print = () => void (window.printAsked = true));
+  await Promise.all([page.evaluate(replacePrint), page.addInitScript(replacePrint)]);
+}
+
+/** What the open print job puts on paper, and on how many pages. */
+export async function onPaper(page) {
+  await page.waitForFunction(() => window.printAsked && delete window.printAsked);
+  await page.emulateMedia({ media: 'print' });
+  const text = (await page.locator('body').innerText()).replace(/\s+/g, ' ').trim();
+  const pages = (await page.pdf()).toString('latin1').match(/\/Type\s*\/Page\b/g).length;
+  await page.emulateMedia({ media: null });
+  return { text, pages };
+}
