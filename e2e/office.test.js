@@ -11,6 +11,7 @@ import {
   DESK_WIDTH,
   chooseFile,
   followLink,
+  linkMail,
   onPaper,
   standInForPrinter,
   row,
@@ -51,8 +52,12 @@ test('a school goes from a spreadsheet to a phoned change that the parent sees',
   const file = shortSchoolFile();
   delete file.accounts[0].password;
   const { page, backend } = await openDesk(t, { file, smtpUrl: mail.smtpUrl });
+  // The command dates its link by the real clock.
+  backend.setNow(new Date().toISOString());
   await backend.cli('invite');
-  await followLink(page, (await mail.received(1))[0], OFFICE_PASSWORD);
+  await followLink(page, await linkMail(mail, 'office@maple.example.org'), OFFICE_PASSWORD);
+  await sees(page, /office@maple/);
+  backend.setNow(NOW);
   await button(page, 'Sign in').click();
   await button(page, 'Forgot password').click();
   await button(page, 'Back').click();
@@ -72,7 +77,7 @@ test('a school goes from a spreadsheet to a phoned change that the parent sees',
   const phone = await home.context.newPage();
   const scripts = [];
   phone.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
-  await followLink(phone, (await mail.received(2))[1], 'my own password');
+  await followLink(phone, await linkMail(mail, 'abbott0@example.org'), 'my own password');
   await changeFor(phone, 'Amara');
   await radio(phone, /^Bus 21/).click();
   await reviewAndConfirm(phone);
@@ -123,7 +128,7 @@ test('a school goes from a spreadsheet to a phoned change that the parent sees',
   await sees(phone, 'Car AB12');
   const downloaded = (await Promise.all(scripts)).join();
   assert.ok(downloaded.includes('Changed by the school office'));
-  assert.ok(!/Not riding today|Find a pupil|changedSince/.test(downloaded), "a parent got the office's code");
+  assert.ok(!/Not riding today|Find a pupil|notRiding/.test(downloaded), "a parent got the office's code");
   assert.deepEqual(home.errors, []);
 });
 

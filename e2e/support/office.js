@@ -57,6 +57,14 @@ export async function startPhonedChange(page, name) {
 export const row = (page, table, hasText) =>
   page.getByRole('table', { name: table, exact: true }).getByRole('row').filter({ hasText });
 
+/** Waits for the letter that gives an address its link. Other mail may come first, such as a cutoff's list. */
+export async function linkMail(mail, address, count = 1) {
+  const letter = (await mail.received(count))[count - 1];
+  return letter.to[0] === address && letter.body.includes('#code=')
+    ? letter
+    : linkMail(mail, address, count + 1);
+}
+
 export async function followLink(page, letter, password) {
   await page.goto(/example\.org(\/\S+#code=\S+)/.exec(letter.body)[1]);
   for (const name of [/^New password/, /^Repeat/]) await field(page, name).fill(password);
