@@ -18,7 +18,7 @@ export function exportPhones() {
   });
   // A text and a property's name, both of which bytecode keeps as they are written.
   const withOffice = filesIn(join(outDir, '_expo/static/js')).some((path) =>
-    /Find a pupil|changedSince/.test(readFileSync(path, 'latin1')),
+    /Find a pupil|notRiding/.test(readFileSync(path, 'latin1')),
   );
   rmSync(outDir, { recursive: true });
   if (withOffice) throw new Error("A phone's bundle holds part of the office's page.");
