@@ -13,10 +13,9 @@ const MOST_REMEMBERED = 2000;
 export function perKey(compute, most = MOST_REMEMBERED) {
   const results = new Map();
   return (key) => {
-    if (!results.has(key)) {
-      if (results.size >= most) results.clear();
-      results.set(key, compute(key));
-    }
-    return results.get(key);
+    const known = results.get(key);
+    if (known !== undefined || results.has(key)) return known;
+    if (results.size >= most) results.clear();
+    return results.set(key, compute(key)).get(key);
   };
 }

@@ -1,4 +1,6 @@
 // Dates are `YYYY-MM-DD` strings. UTC is only a ruler here, so the device's zone cannot leak in.
+import { perKey } from '../memo.js';
+
 const DAY_MS = 86_400_000;
 
 const fromMillis = (millis) => new Date(millis).toISOString().slice(0, 10);
@@ -11,14 +13,18 @@ export function isDate(value) {
 
 export const utcDate = fromMillis;
 
-export const addDays = (date, days) => fromMillis(Date.parse(date) + days * DAY_MS);
+// Reading and writing a date is slow, and a long list walks over the same school year many times.
+const dayNumberOf = perKey((date) => Date.parse(date) / DAY_MS);
+const dateOfDayNumber = perKey((number) => fromMillis(number * DAY_MS));
 
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const addDays = (date, days) => dateOfDayNumber(dayNumberOf(date) + days);
+
+export const daysBetween = (from, to) => dayNumberOf(to) - dayNumberOf(from);
 
 export const datesFrom = (first, count) => Array.from({ length: count }, (_, index) => addDays(first, index));
 
 /** Monday is 1 and Sunday is 7. */
-export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
+export const weekdayOf = perKey((date) => new Date(date).getUTCDay() || 7);
 
 export const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];
 

@@ -20,6 +20,12 @@ export function createTranslator(texts) {
   return instance;
 }
 
+/** `translate`, remembering each text that takes no values. A look-up costs more than drawing its text. */
+export function rememberingTexts(translate) {
+  const plainText = perKey((key) => translate(key));
+  return (key, values) => (values ? translate(key, values) : plainText(key));
+}
+
 const i18n = createTranslator({ en, es });
 
 const DATE_STYLES = {
@@ -36,7 +42,7 @@ const A_SUNDAY = '2023-01-01';
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function createWording(language, hour12) {
-  const t = i18n.getFixedT(language);
+  const t = rememberingTexts(i18n.getFixedT(language));
   const meridiems = [t('am'), t('pm')];
   const formatters = {};
 

@@ -1,4 +1,4 @@
-import { wordingFor } from '@school-pickup/core/wording/index';
+import { rememberingTexts, wordingFor } from '@school-pickup/core/wording/index';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -16,7 +16,7 @@ export function TextProvider({ children }) {
 
   const text = useMemo(() => {
     const wording = wordingFor(language, deviceUses12Hours());
-    const t = (key, values) => translate(key, { ...values, lng: language });
+    const t = rememberingTexts((key, values) => translate(key, { ...values, lng: language }));
     const explain = ({ code = 'unexpected', details, reason }) => {
       if (i18n.exists(`error.${code}`)) return t(`error.${code}`);
       // A platform's own code comes with its own words.

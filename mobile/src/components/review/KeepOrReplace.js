@@ -22,6 +22,7 @@ export function KeepOrReplace({ days, onAnswer }) {
   const losses = day.chosen === day.option ? cleared(day) : [];
   const isChosen = (value) => days.every(({ standing }) => standing.answer === value);
   const replaces = atStake.length > 0 && day.item.kind !== 'remove';
+  const whoAndWhen = about(days);
   const titles = { keep: t('review.keep'), replace: t(replaces ? 'review.replace' : 'review.goAhead') };
 
   return (
@@ -48,12 +49,12 @@ export function KeepOrReplace({ days, onAnswer }) {
           </Text>
         ))}
       </WhoAndWhen>
-      <Wrap role="radiogroup" aria-label={about(days)}>
+      <Wrap role="radiogroup" aria-label={whoAndWhen}>
         {Object.entries(titles).map(([value, title]) => (
           <Answer
             key={value}
             title={title}
-            aria-label={`${title}: ${about(days)}`}
+            aria-label={`${title}: ${whoAndWhen}`}
             className="min-w-[45%] grow"
             checked={isChosen(value)}
             onPress={() => onAnswer('standing', days, value)}
