@@ -95,7 +95,8 @@ module.exports = {
     ['expo-splash-screen', { image: icon('original-foreground'), imageWidth: 240, backgroundColor: INDIGO }],
     // Android applies `userInterfaceStyle` only through this plugin.
     'expo-system-ui',
-    'expo-router',
+    // The router's list of screens is for developers, and its code would run at every start.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     '@react-native-community/datetimepicker',
