@@ -1,4 +1,6 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { dayId } from '@school-pickup/core/family';
+import { groupBy } from '@school-pickup/core/lists';
 import { shallowEqual, useSelector } from 'react-redux';
 import { Banner } from '@/components/ui';
 import { inBrief, useChangeWording } from '@/hooks/useChangeWording';
@@ -8,6 +10,15 @@ import { useText } from '@/hooks/useText';
 import { openDrafts, openEditor } from '@/utils/navigation';
 import { CallButton } from './CallButton';
 import { DraftActions } from './DraftActions';
+
+const selectUnconfirmedByDay = createSelector(
+  (state) => state.drafts,
+  (drafts) =>
+    groupBy(
+      drafts.filter(({ status }) => status !== 'confirmed'),
+      ({ item }) => dayId(item),
+    ),
+);
 
 function DraftNotice({ outcome }) {
   const { t } = useText();
@@ -34,10 +45,6 @@ function DraftNotice({ outcome }) {
 
 /** The changes for one `day` that are not confirmed, each with what stands and what can be done about it. */
 export function DraftNotices({ day }) {
-  const drafts = useSelector(
-    (state) =>
-      state.drafts.filter(({ item, status }) => status !== 'confirmed' && dayId(item) === dayId(day)),
-    shallowEqual,
-  );
+  const drafts = useSelector((state) => selectUnconfirmedByDay(state).get(dayId(day)) ?? [], shallowEqual);
   return useOutcomes(drafts).map((outcome) => <DraftNotice key={outcome.item.key} outcome={outcome} />);
 }
