@@ -41,9 +41,18 @@ export function unfilledValues(form, field, days) {
   return clear ? [] : values;
 }
 
+/** A quick look at the saved plans, which spares most taps from working out every day. */
+function someChoiceStands({ choices, childIds, dates }, { planAt }) {
+  const chosenIds = Object.values(choices).map((choice) => choice?.optionId);
+  return childIds.some((childId) =>
+    dates.some((date) => chosenIds.includes(planAt({ childId, date })?.optionId)),
+  );
+}
+
 function fillStanding(start, source) {
   const fromPlans = Object.keys(start.suggestions).filter((id) => start.suggestions[id].from === 'plan');
   let form = dropSuggestions(start, fromPlans);
+  if (!someChoiceStands(form, source)) return form;
   const days = openDaysOf(daysOf(form, source));
   for (const field of PLAN_FIELDS) {
     for (const [groupId, own] of groupBy(days, (day) => groupIdOf(start, field, day))) {

@@ -40,8 +40,9 @@ export const openDaysOf = (days, children) =>
 
 /** Ticks or unticks a date. Dates that take no change give way to the first one that is ticked after them. */
 export function tickDate(form, date, source) {
-  const days = form.dates.includes(date) ? [] : daysOf(form, source);
-  const allBlocked = days.length > 0 && !openDaysOf(days).length;
+  const isOpen = (ticked) => openDaysOf(daysOf({ ...form, dates: [ticked] }, source)).length > 0;
+  const allBlocked =
+    !form.dates.includes(date) && !form.dates.some(isOpen) && daysOf(form, source).length > 0;
   return toggleDate(allBlocked ? { ...form, dates: [] } : form, date);
 }
 

@@ -18,6 +18,17 @@ import { refresh, refreshUnlessRunning } from '@/store/actions/refresh';
 import { selectReadOnly, selectShownDate, selectToday } from '@/store/selectors';
 import { openDay } from '@/utils/navigation';
 
+/** Apart from Today, since a focus effect redraws its component once on mounting. It draws nothing. */
+function RefreshInFront() {
+  const dispatch = useDispatch();
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(refreshUnlessRunning());
+    }, [dispatch]),
+  );
+  return null;
+}
+
 export default function Today() {
   const { t, wording } = useText();
   const dispatch = useDispatch();
@@ -28,12 +39,6 @@ export default function Today() {
   const refreshing = useAction(() => dispatch(refresh()));
   const [date, pick] = useChosenDate(home);
   const days = family.children.map((child) => dayOf(child, date));
-
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(refreshUnlessRunning());
-    }, [dispatch]),
-  );
 
   return (
     <Screen
@@ -61,6 +66,7 @@ export default function Today() {
         </>
       }
     >
+      <RefreshInFront />
       <FamilyGate>
         <ConnectionNotice />
         <SendNotices />

@@ -19,6 +19,12 @@ const SCREENING_TONES = { pending: 'warning', notCleared: 'danger' };
 
 const Remark = ({ text }) => (text ? <Text variant="secondary">{text}</Text> : null);
 
+/** Apart from the card, so that opening another screen does not redraw every card. It draws nothing. */
+function MarkSeen({ day }) {
+  useNewsSeen(day.childId, day.date);
+  return null;
+}
+
 function ChildName({ day, onOpen }) {
   const { child, school, hours, changed } = day;
   const { t } = useText();
@@ -57,7 +63,6 @@ export function ChildCard({ day, onOpen, children }) {
   const { plan, was, author, requests, alerts, screening } = describeDay(wording, day);
   const earlier =
     was && inOneLine({ ...was, details: was.details.filter(({ type }) => type && type !== 'text') });
-  useNewsSeen(child.id, date);
 
   return (
     <Card className={['gap-1.5 px-3 pb-2.5 pt-2', changed && 'border-amber-400 bg-amber-50']}>
@@ -96,6 +101,7 @@ export function ChildCard({ day, onOpen, children }) {
         />
       )}
       <DraftNotices day={day} />
+      <MarkSeen day={day} />
       {children ? <ButtonRow>{children}</ButtonRow> : null}
     </Card>
   );
