@@ -6,8 +6,8 @@ export default {
       edit: 'Edit preset',
       none: 'No presets yet',
       noneMessage: 'Save a change that you make often, and fill it in with one tap next time.',
-      howToApply:
-        'To use one, tap Change on a plan and then Apply preset. Nothing is sent until you confirm.',
+      howToApply: 'To use one, tap Change on a plan and then Preset.',
+      kept: 'Presets stay on this device. Nothing is sent until you confirm.',
       name: 'Name',
       nameHint: 'Up to {{max}} characters, like “Grandma picks up”',
       school: 'School',
@@ -29,8 +29,8 @@ export default {
       edit: 'Editar la plantilla',
       none: 'Aún no hay plantillas',
       noneMessage: 'Guarda un cambio que haces a menudo y complétalo con un toque la próxima vez.',
-      howToApply:
-        'Para usar una, toca Cambiar en un plan y luego Aplicar plantilla. No se envía nada hasta que confirmes.',
+      howToApply: 'Para usar una, toca Cambiar en un plan y luego Plantilla.',
+      kept: 'Se guardan en este dispositivo. No se envía nada hasta que confirmes.',
       name: 'Nombre',
       nameHint: 'Hasta {{max}} caracteres, como “Recoge la abuela”',
       school: 'Escuela',

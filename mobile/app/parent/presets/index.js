@@ -18,7 +18,12 @@ export default function Presets() {
     <Screen
       title={t('presets.title')}
       list={{ data: newestFirst, renderItem: ({ item }) => <PresetRow preset={item} /> }}
-      footer={<Button icon="add" title={t('presets.add')} disabled={readOnly} onPress={create} />}
+      // Only text lies where Save preset was, so that a double tap on it opens nothing.
+      footer={
+        <Text variant="secondary" className="min-h-[52px] py-2 text-center">
+          {t('presets.kept')}
+        </Text>
+      }
     >
       <FamilyGate>
         {readOnly && <WriteNotice />}
@@ -27,6 +32,7 @@ export default function Presets() {
         ) : (
           <EmptyState icon="bookmark-outline" title={t('presets.none')} message={t('presets.noneMessage')} />
         )}
+        <Button icon="add" title={t('presets.add')} disabled={readOnly} onPress={create} />
       </FamilyGate>
     </Screen>
   );

@@ -53,7 +53,7 @@ export const DayCell = memo(function DayCell(props) {
     >
       <Box
         className={[
-          'min-h-11 grow items-center justify-center rounded-xl border-[1.5px] border-transparent',
+          'relative min-h-11 grow items-center justify-center rounded-xl border-[1.5px] border-transparent',
           !closed && !disabled && (tickable ? 'border-gray-200 bg-white' : 'bg-gray-100'),
           unusualHours && !disabled && 'border-amber-300 bg-amber-50',
           isToday && !tickable && 'border-indigo-600',

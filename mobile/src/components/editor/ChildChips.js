@@ -2,14 +2,14 @@ import { toggleChild } from '@school-pickup/core/editor/form';
 import { memo, useRef } from 'react';
 import { Avatar } from '@/components/plans/Avatar';
 import { Box, Chip, FieldLine, Wrap } from '@/components/ui';
-import { useEdit } from '@/hooks/useEditorForm';
+import { useChoose } from '@/hooks/useChoose';
 import { useReveal } from '@/hooks/useReveal';
 import { useText } from '@/hooks/useText';
 import { useCheck } from './FormField';
 
 export const ChildChips = memo(function ChildChips({ family, childIds }) {
   const { t, wording } = useText();
-  const edit = useEdit();
+  const choose = useChoose();
   const ref = useRef(null);
   const { checked, focusRequest } = useCheck('children');
   useReveal(ref, { focusRequest });
@@ -24,7 +24,7 @@ export const ChildChips = memo(function ChildChips({ family, childIds }) {
             title={name}
             aria-label={name}
             checked={childIds.includes(id)}
-            onPress={() => edit(toggleChild, id)}
+            onPress={() => choose(toggleChild, id)}
           >
             <Avatar childId={id} size={26} />
           </Chip>

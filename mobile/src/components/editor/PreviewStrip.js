@@ -23,7 +23,10 @@ function linesOf({ t, wording }, form, family, days) {
   );
   const lines = [...alike.values()].slice(0, MOST_LINES).map((same) => {
     const change = { ...same[0], item: { ...same[0].item, note: null }, plan: undefined, hours: {} };
-    return `${namesIn(wording, same)}, ${datesIn(wording, same)}: ${inOneLine(describeChange(wording, change))}`;
+    const { title, details } = describeChange(wording, change);
+    // The days may end at different hours, so only an option's own time is named here.
+    const shown = details.filter(({ field }) => field !== 'dismissalTime' || change.chosen?.time);
+    return `${namesIn(wording, same)}, ${datesIn(wording, same)}: ${inOneLine({ title, details: shown })}`;
   });
   return alike.size > MOST_LINES ? [...lines, t('editor.moreInReview')] : lines;
 }

@@ -68,9 +68,10 @@ export function TimeField(props) {
           {wholeHoursIn(range).map((time) => (
             <Tile
               key={time}
-              title={hourTitle(wording, time)}
+              title={hourTitle(wording, time).replace(' ', '\n')}
               aria-label={`${hourTitle(wording, time)}, ${fieldProps.label}`}
-              className="grow-0"
+              className="max-w-24"
+              faceClassName="px-0.5"
               onPress={() => enter(time)}
             />
           ))}
