@@ -1,3 +1,4 @@
+const { LANGUAGES, deviceTexts } = require('./plugins/deviceTexts');
 const { firebaseFiles, hasFirebase } = require('./plugins/firebase');
 
 const NAME = 'School Pickup';
@@ -16,8 +17,7 @@ const adaptiveIcon = (name) => ({ foregroundImage: icon(`${name}-foreground`), b
 const secondIcon = { name: 'Bus', ios: icon('bus'), android: adaptiveIcon('bus') };
 
 // `src/widgets` draws the widget of this name.
-const widget = { name: 'Plans', description: "Your children's dismissal plans" };
-const spanish = { widget_plans_description: 'Los planes de salida de tus hijos' };
+const widget = { name: 'Plans', description: deviceTexts('en').widget };
 
 const iosWidget = {
   ...widget,
@@ -85,7 +85,7 @@ module.exports = {
   // A plugin edits a file after the plugins listed below it, so ours come first.
   plugins: [
     './plugins/withPrivacy',
-    ['./plugins/withAndroidShortcuts', { spanish }],
+    './plugins/withAndroidShortcuts',
     './plugins/withVoice',
     './plugins/withWatchSettings',
     './plugins/withWidgetPictures',
@@ -100,7 +100,7 @@ module.exports = {
     'expo-font',
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-notifications', { icon: icon('notification'), color: INDIGO }],
     ['expo-alternate-app-icons', [secondIcon]],
     [

@@ -88,6 +88,8 @@ for (const [variant, app] of Object.entries({ 'without Firebase': plain, 'with F
   test(`${variant}: the watch runs alone, with the backend's address`, () => {
     const info = app.plist('targets/watch/Info.plist');
     assert.deepEqual([info.WKRunsIndependentlyOfCompanionApp, info.PickupApiAddress], [true, API_URL]);
+    assert.equal(info.PickupPhrases.es.password, 'Contraseña');
+    assert.equal(info.PickupPhrases.en.offline, "You're offline. Nothing was sent.");
   });
 
   test(`${variant}: iOS has the scheme and Spanish, and asks for nothing`, () => {

@@ -1,4 +1,5 @@
 const { AndroidConfig, XML, withAndroidManifest } = require('expo/config-plugins');
+const { LANGUAGES, deviceTexts } = require('./deviceTexts');
 const { ANDROID_RES, withFiles } = require('./files');
 const SHORTCUTS = require('./shortcuts.json');
 
@@ -31,11 +32,17 @@ const shortcutsXml = (scheme) =>
 const stringsXml = (strings) =>
   XML.format({ resources: { string: Object.entries(strings).map(([name, _]) => ({ $: { name }, _ })) } });
 
-const labels = (language) =>
-  Object.fromEntries(SHORTCUTS.map((entry) => [`shortcut_${entry.id}`, entry[language]]));
+function stringsFile(language) {
+  const { shortcuts, widget } = deviceTexts(language);
+  const labels = Object.fromEntries(SHORTCUTS.map(({ id }) => [`shortcut_${id}`, shortcuts[id]]));
+  // The widget's library writes its English description.
+  return language === 'en'
+    ? [`${ANDROID_RES}/values/shortcuts.xml`, stringsXml(labels)]
+    : [`${ANDROID_RES}/values-${language}/shortcuts.xml`, stringsXml({ ...labels, widget_plans_description: widget })];
+}
 
-/** Launcher shortcuts, which Google Assistant can also open by name. `spanish` holds other strings' Spanish. */
-module.exports = function withAndroidShortcuts(config, { spanish }) {
+/** Launcher shortcuts, which Google Assistant can also open by name. */
+module.exports = function withAndroidShortcuts(config) {
   config = withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     const main = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
@@ -47,7 +54,6 @@ module.exports = function withAndroidShortcuts(config, { spanish }) {
   });
   return withFiles(config, 'android', () => ({
     [`${ANDROID_RES}/xml/shortcuts.xml`]: shortcutsXml(config.scheme),
-    [`${ANDROID_RES}/values/shortcuts.xml`]: stringsXml(labels('en')),
-    [`${ANDROID_RES}/values-es/shortcuts.xml`]: stringsXml({ ...labels('es'), ...spanish }),
+    ...Object.fromEntries(LANGUAGES.map(stringsFile)),
   }));
 };

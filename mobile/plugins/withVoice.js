@@ -1,24 +1,29 @@
 const { readFileSync, readdirSync } = require('node:fs');
 const path = require('node:path');
 const { IOSConfig, withAppDelegate, withXcodeProject } = require('expo/config-plugins');
+const { LANGUAGES, deviceTexts } = require('./deviceTexts');
 const { insertBefore, withFiles } = require('./files');
-const PHRASES = require('./voice/phrases.json');
 
 const SOURCE_DIR = path.join(__dirname, 'voice');
 const LAUNCH_END = 'return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
 
-const stringsFile = (phrases, language) =>
-  Object.entries(phrases)
-    .map(([en, es]) => `${JSON.stringify(en)} = ${JSON.stringify({ en, es }[language])};\n`)
-    .join('');
+// English is written in the Swift sources. Every other language maps each English text to its own.
+const TRANSLATED = LANGUAGES.filter((language) => language !== 'en');
+
+function stringsFiles(language) {
+  const english = language === 'en';
+  const line = ([source, text]) => `${JSON.stringify(source)} = ${JSON.stringify(english ? source : text)};\n`;
+  return Object.entries(deviceTexts(english ? TRANSLATED[0] : language).siri).map(([table, texts]) => [
+    `${language}.lproj/${table}.strings`,
+    Object.entries(texts).map(line).join(''),
+  ]);
+}
 
 function voiceFiles(projectName) {
   const sources = readdirSync(SOURCE_DIR)
     .filter((name) => name.endsWith('.swift'))
     .map((name) => [name, readFileSync(path.join(SOURCE_DIR, name), 'utf8')]);
-  const tables = Object.entries(PHRASES).flatMap(([table, phrases]) =>
-    ['en', 'es'].map((language) => [`${language}.lproj/${table}.strings`, stringsFile(phrases, language)]),
-  );
+  const tables = LANGUAGES.flatMap(stringsFiles);
   return [...sources, ...tables].map(([name, text]) => [`${projectName}/Voice/${name}`, text]);
 }
 
@@ -39,7 +44,7 @@ module.exports = function withVoice(config) {
       const add = filepath.endsWith('.swift') ? addBuildSourceFileToGroup : addResourceFileToGroup;
       add({ filepath, groupName, project, isBuildFile: true });
     }
-    project.addKnownRegion('es');
+    for (const language of TRANSLATED) project.addKnownRegion(language);
     return mod;
   });
 

@@ -1,4 +1,5 @@
 const { XML } = require('expo/config-plugins');
+const { WATCH_TEXTS } = require('./deviceTexts');
 const { withFiles } = require('./files');
 
 const WATCH_PLIST = 'targets/watch/Info.plist';
@@ -17,7 +18,7 @@ const plist = (values) =>
 
 /** Writes the watch targets' Info.plist files. The watch gets the backend's address here, not from the phone. */
 function withWatchSettings(config) {
-  const shared = { PickupAppGroup: config.extra.appGroup };
+  const shared = { PickupAppGroup: config.extra.appGroup, PickupPhrases: WATCH_TEXTS };
   return withFiles(config, 'ios', () => ({
     [WATCH_PLIST]: plist({
       ...shared,

@@ -1,10 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { LIST_TEXTS } from '@school-pickup/core/office/texts';
-import coreEn from '@school-pickup/core/wording/en';
-import coreEs from '@school-pickup/core/wording/es';
-import { TEXTS } from '@/texts';
-import { OFFICE_TEXTS } from '@/texts/office';
+import { APP_TEXTS, LANGUAGES, WORDING_TEXTS } from '@school-pickup/core/languages/index';
+import * as schoolTexts from '@school-pickup/core/languages/school';
+import { LANGUAGES as FOLDERS } from '../plugins/deviceTexts';
 
 const ROOT = path.join(__dirname, '../..');
 
@@ -41,27 +39,30 @@ function undefinedKeys(used, texts) {
   });
 }
 
-test.each([
-  ['the app', TEXTS.en, TEXTS.es],
-  ['core', coreEn, coreEs],
-  ["the office's page", OFFICE_TEXTS.en, OFFICE_TEXTS.es],
-  ["the office's list", LIST_TEXTS.en, LIST_TEXTS.es],
-])('%s has every text in both languages, with the same placeholders', (_name, english, spanish) => {
-  expect(shapeOf(spanish)).toEqual(shapeOf(english));
-  expect([...flattened(english), ...flattened(spanish)].filter(([, text]) => !text.trim())).toEqual([]);
-});
+test.each(Object.entries({ APP_TEXTS, WORDING_TEXTS, ...schoolTexts }))(
+  '%s has every text in each language, with the same placeholders',
+  (_name, texts) => {
+    expect(Object.keys(texts).sort()).toEqual(FOLDERS);
+    for (const language of LANGUAGES) expect(shapeOf(texts[language])).toEqual(shapeOf(texts.en));
+    expect(flattened(texts).filter(([, text]) => !text.trim())).toEqual([]);
+  },
+);
 
-test('every file of texts is registered, and none hides the names of another', () => {
-  const names = readdirSync(path.join(ROOT, 'mobile/src/texts'))
-    .filter((file) => !['index.js', 'office'].includes(file))
-    .flatMap((file) => Object.keys(require(`../src/texts/${file}`).default.en));
-  expect(names.sort()).toEqual(Object.keys(TEXTS.en).sort());
+test.each([
+  ['app', APP_TEXTS],
+  ['office', schoolTexts.OFFICE_TEXTS],
+])('every file of %s texts is listed, and none hides the names of another', (name, texts) => {
+  const folder = path.join(ROOT, 'core/src/languages/en', name);
+  const names = readdirSync(folder)
+    .filter((file) => file !== 'index.js')
+    .flatMap((file) => Object.keys(require(path.join(folder, file)).default));
+  expect(names.sort()).toEqual(Object.keys(texts.en).sort());
 });
 
 test('the search for undefined texts reads plain keys, choices and templates', () => {
   const source =
     "t('about.title'); t(kind === 'late' ? 'no.first' : 'no.second'); t(`no.${name}`, { a: 'b' })";
-  expect(undefinedKeys(keysUsed([source], '\\bt'), TEXTS.en)).toEqual([
+  expect(undefinedKeys(keysUsed([source], '\\bt'), APP_TEXTS.en)).toEqual([
     'no.first',
     'no.second',
     'no.${name}',
@@ -73,15 +74,15 @@ test('every text that the app uses is defined', () => {
   const used = usedIn('mobile/app', 'mobile/src');
   expect(used.length).toBeGreaterThan(200);
   // Only the office's page loads the office's texts, so nothing else may use one.
-  const forOffice = undefinedKeys(usedIn('mobile/src/components/office'), TEXTS.en);
-  expect(undefinedKeys(used, TEXTS.en).sort()).toEqual(forOffice.sort());
-  expect(undefinedKeys(forOffice, OFFICE_TEXTS.en)).toEqual([]);
+  const forOffice = undefinedKeys(usedIn('mobile/src/components/office'), APP_TEXTS.en);
+  expect(undefinedKeys(used, APP_TEXTS.en).sort()).toEqual(forOffice.sort());
+  expect(undefinedKeys(forOffice, schoolTexts.OFFICE_TEXTS.en)).toEqual([]);
 });
 
 test("every use of core's wording is defined", () => {
   const used = keysUsed(sourcesIn('core/src', 'backend/src', 'mobile/app', 'mobile/src'), 'wording\\.t');
   expect(used.length).toBeGreaterThan(30);
-  expect(undefinedKeys(used, coreEn)).toEqual([]);
+  expect(undefinedKeys(used, WORDING_TEXTS.en)).toEqual([]);
 });
 
 test('every problem that core can raise has its sentence', () => {
@@ -89,5 +90,5 @@ test('every problem that core can raise has its sentence', () => {
     [...source.matchAll(/(?:code: |new Refusal\(\d+, )'(\w+)'/g)].map(([, code]) => `problem.${code}`),
   );
   expect(codes.length).toBeGreaterThan(30);
-  expect(undefinedKeys(codes, coreEn)).toEqual([]);
+  expect(undefinedKeys(codes, WORDING_TEXTS.en)).toEqual([]);
 });

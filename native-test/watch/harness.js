@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { startBackend, tempDir } from '../../backend/test/support/backend.js';
+import { WATCH_TEXTS } from '../../mobile/plugins/deviceTexts.js';
 
 export const PARENT = { email: 'parent@example.org', password: 'example-parent-1' };
 
@@ -45,7 +46,7 @@ export async function startWatch(t, { language = 'en', signedIn = true, address 
   let screens;
   function launch() {
     app?.kill('SIGKILL');
-    app = spawn(process.env.WATCH_DRIVER, [address ?? network.url, folder, language], {
+    app = spawn(process.env.WATCH_DRIVER, [address ?? network.url, folder, language, JSON.stringify(WATCH_TEXTS)], {
       stdio: ['pipe', 'pipe', 'inherit'],
     });
     screens = createInterface(app.stdout)[Symbol.asyncIterator]();

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { LANGUAGES } from '@school-pickup/core/languages/index';
 import compression from 'compression';
 
 const COMPRESS_FROM_BYTES = 1024;

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { LANGUAGES } from '@school-pickup/core/languages/index';
 import { z } from 'zod';
 import { Plan } from './records.schema.js';
 import { DateText, TimeText, Weekday } from './values.schema.js';

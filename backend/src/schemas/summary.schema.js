@@ -1,5 +1,5 @@
 // Finished text, for screens with no rules of their own: the watch, widgets and voice.
-import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { LANGUAGES } from '@school-pickup/core/languages/index';
 import { z } from 'zod';
 import { Item } from './records.schema.js';
 

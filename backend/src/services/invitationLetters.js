@@ -1,8 +1,8 @@
-import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { LANGUAGES } from '@school-pickup/core/languages/index';
 import escape from 'escape-html';
 import QRCode from 'qrcode';
 import { oneLine } from '../utils/plainText.js';
-import { INVITATION_TEXTS, invitationSentences } from './invitationTexts.js';
+import { inEachLanguage, invitationSentences } from './invitationTexts.js';
 
 const STYLE = `
   @page { margin: 16mm; }
@@ -28,12 +28,11 @@ const childLine = ({ firstName, lastName, homeroom }) =>
   [firstName, lastName, homeroom && `(${homeroom})`].filter(Boolean).join(' ');
 
 function instructions(invitation, language) {
-  const { title, scan, type } = INVITATION_TEXTS[language];
-  const { purpose, signIn, limits } = invitationSentences(invitation, language);
+  const { title, purpose, onPaper, signIn, limits } = invitationSentences(invitation, language);
   return `<section lang="${language}">
     <h2>${text(title)}</h2>
     <p>${text(purpose)}</p>
-    <ol><li>${text(scan)} ${text(type)}</li><li>${text(signIn)}</li></ol>
+    <ol><li>${text(onPaper)}</li><li>${text(signIn)}</li></ol>
     <p>${text(limits)}</p>
   </section>`;
 }
@@ -49,8 +48,8 @@ async function letter(invitation) {
   <figure>
     <a href="${text(url)}" aria-label="QR">${await QRCode.toString(url, { type: 'svg' })}</a>
     <dl>
-      <dt>Address / <span lang="es">Dirección</span></dt><dd>${text(page)}</dd>
-      <dt>Code / <span lang="es">Código</span></dt><dd><code>${code}</code></dd>
+      <dt>${text(inEachLanguage('address'))}</dt><dd>${text(page)}</dd>
+      <dt>${text(inEachLanguage('code'))}</dt><dd><code>${code}</code></dd>
     </dl>
   </figure>
   ${LANGUAGES.map((language) => instructions(invitation, language)).join('\n  ')}

@@ -15,9 +15,9 @@ import {
   describeRequest,
   inOneLine,
 } from '@school-pickup/core/wording/describe';
+import { MAIL_TEXTS } from '@school-pickup/core/languages/school';
 import { capitalised, createTranslator, wordingFor } from '@school-pickup/core/wording/index';
 import { createSqliteStore } from '../db/store.js';
-import { MAIL_TEXTS } from './mailTexts.js';
 
 const MOST_PARAGRAPHS_PER_CHILD = 15;
 const DAYS_PER_ROUND = 50;

@@ -1,14 +1,17 @@
 import { earliest, latest, toMinutes, toTime } from '../calendar/clock.js';
+import { TIME_WORDS } from '../languages/index.js';
 import { spokenTimes } from './spokenTime.js';
 import { foldText } from './text.js';
 
+const inAnyLanguage = (name) => TIME_WORDS.map((words) => words[name]).join('|');
+
 const LONGEST_SPELLING = 60;
-const LEAD_IN = /^(?:at|@|(?:a )?las?|al) ?/;
-const NOON = /^(?:12(?::00)? ?)?(?:del )?(?:noon|midday|medio ?dia)$/;
+const LEAD_IN = new RegExp(`^(?:${inAnyLanguage('leadIn')}) ?`);
+const NOON = new RegExp(`^(?:12(?::00)? ?)?(?:${inAnyLanguage('noon')})$`);
 const CLOCK = /^(?:(\d{1,2}) ?[:.,;h'’ ] ?(\d\d)(?::00)?|(\d{1,2})(\d\d)|(\d{1,2})) ?(.*)$/;
-const FILLER = /^(?:h|hs|hrs?|horas|o['’ ]?clock|en punto)\b\.? ?/;
-const MORNING = /^(?:a\.? ?m?|(?:in the|this) morning|de la manana)$/;
-const AFTERNOON = /^(?:p\.? ?m?|(?:in the|this) afternoon|de la tarde|del mediodia)$/;
+const FILLER = new RegExp(`^(?:h|${inAnyLanguage('onTheHour')})\\b\\.? ?`);
+const MORNING = new RegExp(`^(?:a\\.? ?m?|${inAnyLanguage('morning')})$`);
+const AFTERNOON = new RegExp(`^(?:p\\.? ?m?|${inAnyLanguage('afternoon')})$`);
 
 /** As `spokenTimes`, for a time in digits. It is `complete` when a further digit could not alter it. */
 function writtenTimes(text) {

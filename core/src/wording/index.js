@@ -1,10 +1,7 @@
 import { createInstance } from 'i18next';
 import { addDays, isDate } from '../calendar/dates.js';
+import { LANGUAGES, WORDING_TEXTS } from '../languages/index.js';
 import { perKey } from '../memo.js';
-import en from './en.js';
-import es from './es.js';
-
-export const LANGUAGES = ['en', 'es'];
 
 /** An i18next instance over `texts`, which holds each language's texts under its code. */
 export function createTranslator(texts) {
@@ -26,7 +23,7 @@ export function rememberingTexts(translate) {
   return (key, values) => (values ? translate(key, values) : plainText(key));
 }
 
-const i18n = createTranslator({ en, es });
+const i18n = createTranslator(WORDING_TEXTS);
 
 const DATE_STYLES = {
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
@@ -67,7 +64,7 @@ function createWording(language, hour12) {
       ? parts.join('')
       : t('list', { first: parts.slice(0, -1).join(', '), last: parts.at(-1) });
 
-  const knows = (code) => typeof code === 'string' && Object.hasOwn(en.problem, code);
+  const knows = (code) => typeof code === 'string' && Object.hasOwn(WORDING_TEXTS.en.problem, code);
 
   /** "Conferences: school ends at 12:00 PM", for a day with unusual hours. */
   function hours({ label, startMoved, startTime, dismissalTime }) {
@@ -96,7 +93,7 @@ function createWording(language, hour12) {
   function problem({ code, ...details }, fallback = 'refused') {
     // The details may be a platform's, so they go in as `replace`, where i18next reads no option of its own.
     const fill = (key) => t(key, { count: details.minutes, replace: problemValues(details) });
-    const unusual = details.hours && Object.hasOwn(en.unusualDay, code);
+    const unusual = details.hours && Object.hasOwn(WORDING_TEXTS.en.unusualDay, code);
     const key =
       code === 'value_required'
         ? `field.${details.field}.required`
@@ -114,7 +111,7 @@ function createWording(language, hour12) {
 
 const wordings = new Map();
 
-/** Formatting and sentences in one language and clock form. `t` reads `en.js` or `es.js`. */
+/** Formatting and sentences in one language and clock form. `t` reads that language's `wording.js`. */
 export function wordingFor(language, hour12 = true) {
   const known = LANGUAGES.includes(language) ? language : 'en';
   const id = `${known}/${hour12}`;

@@ -7,7 +7,7 @@ import { TextContext } from '@/hooks/useText';
 import { setApiLanguage } from '@/services/api.service';
 import { deviceUses12Hours } from '@/services/locale.service';
 import { selectLanguage } from '@/store/selectors';
-import { i18n } from '@/texts';
+import { i18n } from '@/services/texts.service';
 
 /** One subscription to i18next for the whole app; components read it through useText. */
 export function TextProvider({ children }) {

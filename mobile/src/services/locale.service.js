@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { LANGUAGES } from '@school-pickup/core/languages/index';
 import { getCalendars, getLocales } from 'expo-localization';
 
 export const deviceLanguage = () =>

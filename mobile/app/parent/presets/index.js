@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { FamilyGate } from '@/components/plans/FamilyGate';
 import { WriteNotice } from '@/components/plans/WriteNotice';
 import { PresetRow } from '@/components/presets/PresetRow';
-import { Banner, Button, EmptyState, Screen } from '@/components/ui';
+import { Banner, Button, EmptyState, Screen, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { selectFamily, selectReadOnly } from '@/store/selectors';
 

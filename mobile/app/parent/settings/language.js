@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { LANGUAGES, languageName } from '@school-pickup/core/languages/index';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { Card, ChipGroup, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
@@ -14,7 +14,7 @@ export default function Language() {
           label={t('language.title')}
           choices={[null, ...LANGUAGES].map((value) => ({
             value,
-            title: t(`language.${value ?? 'device'}`),
+            title: value ? languageName(value) : t('language.device'),
           }))}
           value={language}
           onChange={(value) => change({ language: value })}

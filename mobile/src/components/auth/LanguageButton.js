@@ -1,3 +1,4 @@
+import { LANGUAGES, languageName } from '@school-pickup/core/languages/index';
 import { useDispatch } from 'react-redux';
 import { Button } from '@/components/ui';
 import { useText } from '@/hooks/useText';
@@ -5,15 +6,16 @@ import { settingsChanged } from '@/store/slices/settingsSlice';
 
 /** Switches language on the screens that come before Settings can be reached. */
 export function LanguageButton() {
-  const { t, wording } = useText();
+  const { wording } = useText();
   const dispatch = useDispatch();
+  const next = LANGUAGES[(LANGUAGES.indexOf(wording.language) + 1) % LANGUAGES.length];
   return (
     <Button
       small
       variant="ghost"
       icon="language-outline"
-      title={t('auth.otherLanguage')}
-      onPress={() => dispatch(settingsChanged({ language: wording.language === 'en' ? 'es' : 'en' }))}
+      title={languageName(next)}
+      onPress={() => dispatch(settingsChanged({ language: next }))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { OFFICE_TEXTS } from '@school-pickup/core/languages/school';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Provider, useSelector } from 'react-redux';
@@ -8,16 +8,15 @@ import { TextProvider } from '@/components/TextProvider';
 import { createAppStore } from '@/store';
 import { officeSlice } from '@/store/office/officeSlice';
 import { runOffice } from '@/store/office/session';
-import { i18n } from '@/texts';
-import { OFFICE_TEXTS } from '@/texts/office';
+import { i18n } from '@/services/texts.service';
 import { ChildPage } from './ChildPage';
 import { Desk } from './Desk';
 import { OfficeSignIn } from './OfficeSignIn';
 import { PhonedChange } from './PhonedChange';
 import { PRINT_STYLE } from './printStyle';
 
-for (const language of LANGUAGES)
-  i18n.addResourceBundle(language, 'translation', OFFICE_TEXTS[language], true);
+for (const [language, texts] of Object.entries(OFFICE_TEXTS))
+  i18n.addResourceBundle(language, 'translation', texts, true);
 
 /** The office has a store of its own, with the parents' slices in it for their editor. It lives in memory. */
 function Layout() {

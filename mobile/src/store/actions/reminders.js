@@ -1,6 +1,6 @@
 import { sampleNotifier } from '@/services/memoryNotifier.service';
 import { deviceNotifier, prepareNotifier } from '@/services/notifier.service';
-import { i18n } from '@/texts';
+import { i18n } from '@/services/texts.service';
 import { selectLanguage } from '../selectors';
 
 export const notifierFor = ({ session }) => (session.isSample ? sampleNotifier : deviceNotifier);

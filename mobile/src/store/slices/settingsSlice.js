@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { isTime } from '@school-pickup/core/calendar/clock';
 import { DEFAULT_ROLLOVER } from '@school-pickup/core/calendar/schoolDays';
 import { LEAD_MINUTES } from '@school-pickup/core/reminders';
-import { LANGUAGES } from '@school-pickup/core/wording/index';
+import { LANGUAGES } from '@school-pickup/core/languages/index';
 
 const initialState = {
   /** Null follows the device. */

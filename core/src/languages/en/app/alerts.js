@@ -1,0 +1,30 @@
+export default {
+    reminders: {
+      title: 'Reminders',
+      channel: 'Change deadlines',
+      enable: 'Remind me',
+      enableHint: 'Each school day, before changes close',
+      lead: 'How long before',
+      minutes: '{{minutes}} min',
+      summary: '{{minutes}} min before changes close',
+      private: 'Private text',
+      privateOn: 'Reminders say only “{{text}}”',
+      privateOff: 'Reminders show names and the closing time, also on the Lock Screen',
+      denied: 'Enable notifications in system settings',
+      openSettings: 'Open system settings',
+      leaveOff: 'Leave reminders off',
+      alarmsNext: 'Android will open “Alarms & reminders”. Allow it, or a reminder can come an hour late.',
+      alarmsNeeded: 'Reminders come on time only while “Alarms & reminders” is allowed for this app.',
+      openAlarms: 'Check that setting',
+      caveat: 'Reminders depend on loaded plans and on your notification settings. They can arrive late.',
+      sample: 'The sample family sends no notifications.',
+    },
+    emails: {
+      title: 'Email confirmations',
+      emailConfirmations: 'Email me when a change is saved',
+      emailNotices: 'Tell me when someone else changes a plan, or a plan no longer fits',
+      unknown:
+        'The reply was lost, so your choice may have been saved. Check your connection, then try again to see.',
+      explanation: "Your school's platform sends these to {{email}}. They are separate from reminders.",
+    },
+};

@@ -1,0 +1,32 @@
+export default {
+    dates: {
+      more: 'More',
+      moreDates: 'More dates',
+      repeat: 'Repeat',
+      repeatTitle: 'Repeating dates',
+      count: '{{count}} dates',
+      ticked_one: '1 date ticked',
+      ticked_other: '{{count}} dates ticked',
+      only: 'Only {{date}}',
+    },
+    repeat: {
+      weekdays: 'Days of the week',
+      everyDay: 'Every school day',
+      alternate: 'Alternate weeks',
+      from: 'From',
+      until: 'Until',
+      chooseDate: 'Choose a date',
+      pick: { from: 'Tap the first date', until: 'Tap the last date' },
+      length: 'How long it repeats',
+      weeks_one: '1 week',
+      weeks_other: '{{count}} weeks',
+      endOfYear: 'End of the school year',
+      stop: "Don't repeat",
+      skipped: 'Skipped',
+      why: {
+        tooLate: 'Changes have closed',
+        outsideYear: 'Outside the school year',
+        notEnrolled: 'Not enrolled then',
+      },
+    },
+};

@@ -1,0 +1,23 @@
+export default {
+    presets: {
+      title: 'Presets',
+      add: 'New preset',
+      edit: 'Edit preset',
+      none: 'No presets yet',
+      noneMessage: 'Save a change that you make often, and fill it in with one tap next time.',
+      howToApply: 'To use one, tap Change on a plan and then Preset.',
+      kept: 'Presets stay on this device. Nothing is sent until you confirm.',
+      name: 'Name',
+      nameHint: 'Up to {{max}} characters, like “Grandma picks up”',
+      school: 'School',
+      save: 'Save preset',
+      notSaved: 'Not saved',
+      deleteThis: 'Delete preset',
+      delete: 'Delete',
+      askTitle: 'Delete this preset?',
+      askMessage: '“{{name}}” will be deleted from this device. Plans that you made with it stay.',
+      notDeleted: 'Not deleted',
+      unknown: "This preset isn't on this device",
+      seeAll: 'See the presets',
+    },
+};

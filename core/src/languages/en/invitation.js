@@ -1,0 +1,15 @@
+export default {
+    title: 'Set your School Pickup password',
+    forParent: 'With School Pickup you can see and change how your children go home from {{schools}}.',
+    forOffice: 'You have an office account on School Pickup for {{schools}}.',
+    forgotten: 'Somebody asked for a link to set your School Pickup password.',
+    open: 'Open this link and choose a password:',
+    scan: "Point your phone's camera at the square code, and choose a password.",
+    type: 'No camera? Open the address above and type the code.',
+    signIn: 'From then on, sign in with {{email}} and that password.',
+    before: 'This invitation works once. Use it before {{date}}.',
+    withinHour: "It works once, within an hour. If you didn't ask, ignore this email: nothing has changed.",
+    secret: 'Keep it to yourself: whoever has it can open your account.',
+address: 'Address',
+code: 'Code',
+};

@@ -1,0 +1,32 @@
+export default {
+    dates: {
+      more: 'Más',
+      moreDates: 'Más fechas',
+      repeat: 'Repetir',
+      repeatTitle: 'Fechas repetidas',
+      count: '{{count}} fechas',
+      ticked_one: '1 fecha marcada',
+      ticked_other: '{{count}} fechas marcadas',
+      only: 'Solo el {{date}}',
+    },
+    repeat: {
+      weekdays: 'Días de la semana',
+      everyDay: 'Cada día de clases',
+      alternate: 'Semanas alternas',
+      from: 'Desde',
+      until: 'Hasta',
+      chooseDate: 'Elegir fecha',
+      pick: { from: 'Toca la primera fecha', until: 'Toca la última fecha' },
+      length: 'Cuánto tiempo se repite',
+      weeks_one: '1 semana',
+      weeks_other: '{{count}} semanas',
+      endOfYear: 'Fin del año escolar',
+      stop: 'No repetir',
+      skipped: 'Se omiten',
+      why: {
+        tooLate: 'Los cambios ya cerraron',
+        outsideYear: 'Fuera del año escolar',
+        notEnrolled: 'Sin inscripción en esas fechas',
+      },
+    },
+};

@@ -1,0 +1,23 @@
+export default {
+    presets: {
+      title: 'Plantillas',
+      add: 'Nueva plantilla',
+      edit: 'Editar la plantilla',
+      none: 'Aún no hay plantillas',
+      noneMessage: 'Guarda un cambio que haces a menudo y complétalo con un toque la próxima vez.',
+      howToApply: 'Para usar una, toca Cambiar en un plan y luego Plantilla.',
+      kept: 'Se guardan en este dispositivo. No se envía nada hasta que confirmes.',
+      name: 'Nombre',
+      nameHint: 'Hasta {{max}} caracteres, como “Recoge la abuela”',
+      school: 'Escuela',
+      save: 'Guardar la plantilla',
+      notSaved: 'No se guardó',
+      deleteThis: 'Eliminar la plantilla',
+      delete: 'Eliminar',
+      askTitle: '¿Eliminar esta plantilla?',
+      askMessage: '“{{name}}” se eliminará de este dispositivo. Los planes que hiciste con ella no cambian.',
+      notDeleted: 'No se eliminó',
+      unknown: 'Esta plantilla no está en este dispositivo',
+      seeAll: 'Ver las plantillas',
+    },
+};

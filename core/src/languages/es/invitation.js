@@ -1,0 +1,15 @@
+export default {
+    title: 'Crea tu contraseña de School Pickup',
+    forParent: 'Con School Pickup puedes ver y cambiar cómo vuelven tus hijos a casa desde {{schools}}.',
+    forOffice: 'Tienes una cuenta de oficina en School Pickup para {{schools}}.',
+    forgotten: 'Alguien pidió un enlace para crear tu contraseña de School Pickup.',
+    open: 'Abre este enlace y elige una contraseña:',
+    scan: 'Apunta la cámara de tu teléfono al código cuadrado y elige una contraseña.',
+    type: '¿No tienes cámara? Abre la dirección de arriba y escribe el código.',
+    signIn: 'Después, inicia sesión con {{email}} y esa contraseña.',
+    before: 'Esta invitación sirve una sola vez. Úsala antes del {{date}}.',
+    withinHour: 'Sirve una sola vez, durante una hora. Si no lo pediste, ignora este correo: nada cambió.',
+    secret: 'No la compartas: quien la tenga puede entrar en tu cuenta.',
+address: 'Dirección',
+code: 'Código',
+};
