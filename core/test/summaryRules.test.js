@@ -21,7 +21,7 @@ test('an alert is on the widget with Change beside it, on the watch, and in spee
   const alert = 'Storm: school ends at 12:00 PM. 1:30 PM is too late.';
   assert.equal(widgetAt('2027-03-09T13:00Z')[1], `Theo | Car line | ⚠ ${alert} | Change`);
   const { time, alerts } = entryAt(summary, Date.parse('2027-03-09T13:00Z')).children[1];
-  assert.deepEqual([time, alerts], ['Early, 1:30 PM · Storm: school ends at 12:00 PM', [alert]]);
+  assert.deepEqual([time, alerts], ['Early, 1:30 PM', [alert]]);
   assert.ok(
     say('plan', 'c2', '2027-03-09')[0].endsWith(`Early, 1:30 PM. This needs your attention. ${alert}`),
   );

@@ -125,8 +125,12 @@ export function describeAuthor(wording, { changedBy, changedAt } = {}, school) {
 /** A whole day from `childDay`. `was` is the plan that the school expected before, if that differs. */
 export function describeDay(wording, day) {
   const { school, hours } = day;
+  const alerts = day.alerts.map((alert) => describeAlert(wording, alert, day));
+  const plan = describePlan(wording, day);
+  const saidInAlert = ({ field, text }) =>
+    field === 'hours' && alerts.some((alert) => alert.startsWith(text));
   return {
-    plan: describePlan(wording, day),
+    plan: { ...plan, details: plan.details.filter((detail) => !saidInAlert(detail)) },
     was:
       day.was && hours.open ? describePlan(wording, { plan: day.was, option: day.wasOption, hours }) : null,
     author: hours.open === false ? null : describeAuthor(wording, day.plan, school),
@@ -136,7 +140,7 @@ export function describeDay(wording, day) {
       kind: request.kind,
       author: describeAuthor(wording, request, school),
     })),
-    alerts: day.alerts.map((alert) => describeAlert(wording, alert, day)),
+    alerts,
     screening: day.screening ? wording.t(`screening.${day.screening}`) : null,
   };
 }
