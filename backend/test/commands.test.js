@@ -20,12 +20,12 @@ const signInToDemo = (url) =>
   signInWith(apiClient({ baseURL: `${url}/api` }), SAMPLE_SIGN_IN.email, SAMPLE_SIGN_IN.password);
 
 describe('the command', { concurrency: 3 }, () => {
-  it('import reports what it loaded, and a faulty file creates nothing', async (t) => {
+  it('import reports what it loaded, and a problemy file creates nothing', async (t) => {
     const folder = folderFor(t);
     writeFileSync(join(folder, 'bad.json'), '{"schools": []}');
     await assert.rejects(runCli(folder, ['import', 'bad.json']), {
       code: 1,
-      stderr: /1 fault[^]*schools: is empty/,
+      stderr: /1 problem[^]*schools: is empty/,
     });
     await assert.rejects(runCli(folder, ['import', 'absent.json']), {
       code: 1,

@@ -104,13 +104,13 @@ test('an answer covers only the day as it was seen', () => {
   const { itemsFor, save, send, review } = openReviewer();
   const items = itemsFor({ optionId: 'o3' });
   save({ optionId: 'o4' });
-  assert.equal(review(items).awaits, 'standing');
-  const answers = withAnswer(NO_ANSWERS, 'standing', review(items).changes, 'replace');
+  assert.equal(review(items).awaits, 'overwrite');
+  const answers = withAnswer(NO_ANSWERS, 'overwrite', review(items).changes, 'replace');
   assert.equal(review(items, answers).awaits, undefined);
 
   save({ optionId: 'o8' });
-  assert.equal(review(items, answers).awaits, 'standing');
-  const again = withAnswer(answers, 'standing', review(items).changes, 'replace');
+  assert.equal(review(items, answers).awaits, 'overwrite');
+  const again = withAnswer(answers, 'overwrite', review(items).changes, 'replace');
   send(review(items, again).toSend.map(({ item }) => item));
 });
 

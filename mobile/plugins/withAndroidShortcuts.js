@@ -38,7 +38,10 @@ function stringsFile(language) {
   // The widget's library writes its English description.
   return language === 'en'
     ? [`${ANDROID_RES}/values/shortcuts.xml`, stringsXml(labels)]
-    : [`${ANDROID_RES}/values-${language}/shortcuts.xml`, stringsXml({ ...labels, widget_plans_description: widget })];
+    : [
+        `${ANDROID_RES}/values-${language}/shortcuts.xml`,
+        stringsXml({ ...labels, widget_plans_description: widget }),
+      ];
 }
 
 /** Launcher shortcuts, which Google Assistant can also open by name. */

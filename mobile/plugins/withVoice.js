@@ -12,7 +12,8 @@ const TRANSLATED = LANGUAGES.filter((language) => language !== 'en');
 
 function stringsFiles(language) {
   const english = language === 'en';
-  const line = ([source, text]) => `${JSON.stringify(source)} = ${JSON.stringify(english ? source : text)};\n`;
+  const line = ([source, text]) =>
+    `${JSON.stringify(source)} = ${JSON.stringify(english ? source : text)};\n`;
   return Object.entries(deviceTexts(english ? TRANSLATED[0] : language).siri).map(([table, texts]) => [
     `${language}.lproj/${table}.strings`,
     Object.entries(texts).map(line).join(''),

@@ -46,9 +46,13 @@ export async function startWatch(t, { language = 'en', signedIn = true, address 
   let screens;
   function launch() {
     app?.kill('SIGKILL');
-    app = spawn(process.env.WATCH_DRIVER, [address ?? network.url, folder, language, JSON.stringify(WATCH_TEXTS)], {
-      stdio: ['pipe', 'pipe', 'inherit'],
-    });
+    app = spawn(
+      process.env.WATCH_DRIVER,
+      [address ?? network.url, folder, language, JSON.stringify(WATCH_TEXTS)],
+      {
+        stdio: ['pipe', 'pipe', 'inherit'],
+      },
+    );
     screens = createInterface(app.stdout)[Symbol.asyncIterator]();
   }
   async function tap(action, values) {

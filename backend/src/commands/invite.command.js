@@ -36,7 +36,7 @@ async function mail(links, invited) {
       (error) => error.cause ?? error,
     );
     if (!cause) continue;
-    // Any fault but one refused address would only repeat for each of the rest.
+    // Any failure but one refused address would only repeat for each of the rest.
     if (!isRefusedForGood(cause)) {
       const sent = counted(index - failures.length, 'invitation');
       throw new OperatorError(

@@ -15,7 +15,7 @@ export function hasForeignLog(path) {
 
 export const isDamageError = (error) => /^SQLITE_(CORRUPT|NOTADB)/.test(error.code);
 
-/** Whether SQLite finds a fault in the file. `thorough` also compares each index with its table. */
+/** Whether SQLite finds damage in the file. `thorough` also compares each index with its table. */
 export function isDamaged(db, { thorough }) {
   try {
     return db.pragma(thorough ? 'integrity_check(1)' : 'quick_check(1)', { simple: true }) !== 'ok';

@@ -12,7 +12,7 @@ function refusalFor(error) {
     refusal.message += ` This call takes at most ${error.limit} bytes.`;
     return refusal;
   }
-  // Express marks what is the client's fault: broken JSON, an unknown charset, a bad escape in the path.
+  // Express marks the client's own mistakes: broken JSON, an unknown charset, a bad escape in the path.
   if (error.status >= 400 && error.status < 500) return new Refusal(error.status, 'request_invalid');
   return null;
 }

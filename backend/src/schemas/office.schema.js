@@ -42,7 +42,7 @@ const Entry = Plan.omit({ date: true, isUsual: true, version: true, usual: true,
   })
   .meta({ id: 'ListEntry', description: "One child's day, and under `text` the same in words." });
 
-/** The entries of CALL_SCHEMAS for the office. Three of its calls are the `parents`' own, for any pupil. */
+/** The entries of CALL_SCHEMAS for the office. Three of its calls are the `parents`' own, for any child. */
 export const officeSchemas = (parents) => ({
   officeSchools: {
     summary: "The office's schools",

@@ -1,11 +1,11 @@
-// Faults in a school's hours and special days that only show when its rules are put together.
+// Problems in a school's hours and special days that only show when its rules are put together.
 import { SCHOOL_WEEKDAYS, daysBetween, weekdayOf } from '@school-pickup/core/calendar/dates';
 import { hoursOn, includesGrade, weekdayHours } from '@school-pickup/core/calendar/hours';
 import { offeredOption } from '@school-pickup/core/platform/family';
 
 const LONGEST_RUN_DAYS = 180;
 
-export const fault = (path, message) => ({ path, message });
+export const problemAt = (path, message) => ({ path, message });
 
 export function hoursProblem({ startTime, dismissalTime, latestEarlyTime }) {
   if (!startTime) return null;
@@ -34,56 +34,56 @@ function clash(a, b) {
   return a.grades && b.grades ? shareGrade(a, b) : !a.grades && !b.grades;
 }
 
-function* specialDayFaults(school, day, index, path) {
+function* specialDayProblems(school, day, index, path) {
   const { date, endDate } = day;
   const meant = dateMeant(school, date);
-  if (meant) yield fault([...path, 'date'], `${date} is outside the school year; did you mean ${meant}?`);
-  else if (endDate < date) yield fault([...path, 'endDate'], 'is before date');
+  if (meant) yield problemAt([...path, 'date'], `${date} is outside the school year; did you mean ${meant}?`);
+  else if (endDate < date) yield problemAt([...path, 'endDate'], 'is before date');
   else if (daysBetween(date, lastDateOf(day)) >= LONGEST_RUN_DAYS) {
-    yield fault([...path, 'endDate'], `makes a run of over ${LONGEST_RUN_DAYS} days; check its year`);
+    yield problemAt([...path, 'endDate'], `makes a run of over ${LONGEST_RUN_DAYS} days; check its year`);
   }
   const first = school.specialDays.findIndex((other) => clash(day, other));
   if (first >= 0 && first < index) {
-    yield fault([...path, 'date'], `duplicate date "${date}", first used by specialDays[${first}]`);
+    yield problemAt([...path, 'date'], `duplicate date "${date}", first used by specialDays[${first}]`);
   }
   for (const [position, id] of (day.cancelledOptions ?? []).entries()) {
     if (!offeredOption(school, id))
-      yield fault([...path, 'cancelledOptions', position], `unknown option "${id}"`);
+      yield problemAt([...path, 'cancelledOptions', position], `unknown option "${id}"`);
   }
   const hours = hoursOn(school, date, childIn(day));
-  if (hoursProblem(hours)) yield fault(path, hoursProblem(hours));
+  if (hoursProblem(hours)) yield problemAt(path, hoursProblem(hours));
   else if (day.follows && !meant && (day.closed || (weekdayOf(date) > 5 && !hours.open))) {
-    yield fault([...path, 'follows'], 'the day is closed; give it hours or "closed": false');
+    yield problemAt([...path, 'follows'], 'the day is closed; give it hours or "closed": false');
   }
 }
 
-function* gradeFaults(school, rule, index, path) {
+function* gradeProblems(school, rule, index, path) {
   const first = school.gradeHours.findIndex((other) => shareGrade(rule, other));
-  if (first < index) yield fault([...path, 'grades'], `repeats a grade of gradeHours[${first}]`);
-  // A school-wide short day may leave an afternoon class no hours at all, and that is no fault.
+  if (first < index) yield problemAt([...path, 'grades'], `repeats a grade of gradeHours[${first}]`);
+  // A school-wide short day may leave an afternoon class no hours at all, which is allowed.
   const own = { ...school, weekdayHours: undefined };
   const problem = SCHOOL_WEEKDAYS.map((day) => hoursProblem(weekdayHours(own, day, childIn(rule)))).find(
     Boolean,
   );
-  if (problem) yield fault(path, problem);
+  if (problem) yield problemAt(path, problem);
 }
 
-export function* calendarFaults(school, path) {
-  if (school.lastDay < school.firstDay) yield fault([...path, 'lastDay'], 'is before firstDay');
-  if (hoursProblem(school)) yield fault(path, hoursProblem(school));
+export function* calendarProblems(school, path) {
+  if (school.lastDay < school.firstDay) yield problemAt([...path, 'lastDay'], 'is before firstDay');
+  if (hoursProblem(school)) yield problemAt(path, hoursProblem(school));
   for (const day of Object.keys(school.weekdayHours ?? {})) {
     const problem = hoursProblem(weekdayHours(school, day));
-    if (problem) yield fault([...path, 'weekdayHours', day], problem);
+    if (problem) yield problemAt([...path, 'weekdayHours', day], problem);
   }
   for (const [index, rule] of (school.gradeHours ?? []).entries()) {
-    yield* gradeFaults(school, rule, index, [...path, 'gradeHours', index]);
+    yield* gradeProblems(school, rule, index, [...path, 'gradeHours', index]);
   }
   for (const [index, day] of (school.specialDays ?? []).entries()) {
-    yield* specialDayFaults(school, day, index, [...path, 'specialDays', index]);
+    yield* specialDayProblems(school, day, index, [...path, 'specialDays', index]);
   }
   for (const [index, { time }] of school.options.entries()) {
     if (time <= school.startTime) {
-      yield fault(
+      yield problemAt(
         [...path, 'options', index, 'time'],
         `${time} is not after the start at ${school.startTime}`,
       );

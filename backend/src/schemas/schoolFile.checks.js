@@ -4,7 +4,7 @@ import { offeredOption } from '@school-pickup/core/platform/family';
 import { checkRoutine } from '@school-pickup/core/rules/routine';
 import { wordingFor } from '@school-pickup/core/wording/index';
 import { namedGrades, spelledGrade } from '../utils/grades.js';
-import { calendarFaults, fault } from './schoolFile.calendar.js';
+import { calendarProblems, problemAt } from './schoolFile.calendar.js';
 import { Account, Child, School } from './schoolFile.schema.js';
 
 function* repeats(values, path, field) {
@@ -14,7 +14,7 @@ function* repeats(values, path, field) {
     if (!firstPlaces.has(value)) firstPlaces.set(value, index);
     else {
       const place = field ? [...path, index, field] : [...path, index];
-      yield fault(
+      yield problemAt(
         place,
         `duplicate ${field ?? 'id'} "${value}", first used by ${path.at(-1)}[${firstPlaces.get(value)}]`,
       );
@@ -29,46 +29,49 @@ const repeatedField = (records, path, field) =>
     field,
   );
 
-function* schoolFaults(school, path) {
+function* schoolProblems(school, path) {
   yield* repeatedField(school.options, [...path, 'options'], 'id');
   yield* repeatedField(school.healthQuestions, [...path, 'healthQuestions'], 'id');
   if (school.healthScreeningEnabled && !school.healthQuestions?.length) {
-    yield fault([...path, 'healthQuestions'], 'health screening is enabled, but there are no questions');
+    yield problemAt([...path, 'healthQuestions'], 'health screening is enabled, but there are no questions');
   }
   for (const grade of new Set(namedGrades(school))) {
     const first = spelledGrade(school, grade);
     if (!includesGrade([first], grade))
-      yield fault(path, `one grade is written as "${first}" and "${grade}"`);
+      yield problemAt(path, `one grade is written as "${first}" and "${grade}"`);
   }
-  yield* calendarFaults(school, path);
+  yield* calendarProblems(school, path);
 }
 
-function* routineFaults(child, school, path) {
+function* routineProblems(child, school, path) {
   const routine = child.routine ?? [];
   yield* repeatedField(routine, path, 'weekday');
   for (const [index, entry] of routine.entries()) {
     const option = offeredOption(school, entry.optionId);
     if (!option) {
-      yield fault(
+      yield problemAt(
         [...path, index, 'optionId'],
         `unknown option "${entry.optionId}" at school "${school.id}"`,
       );
       continue;
     }
     for (const problem of checkRoutine(entry, option, { child, school }).problems) {
-      yield fault([...path, index, problem.field], wordingFor('en', false).problem(problem));
+      yield problemAt([...path, index, problem.field], wordingFor('en', false).problem(problem));
     }
   }
 }
 
-function* childFaults(child, school, path) {
-  if (child.lastDay < child.firstDay) yield fault([...path, 'lastDay'], 'is before firstDay');
-  yield* routineFaults({ ...child, grade: spelledGrade(school, child.grade) }, school, [...path, 'routine']);
+function* childProblems(child, school, path) {
+  if (child.lastDay < child.firstDay) yield problemAt([...path, 'lastDay'], 'is before firstDay');
+  yield* routineProblems({ ...child, grade: spelledGrade(school, child.grade) }, school, [
+    ...path,
+    'routine',
+  ]);
 }
 
 /**
- * Faults as `{path, message}`. When the file as a whole was not `parsed`, each record that is sound by
- * itself is still checked, so that one run names as many faults as it can.
+ * Problems as `{path, message}`. When the file as a whole was not `parsed`, each record that is sound by
+ * itself is still checked, so that one run names as many problems as it can.
  */
 export function* crossCheck(file, { parsed }) {
   const listOf = (name) => (Array.isArray(file?.[name]) ? file[name] : []);
@@ -87,16 +90,16 @@ export function* crossCheck(file, { parsed }) {
 
   yield* repeats(schoolIds, ['schools'], 'id');
   for (const [index, school] of schools.entries())
-    if (school) yield* schoolFaults(school, ['schools', index]);
+    if (school) yield* schoolProblems(school, ['schools', index]);
 
   yield* repeats(childIds, ['children'], 'id');
   const schoolsById = new Map(schoolIds.map((id, index) => [id, schools[index]]));
   for (const [index, child] of children.entries()) {
     if (!child) continue;
     const school = schoolsById.get(child.schoolId);
-    if (school) yield* childFaults(child, school, ['children', index]);
+    if (school) yield* childProblems(child, school, ['children', index]);
     else if (!schoolsById.has(child.schoolId)) {
-      yield fault(['children', index, 'schoolId'], `unknown school "${child.schoolId}"`);
+      yield problemAt(['children', index, 'schoolId'], `unknown school "${child.schoolId}"`);
     }
   }
 
@@ -106,11 +109,12 @@ export function* crossCheck(file, { parsed }) {
     const path = ['accounts', index, 'childIds'];
     yield* repeats(account?.childIds ?? [], path);
     for (const [position, id] of (account?.childIds ?? []).entries()) {
-      if (file.children && !knownChildren.has(id)) yield fault([...path, position], `unknown child "${id}"`);
+      if (file.children && !knownChildren.has(id))
+        yield problemAt([...path, position], `unknown child "${id}"`);
     }
     for (const [position, id] of (account?.officeSchoolIds ?? []).entries()) {
       if (!schoolsById.has(id))
-        yield fault(['accounts', index, 'officeSchoolIds', position], `unknown school "${id}"`);
+        yield problemAt(['accounts', index, 'officeSchoolIds', position], `unknown school "${id}"`);
     }
   }
 }

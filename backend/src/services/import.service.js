@@ -19,14 +19,14 @@ function childrenToSave({ schools, children }) {
 
 /** In a file with no children, accounts name children who are already enrolled at its schools. */
 function checkEnrolled(file, schoolIds, roster) {
-  const faults = (file.accounts ?? []).flatMap(({ childIds }, index) =>
+  const problems = (file.accounts ?? []).flatMap(({ childIds }, index) =>
     childIds.flatMap((id, position) => {
       const stored = roster.children.get(id);
       if (stored?.enrolled && schoolIds.includes(stored.record.schoolId)) return [];
       return { path: ['accounts', index, 'childIds', position], message: `unknown child "${id}"` };
     }),
   );
-  if (faults.length) throw new SchoolFileError(file, faults);
+  if (problems.length) throw new SchoolFileError(file, problems);
 }
 
 /** Imports a checked school file, and gives the report. `runImport` explains `dryRun` and `yes`. */

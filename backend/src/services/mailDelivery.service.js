@@ -29,42 +29,42 @@ export function startDelivery({ db, write, mailer, now, log }) {
   let running = null;
   let stopAt = Infinity;
 
-  function gather(row) {
+  function gather(queued) {
     const dueAt = (Math.floor(now() / GATHER_MS) + 1) * GATHER_MS;
-    const twin = outbox.twinAt(row, dueAt);
+    const twin = outbox.twinAt(queued, dueAt);
     if (twin) outbox.remove(twin);
-    const all = [...(twin?.entries ?? []), ...row.entries];
+    const all = [...(twin?.entries ?? []), ...queued.entries];
     const latest = new Map(all.map((entry) => [`${entry.kind}/${subjectOf(entry)}`, entry]));
-    outbox.postpone({ ...row, entries: [...latest.values()], gathered: true }, dueAt);
+    outbox.postpone({ ...queued, entries: [...latest.values()], gathered: true }, dueAt);
   }
 
   /** Books each letter's next try before this one, so that neither a crash nor a full disk makes it loop. */
-  function claim(row) {
-    if (!row.tries && !row.gathered) {
-      if (separateLetters.waitFor(row.accountId)) return void gather(row);
-      separateLetters.spend(row.accountId, 1);
+  function claim(queued) {
+    if (!queued.tries && !queued.gathered) {
+      if (separateLetters.waitFor(queued.accountId)) return void gather(queued);
+      separateLetters.spend(queued.accountId, 1);
     }
-    outbox.postpone({ ...row, tries: row.tries + 1 }, now() + retryDelay(row.tries + 1));
-    return row;
+    outbox.postpone({ ...queued, tries: queued.tries + 1 }, now() + retryDelay(queued.tries + 1));
+    return queued;
   }
 
-  async function deliver(row) {
+  async function deliver(queued) {
     try {
-      const letter = await (row.list ? cutoffMail.letterFor : familyLetterFor)(row, now());
+      const letter = await (queued.list ? cutoffMail.letterFor : familyLetterFor)(queued, now());
       if (letter) await mailer.send(letter);
     } catch (error) {
-      const willRetry = !isRefusedForGood(error) && now() - row.queuedAt < GIVE_UP_AFTER_MS;
+      const willRetry = !isRefusedForGood(error) && now() - queued.queuedAt < GIVE_UP_AFTER_MS;
       log(describeFailure(error, willRetry));
       if (willRetry) return;
     }
-    await write(() => outbox.remove(row));
+    await write(() => outbox.remove(queued));
   }
 
   async function deliverDue() {
     await cutoffMail.queueDue(now());
     while (performance.now() < stopAt && outbox.due(now(), 1).length) {
-      const rows = await write(() => outbox.due(now(), LETTERS_AT_ONCE).filter(claim));
-      await Promise.all(rows.map(deliver));
+      const claimed = await write(() => outbox.due(now(), LETTERS_AT_ONCE).filter(claim));
+      await Promise.all(claimed.map(deliver));
     }
   }
 

@@ -1,4 +1,4 @@
-// Writes an outbox row's letter from the days as they are when it is sent, so a delayed letter is never out
+// Writes a queued letter from the days as they are when it is sent, so a delayed letter is never out
 // of date, and never tells of a child whom the reader has since lost.
 import { setImmediate as nextRound } from 'node:timers/promises';
 import { childDay, routineAsDay, savedOption } from '@school-pickup/core/day/childDay';
@@ -53,7 +53,7 @@ function readDays(context, entries) {
   const week = routines(context).routines;
   function dayOf(child, { date, weekday }) {
     if (date) return childDay(source, child, date);
-    const routine = week.find((row) => row.childId === child.id && row.weekday === weekday);
+    const routine = week.find((saved) => saved.childId === child.id && saved.weekday === weekday);
     return routineAsDay(family, child, weekday, routine);
   }
   return family.children.flatMap((child) => {
@@ -116,7 +116,7 @@ function paragraphsOf(words, described) {
   ];
 }
 
-/** Gives `letterFor(row, now)`, which resolves with null when there is no longer anything to tell. */
+/** Gives `letterFor(queued, now)`, which resolves with null when there is no longer anything to tell. */
 export function createLetterWriter(db) {
   const store = createSqliteStore(db);
   const read = db.transaction(({ accountId, preference, entries }, now) => {
@@ -127,8 +127,8 @@ export function createLetterWriter(db) {
     };
   });
 
-  return async (row, now) => {
-    const { account, days } = read(row, now);
+  return async (queued, now) => {
+    const { account, days } = read(queued, now);
     if (!days.length) return null;
     const wording = wordingFor(account.language);
     const t = translator.getFixedT(wording.language);
@@ -139,7 +139,7 @@ export function createLetterWriter(db) {
       await nextRound();
     }
     const notice = days.some(({ alerts }) => alerts.length) ? 'alert' : 'change';
-    const type = row.preference === 'emailConfirmations' ? 'confirmation' : notice;
+    const type = queued.preference === 'emailConfirmations' ? 'confirmation' : notice;
     const children = [...groupBy(described, ({ child }) => child.id).values()];
     return {
       to: account.email,

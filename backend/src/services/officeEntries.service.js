@@ -110,7 +110,7 @@ export function restoreGuardian(db, schoolId, { childId, accountId }) {
   db.transaction(() => {
     const former = access
       .ended(childAt(db, schoolId, childId).id, 'office')
-      .find((row) => row.accountId === accountId);
+      .find((guardian) => guardian.accountId === accountId);
     if (!former) throw invalid('accountId');
     access.restore(former, childId);
   }).immediate();

@@ -75,10 +75,10 @@ function wasReplaced({ item, result }, laterChanges, { plan, requests }) {
       ? isReplacedBy(result.request, later) || later.requestId === result.request.id
       : isPlanKind(item.kind) && isPlanKind(later.kind) && dayId(later) === dayId(item);
   const savedAt = Date.parse((result.request ?? result.plan)?.changedAt);
-  const standing = [{ ...plan, kind: 'dismissal' }, ...requests];
+  const current = [{ ...plan, kind: 'dismissal' }, ...requests];
   return (
     laterChanges.some((later) => isConfirmed(later.result) && replaces(later.item)) ||
-    standing.some((record) => Date.parse(record.changedAt) > savedAt && replaces(record))
+    current.some((record) => Date.parse(record.changedAt) > savedAt && replaces(record))
   );
 }
 

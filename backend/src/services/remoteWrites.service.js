@@ -5,45 +5,46 @@ import { recordMatches } from '@school-pickup/core/rules/outcome';
 import { NoAnswer } from './remoteClient.service.js';
 
 /**
- * Writes with the call `name`, then reads with `readWith`. `shows(input, standing, reply)` gives the reply to
+ * Writes with the call `name`, then reads with `readWith`. `shows(input, saved, reply)` gives the reply to
  * pass on, or false when what stands does not show the write.
  */
 const readBack = (name, readWith, shows) => async (remote, input) => {
   const reply = await remote.call(name, input);
-  const standing = await remote.call(readWith).catch((error) => {
+  const saved = await remote.call(readWith).catch((error) => {
     // A refusal of the reading says nothing about the write.
     throw error instanceof Refusal ? new NoAnswer(`status ${error.status} on reading back`) : error;
   });
-  const shown = shows(input, standing, reply);
+  const shown = shows(input, saved, reply);
   if (!shown) throw new Refusal(409, 'not_saved');
   return shown;
 };
 
-const sameWeekday = (sent) => (row) => row.childId === sent.childId && row.weekday === sent.weekday;
+const sameWeekday = (sent) => (routine) =>
+  routine.childId === sent.childId && routine.weekday === sent.weekday;
 
 const showsRemoval = ({ id }, { requests }, reply) =>
   reply.id === id && requests.every((request) => request.id !== id) && reply;
 
-const showsRoutines = ({ routines }, standing) =>
+const showsRoutines = ({ routines }, saved) =>
   routines.every(
     (sent, index) =>
       routines.findLastIndex(sameWeekday(sent)) > index ||
-      recordMatches({ ...sent, kind: 'dismissal' }, standing.routines.find(sameWeekday(sent))),
-  ) && standing;
+      recordMatches({ ...sent, kind: 'dismissal' }, saved.routines.find(sameWeekday(sent))),
+  ) && saved;
 
-function showsConfirmation({ childId, weekdays, seen = [] }, standing) {
+function showsConfirmation({ childId, weekdays, seen = [] }, saved) {
   const isAsked = ({ weekday }) => weekdays?.includes(weekday) ?? true;
-  const rows = standing.routines.filter((row) => row.childId === childId && isAsked(row));
+  const asked = saved.routines.filter((routine) => routine.childId === childId && isAsked(routine));
   const stillStands = (plan) =>
     sameValues(
-      rows.find(({ weekday }) => weekday === plan.weekday),
+      asked.find(({ weekday }) => weekday === plan.weekday),
       plan,
     );
   return (
-    rows.length > 0 &&
-    rows.every((row) => row.confirmed) &&
+    asked.length > 0 &&
+    asked.every((routine) => routine.confirmed) &&
     seen.filter(isAsked).every(stillStands) &&
-    standing
+    saved
   );
 }
 
@@ -55,8 +56,8 @@ function showsScreening({ childId, date, answers }, { screenings }, reply) {
   return matches(reply) && screenings.find(matches);
 }
 
-const showsPreferences = (sent, standing) =>
-  Object.keys(sent).every((name) => Boolean(standing[name]) === sent[name]) && standing;
+const showsPreferences = (sent, saved) =>
+  Object.keys(sent).every((name) => Boolean(saved[name]) === sent[name]) && saved;
 
 /** A platform with no call for password links does not send them. */
 const forgotPassword = (remote, input) =>

@@ -16,7 +16,7 @@ function schoolCalled(text, schools) {
 }
 
 /** The rows that belong to one of the `schools`, or to the `chosen` one, each with its `schoolId`. */
-function withSchoolIds(rows, schools, chosen, fault) {
+function withSchoolIds(rows, schools, chosen, problem) {
   const texts = unique(rows.map(({ school = '' }) => school));
   const named = new Map(texts.map((text) => [text, schoolCalled(text, schools)]));
   const fallback = chosen ?? (schools.length === 1 && !texts.some(Boolean) ? schools[0] : undefined);
@@ -26,7 +26,7 @@ function withSchoolIds(rows, schools, chosen, fault) {
     const school = named.get(row.school) ?? (texts.length === 1 || !row.school ? fallback : undefined);
     if (school && school === (chosen ?? school)) return { ...row, schoolId: school.id };
     const known = (chosen ? [chosen] : schools).map(({ id }) => `"${id}"`).join(' or ');
-    fault(row, row.school ? `the school "${row.school}" is not ${known}` : 'has no school');
+    problem(row, row.school ? `the school "${row.school}" is not ${known}` : 'has no school');
     return [];
   });
 }
@@ -47,7 +47,7 @@ const takenIdsError = (children) =>
   );
 
 /**
- * Imports pupils and guardians from CSV text, and gives the report; bad input throws a RosterError.
+ * Imports children and guardians from CSV text, and gives the report; bad input throws a RosterError.
  * `schoolId` is the school of every row, `add` takes nothing away, and `nextYear` waits for next year's file.
  */
 export function importRoster(db, text, { now: clock = Date.now, dryRun, yes, schoolId, ...how } = {}) {
@@ -58,19 +58,19 @@ export function importRoster(db, text, { now: clock = Date.now, dryRun, yes, sch
   const { add, nextYear, onlySchool, sameChildIds } = how;
   const { schools, chosen } = schoolsFor(db, roster, { schoolId, nextYear });
 
-  const faults = [];
-  const fault = ({ row }, message) => faults.push({ row, message });
-  const placed = withSchoolIds(allRows, schools, chosen, fault);
+  const problems = [];
+  const problem = ({ row }, message) => problems.push({ row, message });
+  const placed = withSchoolIds(allRows, schools, chosen, problem);
   const schoolIds = unique(placed.map((row) => row.schoolId));
   const stored = [...roster.children.values()].filter(({ record }) => schoolIds.includes(record.schoolId));
   const rows = withStoredIds(
     placed,
     stored.map(({ id }) => id),
-    fault,
+    problem,
   );
-  const children = readChildren(rows, schools, fault);
-  const { accounts, contactsLeftOut } = readGuardians(rows, columns, fault);
-  if (faults.length) throw new RosterError(faults.sort((a, b) => a.row - b.row));
+  const children = readChildren(rows, schools, problem);
+  const { accounts, contactsLeftOut } = readGuardians(rows, columns, problem);
+  if (problems.length) throw new RosterError(problems.sort((a, b) => a.row - b.row));
 
   const load = {
     ...{ isRoster: true, add, nextYear, onlySchool, sameChildIds },

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { crossCheck } from '../schemas/schoolFile.checks.js';
 import { SchoolFile } from '../schemas/schoolFile.schema.js';
 import { OperatorError } from '../utils/OperatorError.js';
-import { faultList } from './import/faultList.js';
+import { problemList } from './import/problemList.js';
 import { readText } from './import/readText.js';
 
 /** "children[3].routine[0].optionId (c4)": the path, and the id that is easier to search for. */
@@ -14,8 +14,8 @@ function placeOf(file, path) {
 }
 
 export class SchoolFileError extends OperatorError {
-  constructor(file, faults) {
-    super(faultList(faults.map(({ path, message }) => `${placeOf(file, path)}: ${message}`)));
+  constructor(file, problems) {
+    super(problemList(problems.map(({ path, message }) => `${placeOf(file, path)}: ${message}`)));
   }
 }
 
@@ -25,11 +25,11 @@ function plainMessage(issue) {
   return issue.input === undefined ? 'is missing' : undefined;
 }
 
-/** The file with its values tidied, or a SchoolFileError that names every fault. */
+/** The file with its values tidied, or a SchoolFileError that names every problem. */
 export function checkSchoolFile(content) {
   const { data, error } = SchoolFile.safeParse(content, { error: plainMessage });
-  const faults = [...(error?.issues ?? []), ...crossCheck(data ?? content, { parsed: Boolean(data) })];
-  if (faults.length) throw new SchoolFileError(content, faults);
+  const problems = [...(error?.issues ?? []), ...crossCheck(data ?? content, { parsed: Boolean(data) })];
+  if (problems.length) throw new SchoolFileError(content, problems);
   return data;
 }
 
@@ -52,17 +52,18 @@ function parseJson(text, path) {
 
 /** JSON.parse keeps only the last of two equal keys, which would drop a whole list of special days. */
 function refuseRepeatedKeys(text) {
-  const [openObjects, faults] = [[], []];
+  const [openObjects, problems] = [[], []];
   jsonc.visit(text, {
     onObjectBegin: () => void openObjects.push(new Map()),
     onObjectEnd: () => openObjects.pop(),
     onObjectProperty(key, _offset, _length, line) {
       const firstLines = openObjects.at(-1);
       if (!firstLines.has(key)) firstLines.set(key, line + 1);
-      else faults.push(`line ${line + 1}: duplicate key "${key}", first used on line ${firstLines.get(key)}`);
+      else
+        problems.push(`line ${line + 1}: duplicate key "${key}", first used on line ${firstLines.get(key)}`);
     },
   });
-  if (faults.length) throw new OperatorError(faultList(faults));
+  if (problems.length) throw new OperatorError(problemList(problems));
 }
 
 export function readSchoolFile(path) {

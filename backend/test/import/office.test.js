@@ -132,7 +132,7 @@ test("an office's upload reaches no other school's children or accounts", async 
       /row 2: the school "maple" is not "lakeside"/,
     );
     assert.throws(() => upload(`lakeside,c1,Ana,,${PARENT}`, send), {
-      faults: [{ row: 2, message: 'the id c1 is in use at another school' }],
+      problems: [{ row: 2, message: 'the id c1 is in use at another school' }],
     });
   }
 

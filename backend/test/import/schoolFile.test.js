@@ -13,7 +13,7 @@ function read(content) {
   return readSchoolFile(join(folder, 'school.json'));
 }
 
-function faultsAfter(spoil) {
+function problemsAfter(spoil) {
   const file = exampleSchool();
   spoil(file);
   try {
@@ -27,7 +27,7 @@ function faultsAfter(spoil) {
   }
 }
 
-const FAULTS = {
+const PROBLEMS = {
   'children[1].routine[2].optionId (c2): unknown option "o9" at school "maple"': (file) =>
     (file.children[1].routine[2].optionId = 'o9'),
   'children[2].routine[0].optionId (c3): unknown option "o4" at school "lakeside"': (file) =>
@@ -98,23 +98,23 @@ const FAULTS = {
     (file.accounts[3].officeSchoolIds = ['oak']),
 };
 
-for (const [fault, spoil] of Object.entries(FAULTS)) {
-  test(`names the fault ${fault}`, () => {
+for (const [problem, spoil] of Object.entries(PROBLEMS)) {
+  test(`names the problem ${problem}`, () => {
     assert.deepEqual(
-      faultsAfter(spoil).map((line) => line.slice(0, fault.length)),
-      [fault],
+      problemsAfter(spoil).map((line) => line.slice(0, problem.length)),
+      [problem],
     );
   });
 }
 
-test('faults of every kind are named in one run', () => {
-  const faults = faultsAfter((file) => {
+test('problems of every kind are named in one run', () => {
+  const problems = problemsAfter((file) => {
     file.schools[1].timezone = 'Chicago/America';
     file.children[0].routine[0].optionId = 'o9';
     file.children.push(file.children[1]);
   });
   assert.deepEqual(
-    faults.map((line) => line.split(' ')[0]),
+    problems.map((line) => line.split(' ')[0]),
     ['schools[1].timezone', 'children[4].id', 'children[0].routine[0].optionId'],
   );
 });
@@ -131,7 +131,7 @@ test('a file as people save it loads like a clean one', () => {
 });
 
 test("schools' published rules load together", () => {
-  const faults = faultsAfter(({ schools: [maple], children }) => {
+  const problems = problemsAfter(({ schools: [maple], children }) => {
     Object.assign(maple, { cutoffTime: '08:00', lateCutoffTime: '11:00' });
     maple.gradeHours = [{ grades: ['K'], dismissalTime: '14:00', cutoffTime: '13:00' }];
     maple.specialDays.push(
@@ -150,7 +150,7 @@ test("schools' published rules load together", () => {
     children[1].grade = 'Kindergarten';
     children[1].routine[0] = { weekday: 1, optionId: 'friend', collectedBy: 'Dana Roe' };
   });
-  assert.deepEqual(faults, []);
+  assert.deepEqual(problems, []);
 });
 
 test('a zone gets its current name, and never an old alias', () => {

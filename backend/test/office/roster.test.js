@@ -10,7 +10,7 @@ test('an upload is saved only as it was previewed, and a bad one names its rows'
   const bad = await office('officeUploadRoster', {
     csv: `${HEADER}\n9,Ravi,Bus 404,Mother,ravi@example.org`,
   });
-  assert.deepEqual([bad.code, bad.details.faults[0].row], ['roster_invalid', 2]);
+  assert.deepEqual([bad.code, bad.details.problems[0].row], ['roster_invalid', 2]);
 
   const csv = `${HEADER}\n9,Ravi,Bus 21,Mother,ravi@example.org`;
   const leaving = ({ sections }) => sections.find(({ name }) => name === 'withdrawn').lines.join();

@@ -1,4 +1,4 @@
-// Dates are `YYYY-MM-DD` strings. UTC is only a ruler here, so the device's zone cannot leak in.
+// Dates are `YYYY-MM-DD` strings. Arithmetic is done in UTC, so the device's zone never affects it.
 import { perKey } from '../memo.js';
 
 const DAY_MS = 86_400_000;

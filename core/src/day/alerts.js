@@ -2,7 +2,7 @@
 import { checkFields } from '../rules/item.js';
 import { checkSavedOption } from '../rules/option.js';
 
-// What is saved was sent in time, so it is checked without a clock.
+// Saved plans were sent in time, so check them without the deadline.
 const problemsOf = (change, option, { child, school, hours }) =>
   checkFields(change, option, { child, school, hours }).problems;
 

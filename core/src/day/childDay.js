@@ -23,7 +23,7 @@ function planBefore(plan, usual) {
 function screeningOf({ screeningAt, now }, day) {
   if (!day.school.healthScreeningEnabled || !day.hours.open) return null;
   const status = screeningAt(day) ?? 'pending';
-  // Only the day that can be answered now is pending.
+  // A screening is pending only on the day that can be answered now.
   return status === 'pending' && day.date !== screeningDate(day, now) ? null : status;
 }
 
@@ -51,7 +51,7 @@ export function childDay(source, child, date) {
   day.requests = source.requestsAt(day);
   day.screening = screeningOf(source, day);
   day.alerts = [];
-  // The rules of today say nothing about a day that is over.
+  // A past day gets no alerts, since the school's rules may have changed since.
   if (day.plan && !(date < day.clock?.date)) {
     const found = findAlerts(day, findOption(family, school.id, day.plan.optionId));
     day.alerts = withPlatformAlerts(found, day.plan, day.requests);

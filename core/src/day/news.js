@@ -8,7 +8,7 @@ const isOwn = (record) => record?.changedBy?.who === 'you';
 /** Names a day, `{childId, date}`, or a routine, `{childId, weekday}`. */
 export const newsId = ({ childId, date, weekday }) => `${date ?? weekday}/${childId}`;
 
-// A usual plan that moved with its routine is told once, as the routine's news.
+// When a routine changes, report the routine once, and not each day that follows it.
 const planIsNews = (before, after) =>
   !(before.isUsual && after.isUsual) && !sameValues(before, after) && !isOwn(after);
 

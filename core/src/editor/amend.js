@@ -18,7 +18,7 @@ import {
 import { changeRepeat } from './repeat.js';
 
 /** Those of `days` on which the chosen option already stands. */
-const standingDays = (form, days) =>
+const daysWithChosenOption = (form, days) =>
   days.filter(
     ({ child, option }) =>
       form.kind === 'dismissal' && option && option.id === form.choices[choiceGroupId(form, child)]?.optionId,
@@ -28,7 +28,7 @@ const childCount = (days) => unique(days.map(({ childId }) => childId)).length;
 
 /** The `values` saved in a field where the option stands. They are `clear` when one can be filled in for all. */
 function savedIn(form, field, days) {
-  const saved = standingDays(form, days).filter(({ plan }) => plan[field]);
+  const saved = daysWithChosenOption(form, days).filter(({ plan }) => plan[field]);
   const values = unique(saved.map(({ plan }) => plan[field]));
   // One child's note is never given to another.
   const forEveryChild = field !== 'note' || childCount(saved) === childCount(days);
@@ -49,7 +49,7 @@ function someChoiceStands({ choices, childIds, dates }, { planAt }) {
   );
 }
 
-function fillStanding(start, source) {
+function fillSavedValues(start, source) {
   const fromPlans = Object.keys(start.suggestions).filter((id) => start.suggestions[id].from === 'plan');
   let form = dropSuggestions(start, fromPlans);
   if (!someChoiceStands(form, source)) return form;
@@ -89,5 +89,5 @@ export const pickKind = (form, kind) =>
 export function settleForm(form, before, source) {
   const regrouped = form.childIds !== before.childIds || form.kind !== before.kind;
   const retick = form.repeat && regrouped && form.childIds.length > 0;
-  return fillStanding(retick ? changeRepeat(form, {}, source) : form, source);
+  return fillSavedValues(retick ? changeRepeat(form, {}, source) : form, source);
 }

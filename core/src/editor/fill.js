@@ -71,11 +71,11 @@ export function fillForm(start, { kind, schoolId, fields }, context) {
   if (kind === 'dismissal') {
     const groups = choiceGroups(form, family);
     const school = family.schools.find(({ id }) => id === schoolId);
-    // Until a child is chosen, the choice waits at its school.
+    // With no child chosen yet, keep the choice under its school, for the child who is ticked later.
     if (!groups.length && school) groups.push({ groupId: schoolGroupId(schoolId), school, children: [] });
     if (fields.optionId) groups.forEach(fillGroup);
     else if (typed) {
-      // The texts wait, hidden, for the parent to choose an option that takes them.
+      // Keep the texts in hidden fields, so that they show once the parent chooses an option that takes them.
       for (const { groupId } of groups.filter((group) => group.school === school)) {
         for (const field of OPTION_FIELDS) fillText(field, groupId, [], 'optional');
       }

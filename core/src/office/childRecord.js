@@ -22,7 +22,7 @@ export function routineStatus(context, child) {
 export function describeWeek(wording, context, child) {
   const [family, week] = [familyOf(context, [child]), weekOf(context, child)];
   return SCHOOL_WEEKDAYS.map((weekday) => {
-    const routine = week.find((row) => row.weekday === weekday);
+    const routine = week.find((saved) => saved.weekday === weekday);
     const day = routineAsDay(family, child, weekday, routine);
     return {
       weekday,

@@ -4,7 +4,7 @@ import { groupBy, unique } from '../lists.js';
 import { FIELD_NAMES, planValues } from '../rules/fields.js';
 import { entriesOf, inFilingOrder, standsOut } from './sections.js';
 
-/** Stands for all that a sheet says of one child, in any language. */
+/** A fingerprint of all that a sheet says of one child. It is the same in every language. */
 function markOf(entry) {
   const { childId, name, homeroom, offered, leavesAt, requests, alerts, screening } = entry;
   const facts = [

@@ -12,28 +12,34 @@ import { newestRoutine, savedValues } from './usualPlan.js';
 
 export const ALWAYS = '0000-01-01';
 
-const weekOf = (rows) =>
-  SCHOOL_WEEKDAYS.map((weekday) => newestRoutine(rows, weekday)).filter((row) => row?.optionId);
+const weekOf = (editions) =>
+  SCHOOL_WEEKDAYS.map((weekday) => newestRoutine(editions, weekday)).filter((edition) => edition?.optionId);
 
-const ruleAlerts = (enrolment, row) =>
-  planAlerts(row, offeredOption(enrolment.school, row.optionId), routineDay(enrolment, row.weekday));
+const ruleAlerts = (enrolment, edition) =>
+  planAlerts(
+    edition,
+    offeredOption(enrolment.school, edition.optionId),
+    routineDay(enrolment, edition.weekday),
+  );
 
-function shownRoutine(context, enrolment, row) {
-  const lostAccess = authorLostAccess(context, row);
+function shownRoutine(context, enrolment, edition) {
+  const lostAccess = authorLostAccess(context, edition);
   return {
-    childId: row.childId,
-    weekday: row.weekday,
-    ...savedValues(row),
+    childId: edition.childId,
+    weekday: edition.weekday,
+    ...savedValues(edition),
     // A confirmation holds for one school year, and only while its author is still a guardian.
-    confirmed: row.confirmed && row.year === schoolYearOf(enrolment.school) && !lostAccess,
-    alerts: [...ruleAlerts(enrolment, row), ...(lostAccess ? [{ code: 'author_lost_access' }] : [])],
-    ...(row.fromDate !== ALWAYS && shownAuthor(context, row)),
+    confirmed: edition.confirmed && edition.year === schoolYearOf(enrolment.school) && !lostAccess,
+    alerts: [...ruleAlerts(enrolment, edition), ...(lostAccess ? [{ code: 'author_lost_access' }] : [])],
+    ...(edition.fromDate !== ALWAYS && shownAuthor(context, edition)),
   };
 }
 
 export const routines = (context) => ({
   routines: enrolmentsOf(context).flatMap((enrolment) =>
-    weekOf(context.store.routines(enrolment.child)).map((row) => shownRoutine(context, enrolment, row)),
+    weekOf(context.store.routines(enrolment.child)).map((edition) =>
+      shownRoutine(context, enrolment, edition),
+    ),
   ),
 });
 
@@ -51,17 +57,17 @@ export function validRoutine(enrolment, routine) {
 }
 
 /** Gives a weekday new `values` from their first possible date, unless it already has them. */
-function reviseRoutine(context, enrolment, rows, { weekday, values }) {
+function reviseRoutine(context, enrolment, editions, { weekday, values }) {
   const { child, school } = enrolment;
-  const current = newestRoutine(rows, weekday);
+  const current = newestRoutine(editions, weekday);
   const unchanged =
     sameValues(current, values) && isSameOption(current?.optionLabel ?? '', values.optionLabel ?? '');
   if (unchanged && !(current && authorLostAccess(context, current))) return;
 
   const option = offeredOption(school, values.optionId);
   const start = routineStart(values, option, enrolment, context.now);
-  const laterStarts = rows.filter((row) => row.weekday === weekday && row.fromDate > start);
-  for (const fromDate of [start, ...laterStarts.map((row) => row.fromDate)]) {
+  const laterStarts = editions.filter((edition) => edition.weekday === weekday && edition.fromDate > start);
+  for (const fromDate of [start, ...laterStarts.map((edition) => edition.fromDate)]) {
     context.store.putRoutine({
       ...{ childId: child.id, schoolId: school.id, weekday, fromDate, year: schoolYearOf(school) },
       ...{ ...values, confirmed: false, byParent: true, stamp: newStamp(context) },
@@ -96,21 +102,26 @@ export function saveRoutines(context, input) {
 export function confirmRoutines(context, { childId, weekdays = SCHOOL_WEEKDAYS, seen = [] }) {
   const enrolment = requireEnrolment(context, childId);
   if (!Array.isArray(weekdays)) throw new Refusal(400, 'request_invalid');
-  const rows = context.store.routines(enrolment.child);
-  const outdated = seen.find((plan) => !sameValues(newestRoutine(rows, plan.weekday), plan));
+  const editions = context.store.routines(enrolment.child);
+  const outdated = seen.find((plan) => !sameValues(newestRoutine(editions, plan.weekday), plan));
   if (outdated) throw changedSinceSeen(childId, outdated.weekday);
-  const chosen = weekOf(rows).filter(({ weekday }) => weekdays.includes(weekday));
-  for (const row of chosen) {
-    const [alert] = ruleAlerts(enrolment, row);
-    if (alert) throw brokenRule(alert, row);
+  const chosen = weekOf(editions).filter(({ weekday }) => weekdays.includes(weekday));
+  for (const edition of chosen) {
+    const [alert] = ruleAlerts(enrolment, edition);
+    if (alert) throw brokenRule(alert, edition);
   }
-  for (const row of chosen) {
+  for (const edition of chosen) {
     // Whoever confirms the routine of someone who has lost access takes it over.
-    const author = authorLostAccess(context, row) && authorship(context);
-    context.store.putRoutine({ ...row, ...author, confirmed: true, year: schoolYearOf(enrolment.school) });
-    const same = { plan: savedValues(row) };
+    const author = authorLostAccess(context, edition) && authorship(context);
+    context.store.putRoutine({
+      ...edition,
+      ...author,
+      confirmed: true,
+      year: schoolYearOf(enrolment.school),
+    });
+    const same = { plan: savedValues(edition) };
     recordWrite(context, enrolment.child, {
-      weekday: row.weekday,
+      weekday: edition.weekday,
       kind: 'confirmRoutine',
       before: same,
       after: same,

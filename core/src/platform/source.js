@@ -29,7 +29,7 @@ function childReader(context, child, range) {
   const recordsOn = byDate((from, to) => store.days(child, from, to), range);
   const requestsOn = byDate((from, to) => store.requests(child, from, to), range);
   const ownPlan = (date) => recordsOn(date)[0]?.plan;
-  const takeover = perObject((row) => takeoverOf({ child, school }, routines, row, ownPlan));
+  const takeover = perObject((edition) => takeoverOf({ child, school }, routines, edition, ownPlan));
   const accessAlerts = (record, about) =>
     authorLostAccess(context, { by: record?.by, childId: child.id })
       ? [{ code: 'author_lost_access', ...about }]

@@ -6,10 +6,10 @@ import { requestsTakenBy, setsPlan } from './changes.js';
 import { findContradiction } from './contradictions.js';
 
 /**
- * By question and day id, `{value, version}`. To `standing` the value is 'keep' or 'replace'. To
+ * By question and day id, `{value, version}`. To `overwrite` the value is 'keep' or 'replace'. To
  * `contradiction` it is a mend's id, 'skip' to leave the day out, or 'anyway' when nothing can mend it.
  */
-export const NO_ANSWERS = { standing: {}, contradiction: {} };
+export const NO_ANSWERS = { overwrite: {}, contradiction: {} };
 
 /** An answer holds for the days as they now stand. If one changes again, the parent is asked again. */
 export const withAnswer = (answers, question, days, value) => ({
@@ -33,11 +33,11 @@ export const overwrites = (change) =>
 const amendsOwnPlan = (change) => setsPlan(change) && change.plan.changedBy?.who === 'you';
 
 /** Replace is the answer until the parent says otherwise, unless the day has changed since they began. */
-function askStanding(changes, answers, { several, takesBack }) {
+function askOverwrite(changes, answers, { several, takesBack }) {
   const offersKeep = !takesBack && (several || !changes.every(amendsOwnPlan));
   const conflict = changes.some((change) => isOutdated(change.item, change));
   if (!conflict && !(offersKeep && changes.some(overwrites))) return null;
-  return { conflict, answer: answerFor(answers, 'standing', changes[0]) ?? (conflict ? null : 'replace') };
+  return { conflict, answer: answerFor(answers, 'overwrite', changes[0]) ?? (conflict ? null : 'replace') };
 }
 
 function askContradiction(changes, answers, { family, several }) {
@@ -50,14 +50,14 @@ function askContradiction(changes, answers, { family, several }) {
 }
 
 function answerDay(changes, answers, context) {
-  const standing = askStanding(changes, answers, context);
-  const kept = standing?.answer === 'keep';
+  const overwrite = askOverwrite(changes, answers, context);
+  const kept = overwrite?.answer === 'keep';
   const contradiction = kept ? null : askContradiction(changes, answers, context);
   const sends = !kept && contradiction?.answer !== 'skip';
-  const seen = standing?.conflict &&
-    standing.answer === 'replace' && { baseVersion: changes[0].plan.version };
+  const seen = overwrite?.conflict &&
+    overwrite.answer === 'replace' && { baseVersion: changes[0].plan.version };
   const all = [
-    ...changes.map((change) => ({ ...change, item: { ...change.item, ...seen }, standing, contradiction })),
+    ...changes.map((change) => ({ ...change, item: { ...change.item, ...seen }, overwrite, contradiction })),
     ...(contradiction?.mend?.changes ?? []),
   ];
   const planStays = !all.some(setsPlan);
@@ -66,7 +66,7 @@ function answerDay(changes, answers, context) {
 
 /**
  * Applies the parent's `answers` to reviewed `changes`, and gives those that have no error, with any mends.
- * Each has its `standing` and `contradiction` questions, if any. `awaits` is what still stops Confirm:
+ * Each has its `overwrite` and `contradiction` questions, if any. `awaits` is what still stops Confirm:
  * 'errors' or a question. Keep is not offered where replacing is the whole point: with `takesBack`, and for
  * the parent's own plan on a single day.
  */

@@ -46,8 +46,8 @@ export const byChildren = (days, factsOf = () => null) =>
 /** Groups of days that share their facts, children and dates, so that one sentence or one answer fits each. */
 export const alikeDays = (days, factsOf) => gather(days, factsOf).flatMap((same) => byChildren(same));
 
-const standingFacts = (change) => [
-  change.standing.conflict && dayFacts(change),
+const overwriteFacts = (change) => [
+  change.overwrite.conflict && dayFacts(change),
   replacedFacts(change),
   change.plan.changedBy,
 ];
@@ -59,24 +59,24 @@ const contradictionFacts = (change) => [
 ];
 
 /**
- * One card for each distinct thing asked for. Its days are those with a `standing` change, those with a
+ * One card for each distinct thing asked for. Its days are those with an `overwrite` question, those with a
  * `contradiction`, and the `plain` rest. Cards that have a question come first.
  */
 export function planCards(changes) {
   const cards = gather(changes, askedFacts).map((same) => {
     const asking = (question) => same.filter((change) => change[question]);
-    const plain = same.filter((change) => !change.standing && !change.contradiction);
+    const plain = same.filter((change) => !change.overwrite && !change.contradiction);
     return {
       id: JSON.stringify(askedFacts(same[0])),
       changes: same,
-      standing: alikeDays(asking('standing'), standingFacts).sort(
-        ([a], [b]) => b.standing.conflict - a.standing.conflict,
+      overwrite: alikeDays(asking('overwrite'), overwriteFacts).sort(
+        ([a], [b]) => b.overwrite.conflict - a.overwrite.conflict,
       ),
       contradictions: alikeDays(asking('contradiction'), contradictionFacts),
       plain: byChildren(plain, replacedFacts),
     };
   });
-  const asks = ({ standing, contradictions }) => standing.length + contradictions.length > 0;
+  const asks = ({ overwrite, contradictions }) => overwrite.length + contradictions.length > 0;
   return cards.sort((a, b) => asks(b) - asks(a));
 }
 

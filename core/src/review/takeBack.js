@@ -44,7 +44,7 @@ function itemsToUndo(outcome, before) {
     return same ? [] : itemsForPlan(outcome, { ...before, isUsual });
   }
   const taken = requestsTakenBy({ item, requests: before.requests });
-  // A request that comes back takes the place of the one that replaced it.
+  // A restored request replaces the newer one by itself, so that one needs no removal.
   if (taken.length || item.kind === 'remove') {
     return taken
       .filter((request) => !sameValues(request, item))

@@ -5,7 +5,10 @@ import { TIME_WORDS } from '../languages/index.js';
 const GRAMMARS = TIME_WORDS.map(({ leadIn, counting, otherNumbers, forms, ...rest }) => ({
   ...rest,
   leadIn: new RegExp(`^(?:${leadIn}) ?`),
-  numbers: new Map([...counting.split(' ').map((word, index) => [word, index + 1]), ...Object.entries(otherNumbers)]),
+  numbers: new Map([
+    ...counting.split(' ').map((word, index) => [word, index + 1]),
+    ...Object.entries(otherNumbers),
+  ]),
   forms: forms.map((form) => new RegExp(`^${form}(?<suffix> ?[a-z].*)?$`)),
 }));
 
@@ -24,8 +27,9 @@ function inDigits(text, { leadIn, numbers, compound, phrases }) {
 export function spokenTimes(text) {
   // A number word that touches a digit would join it into another number.
   if (/[a-z]\d|\d(?![ap])[a-z]/.test(text)) return [];
-  return GRAMMARS
-    .flatMap((language) => language.forms.map((form) => form.exec(inDigits(text, language))?.groups))
+  return GRAMMARS.flatMap((language) =>
+    language.forms.map((form) => form.exec(inDigits(text, language))?.groups),
+  )
     .filter(Boolean)
     .map(({ hour, past = 0, to, suffix = '' }) => ({
       hour: Number(hour),

@@ -33,7 +33,7 @@ export function planSentence(source, day, dateName = source.wording.date(day.dat
 export const routineSentences = ({ wording, family, routines }) =>
   family.children.flatMap((child) =>
     SCHOOL_WEEKDAYS.map((weekday) => {
-      const routine = routines.find((row) => row.childId === child.id && row.weekday === weekday);
+      const routine = routines.find((saved) => saved.childId === child.id && saved.weekday === weekday);
       const text = wording.t('summary.spoken.routine', {
         name: child.name,
         weekday: wording.weekday(weekday),

@@ -9,7 +9,7 @@ function CrashScreen({ onRetry }) {
   const { t } = useText();
   const dispatch = useDispatch();
   function retry() {
-    // Fresh plans mend a screen that saved ones broke.
+    // Refresh too, in case it was the saved plans that crashed the screen.
     dispatch(refresh());
     onRetry();
   }

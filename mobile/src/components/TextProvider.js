@@ -19,7 +19,7 @@ export function TextProvider({ children }) {
     const t = rememberingTexts((key, values) => translate(key, { ...values, lng: language }));
     const explain = ({ code = 'unexpected', details, reason }) => {
       if (i18n.exists(`error.${code}`)) return t(`error.${code}`);
-      // A platform's own code comes with its own words.
+      // For a code that the app does not know, show the platform's own reason.
       return !wording.knows(code) && typeof reason === 'string'
         ? reason
         : wording.problem({ ...details, code });

@@ -49,7 +49,7 @@ export function useChangeWording() {
   }
 
   /** What now stands where a change would go: the plan, or the requests that it would take the place of. */
-  const standing = (change) =>
+  const current = (change) =>
     setsPlan(change)
       ? [describePlan(wording, change)]
       : requestsTakenBy(change).map((request) => describeRequest(wording, request));
@@ -57,7 +57,7 @@ export function useChangeWording() {
   /** What a change takes the place of, as a sentence. */
   function replaced(change) {
     if (alreadyStands(change.item, change)) return t('review.alreadySo');
-    const before = change.item.kind === 'remove' ? [] : standing(change).map(asEntered);
+    const before = change.item.kind === 'remove' ? [] : current(change).map(asEntered);
     if (before.length) return t('review.insteadOf', { plan: before.join('; ') });
     return change.planStays ? t('review.planStays', { plan: inBrief(describePlan(wording, change)) }) : null;
   }
@@ -92,5 +92,5 @@ export function useChangeWording() {
       t('draft.asked', { change: inBrief(asked(changes).description) }),
   ];
 
-  return { asked, standing, replaced, cleared, wholeDay, newUsual, about, summary };
+  return { asked, current, replaced, cleared, wholeDay, newUsual, about, summary };
 }

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 /**
- * Runs `load` whenever it changes, and again on `retry`; a null `load` rests. Gives its `value` or its
- * `error`, and neither while it is on its way.
+ * Runs `load` whenever it changes, and again on `retry`. Pass null to fetch nothing. Gives the loaded `value`
+ * or the `error`; both are undefined while loading.
  */
 export function useLoad(load) {
   const [attempt, setAttempt] = useState(0);

@@ -13,7 +13,7 @@ export function useRequestRemoval() {
   const store = useStore();
   const [asked, setAsked] = useState(null);
   const [tried, setTried] = useState(null);
-  // On coming back from the editor, the same request may be saved again.
+  // Forget the outcome on leaving, since the parent may save the same request again in the editor.
   useFocusEffect(useCallback(() => () => setTried(null), []));
 
   const { run, busy, error } = useAction(async () => {

@@ -45,7 +45,7 @@ export function useRememberScreen() {
       const link = linkTo(screen, Boolean(accountId));
       const href = link?.href ?? TODAY_PATH;
       if (layout?.name !== 'parent' || href === shown) return;
-      // Without a live session, a link that is waiting gives way to a newer link, but not to looking around.
+      // While signed out, only a newer link replaces the waiting link. Browsing the saved plans does not.
       const isNewLink = viewingSaved ? EDITORS.includes(screen.name) : link && !shown;
       if (status === 'active' ? !isSample : isNewLink) store.dispatch(returnPlanned(link));
       shown = href;

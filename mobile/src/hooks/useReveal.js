@@ -10,7 +10,7 @@ export function useReveal(ref, { focusRef = ref, focusRequest, typing, invalid }
 
   useEffect(() => {
     if (!focusRequest) return undefined;
-    // A frame later, so that what was hidden has a place.
+    // Wait a frame, so that a field that was hidden has been laid out.
     const frame = requestAnimationFrame(() => {
       moveFocus(focusRef?.current);
       scrollIntoView(scrollRef.current, ref.current);

@@ -1,7 +1,7 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
 export function feelOutcome(succeeded) {
-  // A device that cannot vibrate loses nothing: the screen says the same.
+  // Ignore a device that cannot vibrate, since the screen shows the same result.
   notificationAsync(succeeded ? NotificationFeedbackType.Success : NotificationFeedbackType.Error).catch(
     () => {},
   );

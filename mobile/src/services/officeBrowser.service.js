@@ -1,6 +1,6 @@
-// What the office's page keeps in the browser, and hands to it. Nothing about a pupil is ever stored.
+// What the office's page keeps in the browser, and hands to it. Nothing about a child is ever stored.
 
-// A desk is shared, so its session ends with its tab.
+// An office computer is shared, so its session ends when the tab closes.
 const SESSION_KEY = 'pickup.office';
 const LANGUAGE_KEY = 'pickup.officeLanguage';
 

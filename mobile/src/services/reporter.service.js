@@ -36,7 +36,7 @@ export function reportError(error, place) {
   const report = anonymous(error, place);
   if (reported.has(report.stack)) return;
   reported.add(report.stack);
-  // A reporter that fails has nobody to tell.
+  // Ignore the crash reporter's own failure, since there is nowhere to report it.
   recordWithCrashlytics(report).catch(() => {});
 }
 

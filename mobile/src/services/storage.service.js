@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { STORE_FORMAT, migrated } from './storageMigrations.service';
 
-// What cannot be fetched again is written twice, so that one damaged value does not lose it.
+// Records that cannot be fetched again are written twice, so that one damaged value does not lose them.
 const KEPT_TWICE = ['session', 'settings', 'profile', 'drafts', 'presets'];
 
 const ACCOUNT_KEY = /^pickup\/account\/(.+)\/([a-z]+)(?:\.copy)?$/;
@@ -64,7 +64,7 @@ export const saveRecord = (name, accountId, data) =>
     try {
       await write();
     } catch {
-      // The plans can be fetched again, so they make room. Outdated ones must not outlive a failed save.
+      // Delete the stored plans to make room. They can be fetched again, and after a failed save may be outdated.
       await removeFromAccounts(['plans']);
       await write();
     }

@@ -107,8 +107,8 @@ function gaps({ after }, load, store) {
   const listed = (load.children ?? []).map(({ id }) => after.children.get(id));
   return {
     noPlan: listed.flatMap((child) => {
-      const rows = store.routines(child.record);
-      const weekdays = SCHOOL_WEEKDAYS.filter((weekday) => !newestRoutine(rows, weekday)?.optionId);
+      const editions = store.routines(child.record);
+      const weekdays = SCHOOL_WEEKDAYS.filter((weekday) => !newestRoutine(editions, weekday)?.optionId);
       return weekdays.length ? { ...about(child), weekdays } : [];
     }),
     noGuardian: listed.filter(({ guardians }) => !guardians.length).map(about),

@@ -1,4 +1,4 @@
-// Next year's file may wait for months. What the school changes in that time is newer, so it stands.
+// Next year's file may wait for months. Roster changes made in that time are newer, so they override it.
 import { unique } from '@school-pickup/core/lists';
 import { childrenWithTakenIds, matchChildren } from './matchChildren.js';
 

@@ -10,7 +10,7 @@ import { wordingFor } from '@school-pickup/core/wording/index';
 import { savedDates } from '../import/misfits.js';
 import { removeGuardian, removedGuardians, restoreGuardian } from '../officeEntries.service.js';
 
-// A stand-in address that an office gave to many pupils must not make them one family.
+// A stand-in address that an office gave to many children must not make them one family.
 const MOST_SIBLINGS = 12;
 
 export function officeChild(context, { child: childId, language, hour12 }) {

@@ -56,7 +56,7 @@ function paragraphsOf(wording, list) {
   ];
 }
 
-/** `queueDue(now)` puts each cutoff's mail in the outbox once, and `letterFor(row, now)` writes such a row. */
+/** `queueDue(now)` puts each cutoff's mail in the outbox once, and `letterFor(queued, now)` writes its text. */
 export function createCutoffMail({ db, write }) {
   const [store, roster] = [createSqliteStore(db), createRosterTable(db)];
   const [table, outbox] = [createOfficeTable(db), createOutboxTable(db)];
@@ -66,7 +66,7 @@ export function createCutoffMail({ db, write }) {
     const cutoff = passedCutoff(school, now);
     table.putMailedCutoff(school.id, cutoff);
     const list = { schoolId: school.id, date: cutoff.slice(0, 10) };
-    // The row is marked as gathered, so that it never waits behind the account's other mail.
+    // The letter is marked as gathered, so that it never waits behind the account's other mail.
     for (const accountId of table.staffIdsAt(school.id))
       outbox.add({ accountId, list, gathered: true, queuedAt: now, tries: 0 }, now);
   }

@@ -12,7 +12,7 @@ import { applySchoolRoster, previewSchoolRoster } from '../rosterImport.service.
 import { unlessKnown } from './day.js';
 import { officeRefusal, requireSchool } from './reach.js';
 
-const MOST_FAULTS = 100;
+const MOST_PROBLEMS = 100;
 
 export function officeRoster(context, input) {
   const { db, table, emailAvailable } = context;
@@ -36,7 +36,7 @@ export function officeRoster(context, input) {
   });
 }
 
-/** An import's report as the page shows it. Its `previewId` stands for all that it says. */
+/** An import's report as the page shows it. Its `previewId` is a digest of the whole report. */
 function shownReport({ applied, changes, nextYear, ...report }) {
   const shown = {
     ...report,
@@ -56,12 +56,12 @@ export function officeUploadRoster(context, { school, csv, accept, ...choices })
     return shownReport(applySchoolRoster(context.db, id, csv, { ...options, yes: true }));
   } catch (error) {
     if (!(error instanceof RosterError)) throw error;
-    const details = { count: error.faults.length, faults: error.faults.slice(0, MOST_FAULTS) };
+    const details = { count: error.problems.length, problems: error.problems.slice(0, MOST_PROBLEMS) };
     throw officeRefusal(422, 'roster_invalid', error.message, details);
   }
 }
 
-/** Whoever holds a letter can open its account, so an office prints one only if that reaches nothing new. */
+/** Whoever holds a letter can open its account, so an office prints none for an account with rights elsewhere. */
 function mayPrintFor({ account: { officeSchoolIds }, store }, guardian) {
   const atOwnSchool = (childId) => officeSchoolIds.includes(store.child(childId)?.schoolId);
   return !guardian.officeSchoolIds.length && guardian.childIds.every(atOwnSchool);
@@ -70,7 +70,9 @@ function mayPrintFor({ account: { officeSchoolIds }, store }, guardian) {
 /** Emails set-password links to some of a school's guardians. With `print`, or with no mail, gives letters. */
 export async function officeSendLinks(context, { school, accountIds, print }) {
   const { table, passwordLinks, emailAvailable } = context;
-  const known = new Set(table.guardiansAt(requireSchool(context, school).id).map((row) => row.accountId));
+  const known = new Set(
+    table.guardiansAt(requireSchool(context, school).id).map((guardian) => guardian.accountId),
+  );
   if (!accountIds.every((id) => known.has(id)))
     throw officeRefusal(404, 'guardian_unknown', 'That account is not a guardian at this school.');
 

@@ -1,10 +1,10 @@
 import { OperatorError } from '../../utils/OperatorError.js';
-import { faultList } from '../import/faultList.js';
+import { problemList } from '../import/problemList.js';
 
-/** A spreadsheet that cannot be imported. Each of its `faults` has a `message`, and a `row` if it has one. */
+/** A spreadsheet that cannot be imported. Each of its `problems` has a `message`, and a `row` if it has one. */
 export class RosterError extends OperatorError {
-  constructor(faults) {
-    super(faultList(faults.map(({ row, message }) => (row ? `row ${row}: ${message}` : message))));
-    this.faults = faults;
+  constructor(problems) {
+    super(problemList(problems.map(({ row, message }) => (row ? `row ${row}: ${message}` : message))));
+    this.problems = problems;
   }
 }

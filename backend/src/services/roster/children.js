@@ -8,7 +8,7 @@ import { idKey, sameText } from '../import/likeness.js';
 
 const LONGEST_ID = 100;
 
-// What each row of one pupil must agree on, as a message calls it.
+// What each row of one child must agree on, as a message calls it.
 const FIELDS = {
   schoolId: 'school',
   firstName: 'first name',
@@ -22,7 +22,7 @@ const FIELDS = {
 const quoted = (texts) => texts.map((text) => `"${text}"`).join(', ');
 const labelKey = perKey((label) => wordsOf(label).join(' '));
 
-function idFault(id) {
+function idProblem(id) {
   if (!id) return 'has no pupil id';
   if (id.length > LONGEST_ID) return `the id is over ${LONGEST_ID} characters`;
   if (/^\d([.,]\d+)?e\+\d+$/i.test(id))
@@ -31,12 +31,12 @@ function idFault(id) {
 }
 
 /** The rows that have an id, each spelt as it is stored, since a spreadsheet drops leading zeros. */
-export function withStoredIds(rows, storedIds, fault) {
+export function withStoredIds(rows, storedIds, problem) {
   const spellings = groupBy(storedIds, idKey);
   const typed = new Set(rows.map(({ id }) => id));
   return rows.flatMap((row) => {
-    if (idFault(row.id)) {
-      fault(row, idFault(row.id));
+    if (idProblem(row.id)) {
+      problem(row, idProblem(row.id));
       return [];
     }
     const [stored, ...others] = spellings.get(idKey(row.id)) ?? [];
@@ -44,15 +44,15 @@ export function withStoredIds(rows, storedIds, fault) {
   });
 }
 
-/** One pupil's rows as one. A blank cell agrees with anything, as some exports fill only the first row. */
-function merged(rows, fault) {
+/** One child's rows as one. A blank cell agrees with anything, as some exports fill only the first row. */
+function merged(rows, problem) {
   const values = { ...rows[0] };
   for (const [field, name] of Object.entries(FIELDS)) {
     const [first, ...others] = rows.filter((row) => row[field]);
     const keyOf = field === 'grade' ? gradeKey : String;
     const other = others.find((row) => !sameText(keyOf(row[field]), keyOf(first[field])));
     if (other)
-      fault(
+      problem(
         other,
         `pupil ${other.id} has the ${name} "${other[field]}" here, but "${first[field]}" in row ${first.row}`,
       );
@@ -60,7 +60,7 @@ function merged(rows, fault) {
   }
   const respelt = rows.find(({ id }) => id !== values.id);
   if (respelt)
-    fault(
+    problem(
       respelt,
       `the id "${respelt.id}" may be "${values.id}" of row ${values.row}; write them alike, or make them differ`,
     );
@@ -75,7 +75,7 @@ function namesOf({ firstName, lastName, fullName }) {
   return isLastFirst ? { firstName: parts[1], lastName: parts[0] } : { firstName: fullName, lastName };
 }
 
-function routineOf(row, school, grade, fault) {
+function routineOf(row, school, grade, problem) {
   if (row.usual === undefined) return undefined;
   if (!row.usual) return [];
   const exact = school.options.filter(({ label }) => sameText(label, row.usual));
@@ -83,14 +83,14 @@ function routineOf(row, school, grade, fault) {
     ? exact
     : school.options.filter(({ label }) => labelKey(label) === labelKey(row.usual));
   const [option] = found;
-  if (found.length > 1) fault(row, `${school.name} has ${found.length} options called "${row.usual}"`);
+  if (found.length > 1) problem(row, `${school.name} has ${found.length} options called "${row.usual}"`);
   else if (!option) {
-    fault(
+    problem(
       row,
       `"${row.usual}" is not an option at ${school.name}, which has ${quoted(school.options.map(({ label }) => label))}`,
     );
   } else if (option.grades && grade !== undefined && !includesGrade(option.grades, grade)) {
-    fault(row, `"${option.label}" is only for the grades ${quoted(option.grades)}`);
+    problem(row, `"${option.label}" is only for the grades ${quoted(option.grades)}`);
   } else {
     const plan = { optionId: option.id, optionLabel: option.label };
     return (option.weekdays ?? SCHOOL_WEEKDAYS).map((weekday) => ({ weekday, ...plan }));
@@ -99,18 +99,18 @@ function routineOf(row, school, grade, fault) {
 }
 
 /** A child for each id in the rows. A blank cell gives null, and a missing column gives no field at all. */
-export function readChildren(rows, schools, fault) {
+export function readChildren(rows, schools, problem) {
   return [...groupBy(rows, ({ id }) => idKey(id)).values()].map((own) => {
-    const row = merged(own, fault);
+    const row = merged(own, problem);
     const school = schools.find(({ id }) => id === row.schoolId);
     const fields = { ...namesOf(row), grade: spelledGrade(school, row.grade), homeroom: row.homeroom };
-    if (!fields.firstName) fault(row, 'has no first name');
+    if (!fields.firstName) problem(row, 'has no first name');
     const given = Object.entries(fields).filter(([, value]) => value !== undefined);
     return {
       id: row.id,
       schoolId: school.id,
       ...Object.fromEntries(given.map(([field, value]) => [field, value || null])),
-      routine: routineOf(row, school, fields.grade, fault),
+      routine: routineOf(row, school, fields.grade, problem),
       row: row.row,
     };
   });

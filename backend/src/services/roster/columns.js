@@ -57,7 +57,7 @@ export const hasRelationships = (columns) => 'relationship' in columns || 'conta
 const SECOND_EMAIL = /^(mother|father|(parent|guardian|contact)+\d)email|^(parent|guardian|contact)+email\d/;
 
 /** Why a row of headers cannot be read without a guess. */
-export function* headerFaults(cells, columns) {
+export function* headerProblems(cells, columns) {
   const keys = cells.map(wordKey);
   if (!('id' in columns)) yield 'no column holds the pupil\'s id; head it "Student ID"';
   if (!('firstName' in columns || 'fullName' in columns)) {

@@ -30,7 +30,7 @@ function accountFrom(email, rows) {
 }
 
 /** The `accounts` of the parents and guardians in the rows, and a count of the `contactsLeftOut`. */
-export function readGuardians(rows, columns, fault) {
+export function readGuardians(rows, columns, problem) {
   const [guardians, reasons] = [[], []];
   for (const row of rows) {
     if (!row.email && !nameIn(row)) continue;
@@ -39,7 +39,7 @@ export function readGuardians(rows, columns, fault) {
     else if (row.email) {
       const { data: email } = Email.safeParse(row.email);
       if (email) guardians.push({ ...row, email });
-      else fault(row, `"${row.email}" is not one email address`);
+      else problem(row, `"${row.email}" is not one email address`);
     }
   }
   return {

@@ -1,6 +1,6 @@
 import { trimUnseen } from '@school-pickup/core/rules/text';
 import { CsvError, parse } from 'csv-parse/sync';
-import { findColumns, headerFaults } from './columns.js';
+import { findColumns, headerProblems } from './columns.js';
 import { RosterError } from './RosterError.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -52,7 +52,7 @@ function parseRecords(text, delimiter) {
   }
 }
 
-function rowFault({ cells, values }, headers, narrowest) {
+function rowProblem({ cells, values }, headers, narrowest) {
   const overflows = cells.length > Math.max(headers.length, narrowest);
   if (overflows || cells.slice(headers.length).some(tidy)) {
     return `has ${cells.length} cells under ${headers.length} headers; put quotes around a cell that holds the separator`;
@@ -79,7 +79,7 @@ export function readTable(text) {
     throw refusal(`the file has over ${MOST_ROWS.toLocaleString('en-US')} rows`);
   if (records[index].length > MOST_COLUMNS) throw refusal(`the file has over ${MOST_COLUMNS} columns`);
   const headers = records[index].map(tidy);
-  const unclear = [...headerFaults(headers, columns)];
+  const unclear = [...headerProblems(headers, columns)];
   if (unclear.length) throw new RosterError(unclear.map((message) => ({ row: index + 1, message })));
 
   const places = Object.entries(columns);
@@ -95,10 +95,10 @@ export function readTable(text) {
   if (!lines.length) throw refusal('there are no pupils below the headers', index + 1);
 
   const narrowest = lines.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
-  const faults = lines
-    .map((line) => ({ row: line.row, message: rowFault(line, headers, narrowest) }))
+  const problems = lines
+    .map((line) => ({ row: line.row, message: rowProblem(line, headers, narrowest) }))
     .filter(({ message }) => message);
-  if (faults.length) throw new RosterError(faults);
+  if (problems.length) throw new RosterError(problems);
   return {
     columns,
     rows: lines.map(({ row, values }) => ({ row, ...values })),

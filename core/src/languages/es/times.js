@@ -25,5 +25,8 @@ export default {
     `${HOUR} menos (?<to>\\d\\d?)(?: minutos?)?`,
     `(?<to>\\d\\d?)(?: minutos?)? para las? ${HOUR}`,
   ],
-  unbroken: [/\d\d?:\d\d [ap]\.\sm\./, /\d\d? (?:de )?(?:ene|feb|mar|abr|may|jun|jul|ago|sep|oct|nov|dic)[a-z]{0,7}\b/],
+  unbroken: [
+    /\d\d?:\d\d [ap]\.\sm\./,
+    /\d\d? (?:de )?(?:ene|feb|mar|abr|may|jun|jul|ago|sep|oct|nov|dic)[a-z]{0,7}\b/,
+  ],
 };

@@ -20,7 +20,7 @@ function Fetching({ from, to }) {
   );
 }
 
-/** Fetches dates outside the loaded range. Until they are in, it says so: no marker must not read as no change. */
+/** Fetches dates outside the loaded range. It says so meanwhile, since their days would otherwise look unchanged. */
 export function RangeLoader({ from, to }) {
   const { t } = useText();
   const connected = useCanWrite();

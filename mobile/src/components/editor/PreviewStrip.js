@@ -16,7 +16,7 @@ function linesOf({ t, wording }, form, family, days) {
   const restoring = form.kind === 'restore';
   if (!restoring && !hasEdits(form)) return [];
   const { changes, errors } = reviewForm(form, { family }, days);
-  // The strip keeps its place meanwhile, or the page would jump with each half-typed time.
+  // Keep the strip on screen while a field is invalid, or the page would jump with each half-typed time.
   if (errors.length) return restoring ? [] : [t('editor.notReady')];
   const alike = groupBy(changes, ({ school, item, usual }) =>
     JSON.stringify([school.id, planValues(restoring ? usual : { ...item, note: null })]),

@@ -120,14 +120,14 @@ function Record({ child, reload }) {
   );
 }
 
-/** One pupil: the days ahead, the routine, the guardians and the history. */
+/** One child: the days ahead, the routine, the guardians and the history. */
 export function ChildPage() {
   const { t } = useText();
   const answer = useAnswer('officeChild', {
     child: firstOf(useLocalSearchParams().child) ?? '',
     ...useWords(),
   });
-  const { name = t('office.pupil'), grade, homeroom, childId } = answer.reply ?? {};
+  const { name = t('office.child'), grade, homeroom, childId } = answer.reply ?? {};
   const facts = [
     grade && t('officeChild.grade', { grade }),
     homeroom,

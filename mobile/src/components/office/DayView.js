@@ -64,7 +64,7 @@ function Day({ list }) {
   if (!list.open) return <EmptyState icon="moon-outline" title={hoursLine(text, list)} />;
   if (!everyone.length) {
     return (
-      <EmptyState icon="people-outline" title={t('officeDay.noPupils')}>
+      <EmptyState icon="people-outline" title={t('officeDay.noChildren')}>
         <Button title={t('officeDay.toRoster')} onPress={() => openView('roster')} />
       </EmptyState>
     );

@@ -9,7 +9,7 @@ import { useRoster } from './useAnswer';
 
 const guardianNames = ({ guardians }) => guardians.map(({ name, email }) => name ?? email);
 
-/** Finds the pupil whom a caller is phoning about. */
+/** Finds the child whom a caller is phoning about. */
 export function FindView() {
   const { t } = useText();
   const answer = useRoster();
@@ -31,7 +31,7 @@ export function FindView() {
       />
       <Answered answer={answer}>
         <TableSection
-          title={t('officeChild.pupils')}
+          title={t('officeChild.children')}
           empty={t('office.noMatch')}
           rows={found}
           most={20}

@@ -87,7 +87,7 @@ function HomeroomSheet({ sheet }) {
         entries={sheet.changes}
         empty={t('officeDay.noChanges')}
         columns={[
-          [t('office.pupil'), nameCell, '30%'],
+          [t('office.child'), nameCell, '30%'],
           [t('officeDay.today'), planCell, '50%'],
           [t('officePaper.insteadOf'), ({ text }) => text.was],
         ]}
@@ -101,7 +101,7 @@ function OptionSheet({ sheet: { option, riding, added, notRiding } }) {
   const { t, wording } = useText();
   const kind = option.kind === 'bus' ? 'bus' : 'other';
   const who = [
-    [t('office.pupil'), nameCell],
+    [t('office.child'), nameCell],
     [t('office.homeroom'), ({ homeroom }) => homeroom],
   ];
   // The sheet gives the option's own time, and its cancellation, once for everyone.

@@ -92,9 +92,11 @@ function Preview({ report, busy, onAccept, onSameChild, onCancel }) {
 function UploadFailure({ error }) {
   const { t } = useText();
   if (error?.code !== 'roster_invalid') return <Failure error={error} />;
-  const { count, faults } = error.details;
+  const { count, problems } = error.details;
   const line = ({ row, message }) => (row ? t('officeRoster.atRow', { row, message }) : message);
-  return <Banner alert tone="danger" title={t('officeRoster.faults', { count })} lines={faults.map(line)} />;
+  return (
+    <Banner alert tone="danger" title={t('officeRoster.problems', { count })} lines={problems.map(line)} />
+  );
 }
 
 /** Takes a spreadsheet, shows what it would change, and imports it once that is accepted. */

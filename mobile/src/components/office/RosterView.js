@@ -46,7 +46,7 @@ function NotSignedIn({ roster }) {
       most={ROWS_AT_FIRST}
       columns={[
         guardianColumn(t),
-        { title: t('officeChild.pupils'), cell: ({ childNames }) => childNames },
+        { title: t('officeChild.children'), cell: ({ childNames }) => childNames },
         {
           title: t('office.action'),
           width: '30%',

@@ -18,12 +18,12 @@ const MOST_NAMES = 4;
 function counts(t, { option, entries, changes, riding, added, notRiding }) {
   const parts = option
     ? [
-        t('officeSheets.pupils', { count: riding.length }),
+        t('officeSheets.children', { count: riding.length }),
         added.length && t('officeSheets.addedCount', { count: added.length }),
         notRiding.length && t('officeSheets.takenOffCount', { count: notRiding.length }),
       ]
     : [
-        t('officeSheets.pupils', { count: entries.length }),
+        t('officeSheets.children', { count: entries.length }),
         changes.length && t('officeSheets.changeCount', { count: changes.length }),
       ];
   return parts.filter(Boolean).join(' · ');
@@ -35,7 +35,7 @@ function Printed({ sheet: { printedAt, changedSince }, list, names }) {
   if (!changedSince.length) return <Lines className="font-normal text-gray-700" main={moment} />;
   const who =
     changedSince.length > MOST_NAMES
-      ? t('officeSheets.pupils', { count: changedSince.length })
+      ? t('officeSheets.children', { count: changedSince.length })
       : wording.list(changedSince.map((id) => names.get(id) ?? t('officeSheets.gone')));
   return <Lines className="text-amber-700" main={t('officeSheets.changedSince', { who })} under={[moment]} />;
 }

@@ -29,7 +29,7 @@ const ChildLink = ({ child: { childId, name } }) => (
 
 /** The columns that say who a row is about. `childOf(row)` finds the child, if the row is not one. */
 export const childColumns = (t, childOf = (row) => row) => [
-  { title: t('office.pupil'), width: '22%', cell: (row) => <ChildLink child={childOf(row)} /> },
+  { title: t('office.child'), width: '22%', cell: (row) => <ChildLink child={childOf(row)} /> },
   { title: t('office.homeroom'), width: '14%', cell: (row) => childOf(row).homeroom },
 ];
 

@@ -45,7 +45,7 @@ function Fields({ preset, start, href }) {
     await dispatch(preset ? updatePreset(preset.id, values) : createPreset(values));
     setDone(true);
   });
-  // After the draw in which the guard lets go.
+  // Leave only after the leave guard has seen the save, or it would ask about unsaved work.
   useEffect(() => {
     if (done) router.dismissTo('/parent/presets');
   }, [done]);

@@ -11,7 +11,7 @@ export function KeepOrReplace({ days, onAnswer }) {
   const { t, wording } = useText();
   const { about, wholeDay, cleared, newUsual } = useChangeWording();
   const [day] = days;
-  const { conflict } = day.standing;
+  const { conflict } = day.overwrite;
   const atStake = setsPlan(day) ? [day.plan] : requestsTakenBy(day);
   const records = [day.plan, ...day.requests];
   // After someone else's change the whole day is shown, since any part of it may be what is new.
@@ -20,7 +20,7 @@ export function KeepOrReplace({ days, onAnswer }) {
     .filter(({ record }) => conflict || atStake.includes(record));
   // Keeping the option makes it easy to miss that its other values go.
   const losses = day.chosen === day.option ? cleared(day) : [];
-  const isChosen = (value) => days.every(({ standing }) => standing.answer === value);
+  const isChosen = (value) => days.every(({ overwrite }) => overwrite.answer === value);
   const replaces = atStake.length > 0 && day.item.kind !== 'remove';
   const whoAndWhen = about(days);
   const titles = { keep: t('review.keep'), replace: t(replaces ? 'review.replace' : 'review.goAhead') };
@@ -57,7 +57,7 @@ export function KeepOrReplace({ days, onAnswer }) {
             aria-label={`${title}: ${whoAndWhen}`}
             className="min-w-[45%] grow"
             checked={isChosen(value)}
-            onPress={() => onAnswer('standing', days, value)}
+            onPress={() => onAnswer('overwrite', days, value)}
           />
         ))}
       </Wrap>

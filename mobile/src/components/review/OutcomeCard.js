@@ -27,7 +27,7 @@ function Saved({ outcomes }) {
 }
 
 /** What stands comes first, so that what was only asked for is never taken for the plan. */
-function NotStanding({ outcomes }) {
+function NotConfirmed({ outcomes }) {
   const { t } = useText();
   const { asked } = useChangeWording();
   const { title, lines } = useOutcomeWording().explainOutcome(outcomes[0]);
@@ -75,7 +75,7 @@ export function OutcomeCard({ outcomes, onReplace }) {
       {byChildren(outcomes).map((days) => (
         <WhoAndWhen key={groupKey(days)} ruled={saved} days={days} />
       ))}
-      {!saved && <NotStanding outcomes={outcomes} />}
+      {!saved && <NotConfirmed outcomes={outcomes} />}
       {draft.code === 'plan_changed' && (
         <ButtonRow>
           {choice(t('result.keepTheirs'), () =>

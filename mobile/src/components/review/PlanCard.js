@@ -45,7 +45,7 @@ export const PlanCard = memo(function PlanCard({ card, onAnswer }) {
         {t(`review.asks.${card.changes[0].item.kind}`)}
       </Text>
       <Description large {...asked(card.changes)} />
-      {card.standing.map((days) => (
+      {card.overwrite.map((days) => (
         <KeepOrReplace key={groupKey(days)} days={days} onAnswer={onAnswer} />
       ))}
       {card.contradictions.map((days) => (

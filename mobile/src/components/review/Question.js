@@ -3,7 +3,7 @@ import { Box, Icon, Row, Text, Touchable } from '@/components/ui';
 import { announce } from '@/utils/focus';
 import { TONES } from '@/utils/theme';
 
-/** Something that Review asks about some days. If `urgent`, it is read out as it appears. Once `settled`, it calms down. */
+/** Something that Review asks about some days. If `urgent`, it is read out as it appears. Once `settled`, it loses its tint. */
 export function Question({ title, urgent, settled, children }) {
   const { ink, tint, edge } = TONES[settled ? 'neutral' : 'warning'];
   useEffect(() => {

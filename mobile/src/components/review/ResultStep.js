@@ -34,7 +34,7 @@ export function ResultStep({ view, onEdit, onReview, onDone }) {
     await doubleTapOver();
     onReview({ purpose: 'resend', items: unconfirmedItems(drafts) }, { back, answers });
   }
-  const replace = (days) => resend(withAnswer(NO_ANSWERS, 'standing', days, 'replace'));
+  const replace = (days) => resend(withAnswer(NO_ANSWERS, 'overwrite', days, 'replace'));
 
   return (
     <Screen

@@ -11,7 +11,7 @@ export function ReviewFooter({ review: { toSend, awaits }, dropped, again, sendi
   const offline = useSelector(selectOffline);
   const readOnly = useSelector(selectReadOnly);
   const nothingToSend = !toSend.length && !awaits;
-  const replaced = toSend.filter((change) => change.standing && overwrites(change)).length;
+  const replaced = toSend.filter((change) => change.overwrite && overwrites(change)).length;
   const leftOut = unique(dropped.map(({ date }) => date)).length;
 
   function warning() {

@@ -21,7 +21,7 @@ import { OvertakenNotice } from './OvertakenNotice';
 function Changes({ child, weekdays, fields, saved }) {
   const { t, wording } = useText();
   const { school, routineOn, lineOn, describe } = useRoutines(child);
-  const rows = weekdays.map((weekday) => ({
+  const edits = weekdays.map((weekday) => ({
     weekday,
     before: !saved && lineOn(weekday),
     after: describe(fields, weekday, !saved && routineOn(weekday)),
@@ -29,7 +29,7 @@ function Changes({ child, weekdays, fields, saved }) {
   return (
     <Card>
       <ChildHeading child={child} school={school} />
-      {[...groupBy(rows, ({ before, after }) => JSON.stringify([before, after])).values()].map((same) => (
+      {[...groupBy(edits, ({ before, after }) => JSON.stringify([before, after])).values()].map((same) => (
         <Box key={same[0].weekday} className="gap-2 border-t border-gray-100 pt-3">
           <Text variant="strong">
             {capitalised(wording.list(same.map(({ weekday }) => wording.weekday(weekday))))}
@@ -80,7 +80,7 @@ export function RoutineReview({ child, weekdays, fields, saving, saved, onEdit }
         busy={saving.busy}
         onPress={() => saving.run({ weekdays, fields }, seen)}
       />
-      {/* This sits where Review was, so that a double tap there cannot save. */}
+      {/* This sits where the Review button was, so that a double tap on Review cannot save. */}
       <Button variant="ghost" title={t('review.keepEditing')} onPress={() => saving.busy || onEdit()} />
     </>
   );

@@ -14,7 +14,7 @@ export function SwipeRow({ onSwipe, children }) {
   const pan = Gesture.Pan()
     .enabled(Boolean(onSwipe))
     .activeOffsetX(-STARTS_AT)
-    // Up-and-down drags belong to the list.
+    // Leave up-and-down drags to the list, so that it still scrolls.
     .failOffsetY([-STARTS_AT, STARTS_AT])
     .onUpdate(({ translationX }) => offset.set(Math.max(-FURTHEST, Math.min(translationX, 0))))
     .onEnd(({ translationX }, released) => {

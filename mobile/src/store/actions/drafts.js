@@ -31,14 +31,14 @@ export async function lookUpDrafts(drafts) {
   return outcomes;
 }
 
-/** Drops the drafts whose day is over or whose child has left, and the failed ones that have since come true. */
+/** Drops the drafts whose day is over or whose child has left, and failed ones that the school now has anyway. */
 export const dropEndedDrafts = () => (dispatch, getState) => {
   const source = selectDaySource(getState());
   function hasEnded({ item, status }) {
     const child = findChild(source.family, item.childId);
     if (!child) return true;
     const day = childDay(source, child, item.date);
-    // A restore fails when the usual plan is no longer the one seen, which the parent has yet to learn.
+    // Keep a failed restore: the usual plan may differ from the one that the parent saw.
     const cameTrue =
       status === 'failed' && item.kind !== 'restore' && item.kind !== 'remove' && alreadyStands(item, day);
     return item.date < day.clock?.date || cameTrue;

@@ -71,7 +71,7 @@ async function runRefresh(dispatch, getState, isLatest, clockCorrected) {
   if (misplaced && !clockCorrected) return runRefresh(dispatch, getState, isLatest, true);
 }
 
-/** Brings the family's data up to date. Only the newest refresh is believed, and older ones wait for it. */
+/** Brings the family's data up to date. Only the newest refresh's reply is used; older calls wait for it. */
 export const refresh = () => (dispatch, getState, running) => {
   if (selectReadOnly(getState())) return Promise.resolve();
   const turn = (running.refresh = {});

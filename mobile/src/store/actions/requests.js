@@ -7,12 +7,12 @@ import { refresh } from './refresh';
 /** Resolves once the school has neither the request nor one in its place, and otherwise throws an ApiError. */
 export const removeRequest = (request) => async (dispatch) => {
   const { id } = request;
-  let standing;
+  let current;
   async function isGone() {
     const { requests } = await callForLists('requests', ['requests']);
-    standing =
+    current =
       requests.find((saved) => saved.id === id) ?? requests.find((saved) => isReplacedBy(request, saved));
-    return !standing;
+    return !current;
   }
   async function send() {
     const reply = await call('removeRequest', { id }).catch((error) => {
@@ -25,7 +25,7 @@ export const removeRequest = (request) => async (dispatch) => {
     await dispatch(checkedWrite({ send, read: isGone, isDone: Boolean }));
     dispatch(requestRemoved(id));
   } catch (error) {
-    throw standing && standing.id !== id ? new ApiError('request_replaced', { status: 409 }) : error;
+    throw current && current.id !== id ? new ApiError('request_replaced', { status: 409 }) : error;
   } finally {
     // Another parent may have put a new request in its place.
     dispatch(refresh());

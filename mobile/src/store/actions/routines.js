@@ -7,12 +7,13 @@ import { refresh } from './refresh';
 /** Done only when the school shows each `wanted` weekday with that very plan, and as `isReady` asks. */
 const writeRoutines = (name, input, wanted, isReady) => async (dispatch) => {
   const ask = async (callName, body) => (await callForLists(callName, ['routines'], body)).routines;
-  const matches = (row, { childId, weekday, ...plan }) =>
-    row.childId === childId && row.weekday === weekday && sameValues(row, plan) && isReady(row);
+  const matches = (saved, { childId, weekday, ...plan }) =>
+    saved.childId === childId && saved.weekday === weekday && sameValues(saved, plan) && isReady(saved);
   const write = {
     send: () => ask(name, input),
     read: () => ask('routines'),
-    isDone: (rows) => wanted.every((routine) => rows.some((row) => matches(row, routine))),
+    isDone: (savedRoutines) =>
+      wanted.every((routine) => savedRoutines.some((saved) => matches(saved, routine))),
   };
   try {
     dispatch(routinesSaved(await dispatch(checkedWrite(write))));

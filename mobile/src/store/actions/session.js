@@ -11,7 +11,7 @@ import { recordStored } from '../slices/syncSlice';
 import { readAccountRecords, storeRecord } from './records';
 import { refresh } from './refresh';
 
-// Presets are all that an account leaves behind.
+// Sign-out removes every stored record of the account except its presets.
 const LEAVE_WITH_ACCOUNT = ['drafts', 'profile', 'plans'];
 
 const reportingFailure = (name, work) => (dispatch) =>
@@ -62,7 +62,7 @@ export const start = () => async (dispatch) => {
 export const signOut = (next) => async (dispatch, getState) => {
   const { accountId, isSample, status, returnTo } = getState().session;
   if (isSample) dispatch(settingsLoaded(await readRecord('settings')));
-  // The device is cleared whether or not the backend hears of it.
+  // Clear the device even if the backend cannot be reached.
   if (status === 'active') call('signOut').catch(() => {});
   connect();
   // A link that was waiting before the sample began is still waiting after it.

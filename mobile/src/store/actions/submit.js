@@ -97,7 +97,7 @@ export const submitItems = (unkeyed) => async (dispatch, getState) => {
     stop = sent.stop;
     const outcomes = sent.outcomes.map((outcome, index) => {
       const replayed = resent.has(outcome.key);
-      // That this try was turned away says nothing of the earlier one.
+      // This try was refused, but an earlier try with the same key may still have been saved.
       return {
         ...outcome,
         ...(replayed && outcome.unsent && { status: 'unknown' }),
@@ -112,7 +112,7 @@ export const submitItems = (unkeyed) => async (dispatch, getState) => {
   dispatch(rememberValues(all));
   feelOutcome(all.every(({ status }) => status === 'confirmed'));
   const refreshed = dispatch(refresh());
-  // The outcome of an earlier try tells of the past, so it is shown only beside the day as it is now.
+  // An earlier try's outcome may be outdated, so refresh the plans before showing it.
   if (all.some(({ status, replayed }) => status === 'confirmed' && replayed)) await refreshed;
   return sendId;
 };

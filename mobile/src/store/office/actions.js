@@ -9,7 +9,7 @@ import { askingFailed, officeChose, replyReceived, selectSchool } from './office
 
 const LINKS_PER_CALL = 20;
 
-/** Brings the store's answer to one read up to date, and resolves to it. Only the newest asking is believed. */
+/** Brings the store's answer to one read up to date, and resolves to it. A reply to an older request is ignored. */
 export const ask = (name, input) => (dispatch, getState, running) => {
   const question = JSON.stringify(input);
   const held = () => getState().office.answers[name];

@@ -24,7 +24,7 @@ export const officeSlice = createSlice({
     replyReceived(state, { payload: { reply, checkedAt, ...asked } }) {
       // A page that is left open overnight goes back to following the calendar.
       if (reply?.today > state.answers[asked.name]?.reply?.today) state.date = null;
-      // Freezing the reply here spares immer a walk through every pupil in it.
+      // Freezing the reply here spares immer a walk through every child in it.
       Object.assign(
         answerTo(state, asked),
         { checkedAt, failure: null },
@@ -34,7 +34,7 @@ export const officeSlice = createSlice({
     askingFailed(state, { payload: { code, ...asked } }) {
       const answer = answerTo(state, asked);
       answer.failure = code;
-      // What the office may no longer see leaves the screen. After any other failure it is better than nothing.
+      // Drop the last reply if the office has lost access to it. After any other failure, keep showing it.
       if (['child_unknown', 'school_unknown'].includes(code)) delete answer.reply;
     },
   },

@@ -52,7 +52,7 @@ export const signInToOffice = (typedEmail, password) => async (dispatch, getStat
 };
 
 export const signOutOfOffice = () => (dispatch) => {
-  // The desk is cleared whether or not the backend hears of it.
+  // Clear the page even if the backend cannot be reached.
   call('officeSignOut').catch(() => {});
   connect();
   removeOfficeSession();

@@ -36,7 +36,7 @@ export const sessionSlice = createSlice({
     returnPlanned: (state, { payload }) => ({ ...state, returnTo: payload }),
     editInterrupted(state, { payload: { href, form, onTop } }) {
       state.interrupted.push({ href, form });
-      // The form is newer than the link that opened it.
+      // Reopen the interrupted form and not its link, since the parent may have edited it.
       if (onTop) state.returnTo = null;
     },
     editResumed: (state) => ({ ...state, interrupted: state.interrupted.slice(1) }),

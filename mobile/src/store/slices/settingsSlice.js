@@ -14,7 +14,7 @@ const initialState = {
   privateText: true,
 };
 
-/** A damaged value gives way to its default. */
+/** Use the default for any stored setting that is damaged. */
 const revive = (saved) => ({
   language: LANGUAGES.includes(saved.language) ? saved.language : null,
   icon: saved.icon === 'bus' ? 'bus' : initialState.icon,

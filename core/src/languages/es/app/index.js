@@ -17,4 +17,23 @@ import routines from './routines.js';
 import school from './school.js';
 import settings from './settings.js';
 
-export default { ...account, ...alerts, ...answer, ...auth, ...common, ...dates, ...days, ...editor, ...fields, ...help, ...plans, ...presets, ...requests, ...result, ...review, ...routines, ...school, ...settings };
+export default {
+  ...account,
+  ...alerts,
+  ...answer,
+  ...auth,
+  ...common,
+  ...dates,
+  ...days,
+  ...editor,
+  ...fields,
+  ...help,
+  ...plans,
+  ...presets,
+  ...requests,
+  ...result,
+  ...review,
+  ...routines,
+  ...school,
+  ...settings,
+};
