@@ -25,7 +25,8 @@ export function connection({ dispatch, getState }) {
     if (online) dispatch(refresh());
   });
   const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active') dispatch(refreshUnlessRunning());
+    // A refresh that began before the app was left may bring an old reply, so it does not count.
+    if (state === 'active') dispatch(refresh());
   });
   const stopMinutes = dispatch(
     addListener({
