@@ -4,6 +4,7 @@ import { exampleSchool } from '../backend/test/support/backend.js';
 import { addBuses } from '../journeys/support/largeSchool.js';
 import { openApp } from './support/app.js';
 import { audit } from './support/audit.js';
+import { schoolWithRules, visitEditorStates } from './support/editorStates.js';
 import { button, changeFor, radio, sees } from './support/steps.js';
 
 for (const count of [8, 40]) {
@@ -22,17 +23,35 @@ for (const count of [8, 40]) {
   });
 }
 
-test('at 320 wide a repeat passes the audit, and the time dialog stays put', async (t) => {
+for (const locale of ['en-US', 'es-US']) {
+  test(`each state of the editor passes the audit in ${locale}`, async (t) => {
+    const app = await openApp(t, { file: schoolWithRules(), width: 320, locale });
+    await visitEditorStates(app, () => audit(app.page));
+  });
+}
+
+test('the time dialog stays put when an hour is tapped', async (t) => {
   const { page } = await openApp(t, { width: 320 });
   await changeFor(page, 'Ana');
-  await button(page, 'Repeat').click();
-  await radio(page, '4 weeks').click();
-  await button(page, /^Until/).click();
-  await audit(page);
-
   await radio(page, /^Car line/).click();
   await button(page, /^Pick a time/).click();
   const before = await radio(page, '11 AM').boundingBox();
   await radio(page, '11 AM').click();
   assert.deepEqual(await radio(page, '11 AM').boundingBox(), before);
+});
+
+test('a time or a date never breaks across lines', async (t) => {
+  const { page } = await openApp(t, {
+    path: '/parent/change?child=c1&date=2027-03-11&option=o2&earlyTime=1:30',
+  });
+  await sees(page, 'The latest pickup is 11:30 AM');
+  for (let width = 320; width <= 400; width += 8) {
+    await page.setViewportSize({ width, height: 760 });
+    const lines = await page
+      .getByText(/^(\d+:\d\d [AP]M|March 11|Mar 11)$/)
+      .filter({ visible: true })
+      .evaluateAll((found) => found.map((element) => element.getClientRects().length));
+    assert.ok(lines.length >= 4);
+    assert.deepEqual([...new Set(lines)], [1]);
+  }
 });

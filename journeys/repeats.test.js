@@ -1,14 +1,26 @@
 import assert from 'node:assert/strict';
-import { TOMORROW, journey } from './support/journey.js';
+import { PARENT, TOMORROW, journey } from './support/journey.js';
+import { confirm } from './support/reviewing.js';
 
-/** Sends the form's `count` changes, and gives their items. The whole job has taken at most `taps`. */
-async function finish({ app, network }, count, taps) {
+/** Sends the form's `count` changes and undoes them, and gives their items. With Done, the job takes `taps`. */
+async function finish({ app, network, backend }, count, taps) {
   await app.press(count > 1 ? `Review ${count} changes` : 'Review');
-  await app.press(/^Confirm/);
-  await app.sees(`${count} confirmed`);
+  await confirm(app, `${count} confirmed`);
+  await app.has('button', 'Done');
+  const tapsBeforeDone = app.taps;
+  assert.equal(tapsBeforeDone + 1, taps);
+  const items = network.sent('POST /changes').flatMap((body) => body.items);
+
+  await app.press(/^Undo/);
+  await confirm(app, `${count} confirmed`);
   await app.press('Done');
-  assert.ok(app.taps <= taps, `${app.taps} taps`);
-  return network.sent('POST /changes').flatMap(({ items }) => items);
+  assert.equal(app.taps - tapsBeforeDone, 3);
+  const { plans, requests } = await backend.call(PARENT, 'snapshot', {
+    from: '2027-01-01',
+    to: '2027-06-30',
+  });
+  assert.deepEqual([plans.filter(({ isUsual }) => !isUsual), requests], [[], []]);
+  return items;
 }
 
 journey('a two-week trip for two children takes 10 taps, and says what it skipped', async (world) => {

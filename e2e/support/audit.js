@@ -20,7 +20,7 @@ function layoutFaults(controls) {
 }
 
 /** Doubles every text's size and line height, as a phone's 200% text setting does. Gives the undo. */
-async function doubleText(page) {
+export async function doubleText(page) {
   const sheet = await page.evaluateHandle(() => {
     const rules = [...document.querySelector('link[rel=stylesheet]').sheet.cssRules]
       .map((rule) => rule.cssText)

@@ -6,11 +6,10 @@ export function describeRun(wording, { dates, weekdays, alternate }, style = 'lo
   const pattern = wording.t(`run.${alternate ? 'alternate' : 'every'}.${weekdays ? 'some' : 'all'}`, {
     weekdays: wording.list((weekdays ?? []).map((weekday) => wording.t(`run.weekdays.${weekday}`))),
   });
-  const unbroken = (date) => wording.date(date, 'day').replace(/ /g, '\u00a0');
   return wording.t('run.span', {
     pattern,
-    first: unbroken(dates[0]),
-    last: unbroken(dates.at(-1)),
+    first: wording.date(dates[0], 'day'),
+    last: wording.date(dates.at(-1), 'day'),
     days: dates.length,
   });
 }

@@ -53,7 +53,8 @@ export const DayCell = memo(function DayCell(props) {
     >
       <Box
         className={[
-          'relative min-h-11 grow items-center justify-center rounded-xl border-[1.5px] border-transparent',
+          'min-h-11 grow items-center justify-center rounded-xl border-[1.5px] border-transparent',
+          named && 'px-0.5',
           !closed && !disabled && (tickable ? 'border-gray-200 bg-white' : 'bg-gray-100'),
           unusualHours && !disabled && 'border-amber-300 bg-amber-50',
           isToday && !tickable && 'border-indigo-600',
@@ -85,9 +86,7 @@ export const DayCell = memo(function DayCell(props) {
           </Text>
         </Row>
         {changed && (
-          <Box
-            className={['absolute bottom-px h-1.5 w-1.5 rounded-full', filled ? 'bg-white' : 'bg-indigo-600']}
-          />
+          <Box className="absolute -bottom-1.5 h-2.5 w-2.5 rounded-full border border-white bg-indigo-600" />
         )}
         {unusualHours ? (
           <Box className="absolute -right-1 -top-1 rounded-full bg-white">

@@ -63,7 +63,7 @@ export const DatePicker = memo(function DatePicker({ family, childIds, dates, re
     <Box ref={ref} role="group" aria-label={t('editor.dates')} className="gap-2">
       <Tiles>
         {calendar || repeating ? (
-          <Box className="min-w-48 max-w-full grow-[4] justify-center px-1.5">
+          <Box className="min-w-40 max-w-full grow-[4] justify-center px-1.5">
             <Text variant="section">{t(repeating ? 'dates.repeatTitle' : 'editor.dates')}</Text>
           </Box>
         ) : (
@@ -78,21 +78,23 @@ export const DatePicker = memo(function DatePicker({ family, childIds, dates, re
             />
           ))
         )}
-        {!unfolded && (
+        <Box className="grow-[2] flex-row">
+          {!unfolded && (
+            <PanelButton
+              icon="calendar-outline"
+              title={t('dates.more')}
+              aria-label={t('dates.moreDates')}
+              open={calendar}
+              onPress={() => toggle('calendar')}
+            />
+          )}
           <PanelButton
-            icon="calendar-outline"
-            title={t('dates.more')}
-            aria-label={t('dates.moreDates')}
-            open={calendar}
-            onPress={() => toggle('calendar')}
+            icon="repeat"
+            title={t('dates.repeat')}
+            open={repeating}
+            onPress={() => toggle('repeat')}
           />
-        )}
-        <PanelButton
-          icon="repeat"
-          title={t('dates.repeat')}
-          open={repeating}
-          onPress={() => toggle('repeat')}
-        />
+        </Box>
       </Tiles>
       {calendar && (
         <Card className="gap-0 p-1.5">

@@ -1,6 +1,7 @@
 import { runsOf, runsOfDays } from '@school-pickup/core/calendar/runs';
 import { toggleDate } from '@school-pickup/core/editor/form';
 import { skipsOf } from '@school-pickup/core/editor/repeat';
+import { capitalised } from '@school-pickup/core/wording/index';
 import { describeRun } from '@school-pickup/core/wording/runs';
 import { useState } from 'react';
 import { Box, Button, Row, Text } from '@/components/ui';
@@ -61,7 +62,9 @@ export function TickedDates({ family, childIds, dates, repeat, days, firstDate }
           </Text>
           {runs.length > 0 && (
             <Text variant="secondary" className="text-indigo-700">
-              {pair ? wording.list(runs) : runs.join(' · ')}
+              {pair
+                ? capitalised(wording.list(dates.map((date) => wording.date(date, 'short'))))
+                : runs.join(' · ')}
             </Text>
           )}
         </Box>

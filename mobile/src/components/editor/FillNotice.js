@@ -12,9 +12,11 @@ export function FillNotice({ problems = [], skipped = [] }) {
   useReveal(ref, { focusRequest: skipped.length > 0 && skipped, focusRef: null });
   const lines = [
     ...problems.map((code) => wording.problem({ code })),
-    ...skipped.map(
-      ({ field, error }) => `${wording.t(`field.${field}.label`)}: ${describeFormError(wording, error)}`,
-    ),
+    ...skipped.map(({ field, error }) => {
+      const sentence = describeFormError(wording, error);
+      // A sentence about the option already says so.
+      return field === 'optionId' ? sentence : `${wording.t(`field.${field}.label`)}: ${sentence}`;
+    }),
   ];
   return lines.length ? (
     <Box ref={ref}>

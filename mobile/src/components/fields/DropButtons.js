@@ -1,5 +1,5 @@
 import { datesIn, namesIn } from '@school-pickup/core/wording/formErrors';
-import { Button, Wrap } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 
 /** Offers to leave out the children's dates that each error is about, when others would remain. */
@@ -8,7 +8,7 @@ export function DropButtons({ errors, onDrop }) {
   const droppable = errors.filter((error) => error.droppable);
   if (!onDrop || !droppable.length) return null;
   return (
-    <Wrap className="max-w-full">
+    <ButtonRow>
       {droppable.map(({ days }, index) => (
         <Button
           key={index}
@@ -19,6 +19,6 @@ export function DropButtons({ errors, onDrop }) {
           onPress={() => onDrop(days)}
         />
       ))}
-    </Wrap>
+    </ButtonRow>
   );
 }

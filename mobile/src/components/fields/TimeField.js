@@ -68,10 +68,10 @@ export function TimeField(props) {
           {wholeHoursIn(range).map((time) => (
             <Tile
               key={time}
-              title={hourTitle(wording, time).replace(' ', '\n')}
+              title={hourTitle(wording, time)}
               aria-label={`${hourTitle(wording, time)}, ${fieldProps.label}`}
-              className="max-w-24"
-              faceClassName="px-0.5"
+              className="min-w-[20%] grow-0"
+              faceClassName="px-1"
               onPress={() => enter(time)}
             />
           ))}

@@ -22,7 +22,13 @@ export const ViewPrimitive = ({ className, accessible: _phonesOnly, ...props }) 
   <div className={cn('box', className).classes} {...props} />
 );
 
-export function TextPrimitive({ className, heading, selectable: _always, ...props }) {
+export function TextPrimitive({
+  className,
+  heading,
+  selectable: _always,
+  maxFontSizeMultiplier: _phonesOnly,
+  ...props
+}) {
   const Tag = heading ? `h${heading}` : 'span';
   return <Tag className={cn('text', className).classes} {...props} />;
 }
