@@ -18,6 +18,10 @@ const csvText = (text) =>
     .trim()
     .replace(/;(?=[\s"]*[=+@-])/g, ";'");
 
+// A spreadsheet reads these as numbers, and would show car 007 as 7 and car 1E5 as 100000.
+const CHANGED_AS_A_NUMBER = /^(0\d+|\d+e\d+|\d{12,})$/i;
+const spreadsheetText = (text) => csvText(text).replace(CHANGED_AS_A_NUMBER, "'$&");
+
 const planRow = (entry) => ({
   ...entry,
   kind: 'dismissal',
@@ -38,14 +42,19 @@ function rowsOf(list) {
   ].map((row) => ({ ...row, school: list.school, changedBy: row.changedBy?.name ?? row.changedBy?.who }));
 }
 
-/** A `dismissalList` as CSV, with a row for each plan and each request. */
-export const listCsv = ({ date, schools }) =>
+const writeCsv = ({ date, schools }, writeText) =>
   stringify(
     schools.flatMap(rowsOf).map((row) => ({ ...row, date })),
     {
       header: true,
       columns: COLUMNS,
       escape_formulas: true,
-      cast: { string: csvText, boolean: (flag) => (flag ? 'yes' : 'no') },
+      cast: { string: writeText, boolean: (flag) => (flag ? 'yes' : 'no') },
     },
   );
+
+/** A `dismissalList` as CSV for a script, with a row for each plan and each request. */
+export const listCsv = (list) => writeCsv(list, csvText);
+
+/** The same rows, for opening in a spreadsheet. */
+export const listSpreadsheet = (list) => writeCsv(list, spreadsheetText);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { changeLine, searchRows, sectionsOf } from '@school-pickup/core/office/sections';
 import { marksOf, sheetsOf } from '@school-pickup/core/office/sheets';
+import { parse } from 'csv-parse/sync';
 import { withdraw } from '../support/imports.js';
 import {
   COPARENT,
@@ -143,4 +144,16 @@ test('closing early says which plans it affects before anything is saved, and ca
 
   await office('officeSetHours', { date: TODAY });
   assert.deepEqual([await alerts(), (await office('officeDay')).officeDays], [[], []]);
+});
+
+test('the downloaded CSV keeps a spreadsheet from turning a car number into another', async (t) => {
+  const { backend, office } = await openOffice(t);
+  await submit(
+    await backend.signIn(PARENT),
+    dismissal({ carNumber: '1e5' }),
+    dismissal({ childId: 'c2', carNumber: '120' }),
+  );
+  const rows = parse((await office('officeCsv', { date: TODAY })).csv, { columns: true });
+  const carOf = (id) => rows.find(({ childId }) => childId === id).carNumber;
+  assert.deepEqual(['c1', 'c2', 'c4'].map(carOf), ["'1E5", '120', "'007"]);
 });

@@ -8,7 +8,7 @@ import { createRosterTable } from '../../db/roster.js';
 import { digest } from '../../utils/digest.js';
 import { namedGrades } from '../../utils/grades.js';
 import { dismissalList } from '../dismissalList.service.js';
-import { listCsv } from '../listCsv.service.js';
+import { listSpreadsheet } from '../listCsv.service.js';
 import { clearOfficeDay, officeDays, setOfficeDay } from '../officeEntries.service.js';
 import { requireSchool } from './reach.js';
 
@@ -54,7 +54,7 @@ export function officeDay(context, input) {
 
 export function officeCsv(context, { school, date }) {
   const schoolId = requireSchool(context, school).id;
-  return { csv: listCsv(dismissalList(context.db, date, { schoolId, now: context.now })) };
+  return { csv: listSpreadsheet(dismissalList(context.db, date, { schoolId, now: context.now })) };
 }
 
 export function officeNotePrinted(context, { date, printedAt, sheets, ...input }) {
