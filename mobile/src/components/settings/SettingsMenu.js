@@ -1,3 +1,4 @@
+import { languageName } from '@school-pickup/core/languages/index';
 import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { Card, ListRow, Section } from '@/components/ui';
@@ -43,7 +44,7 @@ export function SettingsMenu() {
           to="language"
           icon="language-outline"
           title={t('language.title')}
-          subtitle={t(`language.${language ?? 'device'}`)}
+          subtitle={language ? languageName(language) : t('language.device')}
         />
         <Entry to="avatars" icon="happy-outline" title={t('avatars.title')} />
         {HAS_PHONE_SETTINGS && (
