@@ -84,18 +84,18 @@ test('acceptance 6: what does not fit is flagged and left empty', async (t) => {
   assert.deepEqual(sent, []);
 });
 
-test('a preset whose option the school has altered is not saved again until one is chosen', async (t) => {
+test('a preset whose option the school has replaced is not saved again until one is chosen', async (t) => {
   const { page, backend } = await openWithGrandma(t);
   const file = exampleSchool();
-  file.schools[0].options[1].label = 'Car line, south gate';
+  file.schools[0].options[1].label = 'South gate pickup';
   await backend.importFile(file);
   await page.reload();
-  await button(page, /^Grandma.*south gate/).click();
+  await button(page, /^Grandma/).click();
   await save(page);
-  await sees(page, 'The school changed this option. Choose again.');
-  await radio(page, /^Car line, south gate/).click();
+  await sees(page, 'The school has replaced “Car line” with another option. Choose again.');
+  await radio(page, /^South gate pickup/).click();
   await save(page);
-  await button(page, /^Grandma.*Car AB12/).waitFor();
+  await button(page, /^Grandma.*South gate pickup.*Car AB12/).waitFor();
 });
 
 test('presets of the other kinds are made, edited and deleted, and outlast a relaunch', async (t) => {

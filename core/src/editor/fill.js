@@ -49,6 +49,11 @@ export function fillForm(start, { kind, schoolId, fields }, context) {
     form = suggestedFrom ? suggestText(form, id, text, suggestedFrom) : setText(form, id, text);
   }
 
+  /** Keeps the texts in hidden fields, so that they show once the parent chooses an option that takes them. */
+  function fillHidden(groupId, days) {
+    for (const field of OPTION_FIELDS) fillText(field, groupId, days, 'optional');
+  }
+
   function fillGroup({ groupId, school, children }) {
     const days = openDaysOf(allDays, children);
     // An option and a car number mean something only at their own school.
@@ -61,6 +66,7 @@ export function fillForm(start, { kind, schoolId, fields }, context) {
     if (refusal) {
       skipped.push({ field: 'optionId', error: refusal });
       form = clearGroup(form, groupId);
+      if (!onlyWhatFits) fillHidden(groupId, days);
       return;
     }
     // With the version that was seen, an option that has changed since must be chosen again.
@@ -75,10 +81,7 @@ export function fillForm(start, { kind, schoolId, fields }, context) {
     if (!groups.length && school) groups.push({ groupId: schoolGroupId(schoolId), school, children: [] });
     if (fields.optionId) groups.forEach(fillGroup);
     else if (typed) {
-      // Keep the texts in hidden fields, so that they show once the parent chooses an option that takes them.
-      for (const { groupId } of groups.filter((group) => group.school === school)) {
-        for (const field of OPTION_FIELDS) fillText(field, groupId, [], 'optional');
-      }
+      for (const { groupId } of groups.filter((group) => group.school === school)) fillHidden(groupId, []);
     }
   } else {
     const needs = Object.entries(fieldsOf(kind)).filter(([field]) => field !== 'note');
