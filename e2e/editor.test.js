@@ -98,12 +98,12 @@ test('typed times and car numbers are read back, and errors wait until they are 
 test('the picker fills the time in a 24-hour form, and cancelling changes nothing', async (t) => {
   const { page } = await openCarLine(t, { locale: 'en-GB' });
   await button(page, /^Pick a time/).click();
-  await radio(page, '14').click();
+  await radio(page, '14:00').click();
   await radio(page, ':35').click();
   await audit(page);
   await button(page, 'Use 14:35').click();
   await button(page, /^Pick a time/).click();
-  await radio(page, '10').click();
+  await radio(page, '10:00').click();
   await page.keyboard.press('Escape');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   assert.equal(await time(page).inputValue(), '14:35');
@@ -159,8 +159,9 @@ test('an option that the school alters must be chosen again, and typing is kept'
   const file = exampleSchool();
   file.schools[0].options[1].label = 'Car line, south lot';
   await backend.importFile(file);
-  await reviewAndConfirm(page);
+  await review(page);
   await sees(page, 'The school changed this option');
+  assert.equal(await confirmButton(page).isDisabled(), true);
   await button(page, /^Edit/).click();
   await radio(page, /^Car line, south lot/).click();
   assert.equal(await car(page).inputValue(), 'ab12');
@@ -206,10 +207,10 @@ test('the whole job can be done by keyboard', async (t) => {
   const steps = [
     [button(page, /^Change .*Ana/), 'Enter'],
     [checkbox(page, 'Theo'), 'Space'],
-    [radio(page, /^Bus 12/), 'ArrowDown', 'ArrowDown', 'Space'],
+    [radio(page, /^Bus 12/), 'ArrowDown', 'ArrowDown', 'ArrowUp', 'Space'],
     [time(page), '2', '3', '0'],
     [car(page), '7'],
-    [button(page, 'Review'), 'Enter'],
+    [button(page, /^Review/), 'Enter'],
     [confirmButton(page), 'Enter'],
   ];
   for (const [target, ...keys] of steps) {

@@ -11,7 +11,7 @@ async function openWithLink(t, linkFor) {
     const url = route.request().url().replace('revision=', 'revision=older');
     const json = await (await route.fetch({ url })).json();
     Object.assign(json.family.schools[0], { busRouteUrl: linkFor(app.backend), address: '1 New Road' });
-    await route.fulfill({ json });
+    await route.fulfill({ json: { ...json, revision: 'edited' } });
   });
   await app.page.goto('/parent/school');
   await sees(app.page, '1 New Road');

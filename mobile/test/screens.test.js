@@ -76,7 +76,13 @@ test('Presets stores clean values on the device', async () => {
       name: 'Grandma',
       kind: 'dismissal',
       schoolId: 'maple',
-      fields: { optionId: 'o2', optionVersion: expect.any(String), earlyTime: '14:30', carNumber: 'AB12' },
+      fields: {
+        optionId: 'o2',
+        optionLabel: 'Car line',
+        optionVersion: expect.any(String),
+        earlyTime: '14:30',
+        carNumber: 'AB12',
+      },
       createdAt: expect.stringMatching(/^2027-03-09T/),
     },
   ]);

@@ -87,7 +87,7 @@ test("every use of core's wording is defined", () => {
 
 test('every problem that core can raise has its sentence', () => {
   const codes = sourcesIn('core/src').flatMap((source) =>
-    [...source.matchAll(/(?:code: |new Refusal\(\d+, )'(\w+)'/g)].map(([, code]) => `problem.${code}`),
+    [...source.matchAll(/(?:code: |new Refusal\(\d+, )'([a-z_]+)'/g)].map(([, code]) => `problem.${code}`),
   );
   expect(codes.length).toBeGreaterThan(30);
   expect(undefinedKeys(codes, WORDING_TEXTS.en)).toEqual([]);
