@@ -49,6 +49,28 @@ journey(
 );
 
 journey(
+  'many earlier changes are one question, which opens to one for each',
+  {
+    link: changeLink(['c1'], TUESDAYS, 'option=o3&review=1'),
+    before: ({ backend }) =>
+      backend.save(COPARENT, ...TUESDAYS.map((date, at) => ({ date, optionId: 'o2', carNumber: `C${at}` }))),
+  },
+  async ({ app, backend }) => {
+    await app.sees('Instead of Car line · Car C9');
+    assert.equal((await app.names('radio', /^Keep/)).length, 1);
+    await app.choose(/^Keep/);
+    await app.sees('There is nothing to send');
+
+    await app.press('Choose for each earlier change');
+    await app.sees('Now: Car line · Car C9');
+    await app.choose(/^Replace: .*March 23/);
+    await confirm(app, '1 confirmed');
+    await officeHas(backend, 'Car line', 'c1', TUESDAYS[0]);
+    await officeHas(backend, 'Bus 21', 'c1', TUESDAYS[1]);
+  },
+);
+
+journey(
   'ten Tuesdays read as a run, a trip is kept or replaced, and Undo brings each previous plan back',
   {
     link: changeLink(['c1', 'c2'], TUESDAYS, 'option=o3&review=1'),

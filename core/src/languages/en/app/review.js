@@ -27,6 +27,7 @@ export default {
     newUsual: 'The usual plan is now {{plan}}',
     keep: 'Keep',
     replace: 'Replace',
+    askApart: 'Choose for each earlier change',
     goAhead: 'Send mine too',
     contradiction: "These don't fit together",
     mended: 'Sorted out by your choice below',

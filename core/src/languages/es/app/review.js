@@ -31,6 +31,7 @@ export default {
     newUsual: 'El plan habitual ahora es {{plan}}',
     keep: 'Mantener',
     replace: 'Sustituir',
+    askApart: 'Elegir para cada cambio anterior',
     goAhead: 'Enviar también el mío',
     contradiction: 'Esto no encaja',
     mended: 'Resuelto con lo que elegiste',
