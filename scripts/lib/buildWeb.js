@@ -16,7 +16,8 @@ async function precompress(path) {
 export async function buildWeb(projectDir, outDir, makeHead = () => '') {
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outDir], {
     cwd: projectDir,
-    env: EXPO_ENV,
+    // Exports become plain values and not getters, which is 130 KB less to parse. No module here reassigns one.
+    env: { ...EXPO_ENV, EXPO_UNSTABLE_LIVE_BINDINGS: 'false' },
   });
   const page = join(outDir, 'index.html');
   writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${await makeHead()}</head>`));
