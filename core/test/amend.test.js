@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import fc from 'fast-check';
 import { pickKind, pickOption, settleForm, unfilledValues } from '../src/editor/amend.js';
 import { daysOf } from '../src/editor/days.js';
 import { emptyForm, setText, toggleChild } from '../src/editor/form.js';
 import { formForLink } from '../src/editor/link.js';
 import { applyPreset, formForPreset, readPreset } from '../src/editor/preset.js';
+import { previewOf } from '../src/editor/preview.js';
 import { reviewForm } from '../src/editor/review.js';
 import { findOption } from '../src/family.js';
 import { wordingFor } from '../src/wording/index.js';
@@ -137,4 +139,31 @@ test("a preset may hold what suits any of the family's children at its school", 
     },
   });
   assert.deepEqual(readPreset(formForPreset(preset(GRANDMA), source).form, source.family, []).invalidIds, []);
+});
+
+test("the editor's preview gives each day what Review will, and nothing while Review has an error", () => {
+  const { source, open, pick } = editor();
+  const arbitrary = fc.record({
+    childIds: fc.subarray(['c1', 'c2', 'c3'], { minLength: 1 }),
+    dates: fc.subarray([TUESDAY, WEDNESDAY, THURSDAY], { minLength: 1 }),
+    optionId: fc.constantFrom('o1', 'o2', 'o5'),
+    time: fc.constantFrom('', '11', '2:30', '9:5'),
+    car: fc.constantFrom('', 'ab12', 'ab12', 'AB!12'),
+  });
+  const line = (day, item) => [day.childId, day.date, item.optionId, item.earlyTime, item.carNumber].join();
+  let previewed = 0;
+  const agrees = fc.property(arbitrary, ({ childIds, dates, optionId, time, car }) => {
+    const choices = pick(pick(open(childIds, dates), optionId), 'o1', 'lakeside');
+    const form = setText(setText(choices, 'earlyTime@school:maple', time), 'carNumber@school:maple', car);
+    const alike = previewOf(choices, source.family, daysOf(choices, source))(form);
+    const { changes, errors } = reviewForm(form, source);
+    if (errors.length) return assert.equal(alike, null);
+    previewed++;
+    assert.deepEqual(
+      alike.flatMap(({ change, days }) => days.map((day) => line(day, change.item))).sort(),
+      changes.map((change) => line(change, change.item)).sort(),
+    );
+  });
+  fc.assert(agrees, { seed: 1, numRuns: 300 });
+  assert.ok(previewed > 50);
 });

@@ -43,16 +43,16 @@ function startChange(form, family, day) {
   return { ...day, chosen, item, needs: fieldsOf(form.kind, chosen) };
 }
 
+const leadingTo = (id, errors) => errors.map((error) => ({ ...error, fieldId: id }));
+
 /**
- * Turns the form into `changes`: each is a day with the `item` to send for it and the `chosen` option.
- * `errors` stop it, each with the `fieldId` that leads back to its field. `conflicts` are the changes whose
- * day someone has altered since the parent began editing. A caller that already has the form's days may pass them.
+ * All of the form but its typed text: its `changes`, those that are `open`, their `errors` so far, and the
+ * `fields` that they take, each with its days.
  */
-export function reviewForm(form, source, formDays = daysOf(form, source)) {
-  const { family } = source;
+export function readChoices(form, family, formDays) {
   const changes = formDays.map((day) => startChange(form, family, day));
   const errors = selectionErrors(form, family, changes);
-  const report = (id, found) => errors.push(...found.map((error) => ({ ...error, fieldId: id })));
+  const report = (id, found) => errors.push(...leadingTo(id, found));
 
   const blocks = findProblems(changes, (change) => dayProblem(form.kind, change));
   report('dates', blocks);
@@ -77,16 +77,36 @@ export function reviewForm(form, source, formDays = daysOf(form, source)) {
       groupId: groupIdOf(form, field, change),
     })),
   );
-  for (const [id, group] of groupBy(uses, ({ field, groupId }) => fieldId(field, groupId))) {
-    const { field, groupId } = group[0];
-    const days = group.map(({ change }) => change);
-    const need = group.some((use) => use.need === 'required') ? 'required' : 'optional';
-    const { value, errors: found } = readTypedField(field, textOf(form, field, groupId), days, need);
-    report(id, found);
+  const fields = [...groupBy(uses, ({ field, groupId }) => fieldId(field, groupId))].map(([id, group]) => ({
+    id,
+    field: group[0].field,
+    groupId: group[0].groupId,
+    days: group.map(({ change }) => change),
+    need: group.some((use) => use.need === 'required') ? 'required' : 'optional',
+  }));
+  return { changes, open, errors, fields };
+}
+
+/** Each of `readChoices`' fields, with the `value` and `errors` of its text. */
+export const readTexts = (form, fields) =>
+  fields.map((use) => ({
+    ...use,
+    ...readTypedField(use.field, textOf(form, use.field, use.groupId), use.days, use.need),
+  }));
+
+/**
+ * Turns the form into `changes`: each is a day with the `item` to send for it and the `chosen` option.
+ * `errors` stop it, each with the `fieldId` that leads back to its field. `conflicts` are the changes whose
+ * day someone has altered since the parent began editing.
+ */
+export function reviewForm(form, source) {
+  const { changes, open, errors, fields } = readChoices(form, source.family, daysOf(form, source));
+  for (const { id, field, days, value, errors: found } of readTexts(form, fields)) {
+    errors.push(...leadingTo(id, found));
     if (value !== null) for (const change of days) change.item[field] = value;
   }
 
   const outOfOrder = open.length > 0 && checkReturn(open[0].item);
-  if (outOfOrder) report(fieldId('returnTime', EVERYONE), [{ problem: outOfOrder, days: open }]);
+  if (outOfOrder) errors.push({ problem: outOfOrder, days: open, fieldId: fieldId('returnTime', EVERYONE) });
   return { changes, errors, conflicts: open.filter((change) => isOutdated(change.item, change)) };
 }

@@ -27,9 +27,10 @@ function inDigits(text, { leadIn, numbers, compound, phrases }) {
 export function spokenTimes(text) {
   // A number word that touches a digit would join it into another number.
   if (/[a-z]\d|\d(?![ap])[a-z]/.test(text)) return [];
-  return GRAMMARS.flatMap((language) =>
-    language.forms.map((form) => form.exec(inDigits(text, language))?.groups),
-  )
+  return GRAMMARS.flatMap((language) => {
+    const digits = inDigits(text, language);
+    return language.forms.map((form) => form.exec(digits)?.groups);
+  })
     .filter(Boolean)
     .map(({ hour, past = 0, to, suffix = '' }) => ({
       hour: Number(hour),

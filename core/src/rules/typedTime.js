@@ -41,7 +41,8 @@ function readingsOf({ hour, minute, suffix, complete }) {
 function readText(text) {
   // Dictation ends a sentence with a full stop.
   const plain = text.replace(/\.$/, '');
-  return [...writtenTimes(plain), ...spokenTimes(plain)].map(readingsOf).find(Boolean);
+  const firstReading = (times) => times.map(readingsOf).find(Boolean);
+  return firstReading(writtenTimes(plain)) ?? firstReading(spokenTimes(plain));
 }
 
 function minutesOutside(time, days) {
