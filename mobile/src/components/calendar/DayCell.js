@@ -62,7 +62,11 @@ export const DayCell = memo(function DayCell(props) {
         ]}
       >
         {(named || (tickable && isToday)) && (
-          <Text variant="caption" className={['max-w-full', selected && 'text-indigo-700']}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.4}
+            className={['max-w-full', selected && 'text-indigo-700']}
+          >
             {isToday ? t('calendar.legend.today') : wording.date(date, 'weekdayShort')}
           </Text>
         )}

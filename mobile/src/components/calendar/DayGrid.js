@@ -42,8 +42,9 @@ export function DayGrid(props) {
     ) : (
       <Box key={date} className="flex-1 p-0.5" />
     );
+  // The last row's dots hang below it, and a swiped page cuts off whatever lies outside.
   return (
-    <Box>
+    <Box className="pb-[3px]">
       <Box aria-hidden className="flex-row pb-0.5">
         {rows[0].map(weekdayOf).map((weekday) => (
           <WeekdayName key={weekday} weekday={weekday} />

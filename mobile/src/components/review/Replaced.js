@@ -1,6 +1,6 @@
 import { unique } from '@school-pickup/core/lists';
 import { gather, replacedFacts } from '@school-pickup/core/review/groups';
-import { Box, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useChangeWording } from '@/hooks/useChangeWording';
 import { useText } from '@/hooks/useText';
 
@@ -8,24 +8,28 @@ import { useText } from '@/hooks/useText';
 export function Replaced({ days }) {
   const { t } = useText();
   const { replaced, cleared } = useChangeWording();
-  const alike = gather(days, replacedFacts).map((same) => ({ text: replaced(same[0]), same }));
+  const alike = gather(days, replacedFacts)
+    .map((same) => ({ text: replaced(same[0]), same }))
+    .filter(({ text }) => text);
   const lines = gather(alike, ({ text }) => text);
-  return lines.map((parts) => {
-    const [{ text, same }] = parts;
-    const count = unique(parts.flatMap((part) => part.same.map(({ date }) => date))).length;
-    return (
-      text && (
-        <Box key={text}>
-          <Text className="text-gray-600">
-            {lines.length > 1 ? t('review.onDays', { text, count }) : text}
+  const dateCount = (parts) => unique(parts.flatMap(({ same }) => same.map(({ date }) => date))).length;
+  const coversAll = lines.length === 1 && alike.flatMap(({ same }) => same).length === days.length;
+  const losses = unique(alike.flatMap(({ same }) => cleared(same[0])));
+  return (
+    <>
+      {lines.map((parts) => {
+        const [{ text }] = parts;
+        return (
+          <Text key={text} className="text-gray-600">
+            {coversAll ? text : t('review.onDays', { text, count: dateCount(parts) })}
           </Text>
-          {cleared(same[0]).map((line) => (
-            <Text key={line} variant="label" className="text-amber-700">
-              {line}
-            </Text>
-          ))}
-        </Box>
-      )
-    );
-  });
+        );
+      })}
+      {losses.map((line) => (
+        <Text key={line} variant="label" className="text-amber-700">
+          {line}
+        </Text>
+      ))}
+    </>
+  );
 }

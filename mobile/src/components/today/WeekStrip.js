@@ -27,7 +27,7 @@ export function WeekStrip({ home, selected, onSelect }) {
   }
 
   return (
-    <Card className="gap-0 p-1 pt-0">
+    <Card className="gap-0 p-1 pb-px pt-0">
       <PeriodBar
         title={spanTitle(wording, shown[0], shown.at(-1))}
         onEarlier={index > 0 ? () => turnTo(index - 1) : null}
