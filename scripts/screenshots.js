@@ -1,11 +1,14 @@
-// Retakes docs/images/screens.png from the built app: Today, the editor, Review and the result.
+// Retakes the README's pictures from the built app: a parent's change, and then the office's day.
 import { join } from 'node:path';
 import { startBackend } from '../backend/test/support/backend.js';
+import { COPARENT, dismissal, late, submit } from '../backend/test/support/items.js';
+import { fileWithOffices } from '../backend/test/support/office.js';
 import { launchChromium } from '../e2e/support/chromium.js';
+import { signInAtDesk } from '../e2e/support/office.js';
 import { changeFor, confirmButton, field, radio, review, signIn } from '../e2e/support/steps.js';
 import { ROOT } from './lib/run.js';
 
-const backend = await startBackend();
+const backend = await startBackend({ file: fileWithOffices() });
 const browser = await launchChromium();
 const viewport = { width: 390, height: 844 };
 const page = await browser.newPage({ baseURL: backend.url, viewport, timezoneId: 'America/New_York' });
@@ -35,5 +38,13 @@ for (const step of steps) {
 const sheet = await browser.newPage({ viewport: { width: steps.length * 410 + 20, height: 884 } });
 await sheet.setContent(`<body style="display:flex;gap:20px;margin:20px;background:#e0e7ff">${pictures}`);
 await sheet.screenshot({ path: join(ROOT, 'docs/images/screens.png') });
+
+const theo = { childId: 'c2' };
+await submit(await backend.signIn(COPARENT), dismissal({ ...theo, optionId: 'o3' }), late(theo));
+await page.setViewportSize({ width: 1280, height: 720 });
+await page.goto('/office');
+await signInAtDesk(page);
+await page.waitForTimeout(1000);
+await page.screenshot({ path: join(ROOT, 'docs/images/office.png') });
 await browser.close();
 await backend.close();
