@@ -76,3 +76,17 @@ journey("the tutorial's pages turn, and stay put on unfolding", { email: null },
   await app.unfold();
   await eventually(async () => assert.deepEqual(await titles(), second));
 });
+
+journey('a reply that a sleeping device reads a day late does not turn its clock back', async (world) => {
+  const { app, backend, clock, network } = world;
+  await backend.save(COPARENT, { optionId: 'o3' });
+  const reply = network.holdReply('GET /snapshot');
+  await app.pullToRefresh();
+  await reply.reached();
+  network.loseRequest('GET /snapshot', { times: Infinity });
+  await clock.set('2027-03-10T14:00:00Z');
+  reply.release();
+  await app.sees('Wednesday, March 10');
+  await app.sees('Stale');
+  await app.doesNotSee('Tuesday, March 9');
+});

@@ -1,7 +1,7 @@
 // The one axios instance. It has a file of its own so that axios runs only once there is a call to make.
 import axios from 'axios';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 
 const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null });
 

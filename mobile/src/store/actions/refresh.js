@@ -1,6 +1,7 @@
 import { LIMITS } from '@school-pickup/core/api/calls';
 import { addDays, utcDate } from '@school-pickup/core/calendar/dates';
 import { ApiError, call, callForLists } from '@/services/api.service';
+import { TIMEOUT_MS } from '@/services/http.service';
 import { reportError } from '@/services/reporter.service';
 import { selectReadOnly, serverNow } from '../selectors';
 import { outcomesReceived } from '../slices/draftsSlice';
@@ -17,12 +18,19 @@ function rangeAround(now) {
 
 const plansIn = ({ plans, onClosedDays }) => plans.concat(onClosedDays ?? []);
 
+/** A reply that took longer than any call may was held while the device slept, so its time is no longer now. */
+function readClock(serverTime, askedAt, earlierOffset) {
+  const isFresh = Math.abs(Date.now() - askedAt) <= TIMEOUT_MS;
+  const fetchedAt = Date.parse(serverTime) || Date.now();
+  return { fetchedAt, clockOffset: isFresh ? fetchedAt - Date.now() : earlierOffset };
+}
+
 /** Fetches the family's data for `range`, and gives the action that puts it in the store. */
-async function fetchSnapshot(range, known) {
+async function fetchSnapshot(range, { revision: known, clockOffset }) {
+  const askedAt = Date.now();
   const reply = await call('snapshot', { ...range, ...(known && { revision: known }) });
   const { revision, serverTime, family, requests, routines, screenings } = reply;
-  const clockOffset = Date.parse(serverTime) - Date.now() || 0;
-  const clock = { clockOffset, fetchedAt: Date.now() + clockOffset };
+  const clock = readClock(serverTime, askedAt, clockOffset);
   if (known && revision === known) return plansUnchanged(clock);
   const lists = [
     family?.children,
@@ -54,7 +62,7 @@ async function runRefresh(dispatch, getState, isLatest, clockCorrected) {
   });
   const { sync, plans } = getState();
   const range = rangeAround(serverNow(getState()));
-  const fetched = await fetchSnapshot(range, plans.revision);
+  const fetched = await fetchSnapshot(range, plans);
   if (!isLatest()) return;
   // This reply may be older than a change that was confirmed while it travelled.
   if (getState().sync.writes !== sync.writes) return runRefresh(dispatch, getState, isLatest);
