@@ -210,7 +210,7 @@ test('the whole job can be done by keyboard', async (t) => {
     [radio(page, /^Bus 12/), 'ArrowDown', 'ArrowDown', 'ArrowUp', 'Space'],
     [time(page), '2', '3', '0'],
     [car(page), '7'],
-    [button(page, /^Review/), 'Enter'],
+    [button(page, 'Review 2 changes'), 'Enter'],
     [confirmButton(page), 'Enter'],
   ];
   for (const [target, ...keys] of steps) {

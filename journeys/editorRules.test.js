@@ -101,7 +101,7 @@ journey(
     await app.sees('Changes closed at 8:00 AM');
     await app.press('Report a late arrival');
     await app.type(/^Arrival time/, 'half past ten');
-    await app.has('textbox', /^Arrival time/, { description: /^Arrives at 10:30 AM/ });
+    await app.has('textbox', /^Arrival time/, { description: /^Arrives at 10:30 AM( · New York time)?$/ });
     await app.type(/^Reason/, 'Dentist');
     await send(app);
   },

@@ -17,10 +17,11 @@ const shapeOf = (texts) =>
     flattened(texts).map(([key, text]) => [key, [...new Set(text.match(/{{.*?}}/g))].sort()]),
   );
 
+/** The code in these folders, without the texts themselves. */
 const sourcesIn = (...folders) =>
   folders.flatMap((folder) =>
     readdirSync(path.join(ROOT, folder), { recursive: true })
-      .filter((name) => name.endsWith('.js'))
+      .filter((name) => name.endsWith('.js') && !name.startsWith('languages'))
       .map((name) => readFileSync(path.join(ROOT, folder, name), 'utf8')),
   );
 
@@ -87,7 +88,7 @@ test("every use of core's wording is defined", () => {
 
 test('every problem that core can raise has its sentence', () => {
   const codes = sourcesIn('core/src').flatMap((source) =>
-    [...source.matchAll(/(?:code: |new Refusal\(\d+, )'([a-z_]+)'/g)].map(([, code]) => `problem.${code}`),
+    [...source.matchAll(/(?:code: |new Refusal\(\d+, )'(\w+)'/g)].map(([, code]) => `problem.${code}`),
   );
   expect(codes.length).toBeGreaterThan(30);
   expect(undefinedKeys(codes, WORDING_TEXTS.en)).toEqual([]);
